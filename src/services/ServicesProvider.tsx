@@ -1,0 +1,15 @@
+import {createContext, use} from 'react';
+
+import type {Services} from './services';
+
+const ServicesContext = createContext<Services | null>(null);
+
+export const ServicesProvider = ServicesContext.Provider;
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (services === null) {
+    throw new Error('useServices requires a ServicesProvider ancestor');
+  }
+  return services;
+}

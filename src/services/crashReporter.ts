@@ -1,0 +1,3 @@
+export interface CrashReporter {
+  captureError(error: unknown): void;
+}

@@ -1,0 +1,6 @@
+/** The only persistent location of the session token. */
+export interface TokenStore {
+  getToken(): Promise<string | null>;
+  setToken(token: string): Promise<void>;
+  clearToken(): Promise<void>;
+}
