@@ -4,9 +4,7 @@ export interface Coordinates {
 }
 
 export type LocationResult =
-  | {status: 'located'; coordinates: Coordinates}
-  | {status: 'denied'}
-  | {status: 'unavailable'};
+  {status: 'located'; coordinates: Coordinates} | {status: 'denied'} | {status: 'unavailable'};
 
 export interface LocationService {
   /** Requests the system permission if necessary. Never rejects. */
