@@ -1,0 +1,45 @@
+from datetime import timedelta
+from typing import NamedTuple
+from uuid import UUID
+
+import jwt
+from sqlmodel import Session, select
+
+from portico.accounts.models import User, UserSession
+from portico.core.clock import get_utc_now
+from portico.core.errors import UnauthenticatedError
+from portico.core.settings import Settings
+
+SESSION_LIFETIME = timedelta(days=90)
+JWT_ALGORITHM = "HS256"
+
+
+class Principal(NamedTuple):
+    user: User
+    user_session: UserSession
+
+
+def create_session_token(session: Session, settings: Settings, *, user: User) -> str:
+    user_session = UserSession(user_id=user.id, expires_at=get_utc_now() + SESSION_LIFETIME)
+    session.add(user_session)
+    session.commit()
+    claims = {"sid": str(user_session.id), "exp": user_session.expires_at}
+    return jwt.encode(claims, settings.session_secret.get_secret_value(), JWT_ALGORITHM)
+
+
+def authenticate_token(session: Session, settings: Settings, *, token: str) -> Principal:
+    try:
+        claims = jwt.decode(
+            token,
+            settings.session_secret.get_secret_value(),
+            algorithms=[JWT_ALGORITHM],
+            options={"require": ["sid", "exp"]},
+        )
+    except jwt.InvalidTokenError as error:
+        raise UnauthenticatedError("session token is invalid or expired") from error
+
+    statement = select(User, UserSession).join(UserSession)
+    row = session.exec(statement.where(UserSession.id == UUID(claims["sid"]))).first()
+    if row is None:
+        raise UnauthenticatedError("session is revoked")
+    return Principal(*row)

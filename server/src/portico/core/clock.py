@@ -1,0 +1,16 @@
+from datetime import UTC, date, datetime
+from zoneinfo import ZoneInfo
+
+UK_TIME_ZONE = ZoneInfo("Europe/London")
+
+
+def get_utc_now() -> datetime:
+    return datetime.now(UTC)
+
+
+def get_uk_now() -> datetime:
+    return datetime.now(UK_TIME_ZONE)
+
+
+def get_uk_today() -> date:
+    return get_uk_now().date()

@@ -1,0 +1,53 @@
+from dataclasses import dataclass
+
+from redis import Redis
+from redis.backoff import NoBackoff
+from redis.retry import Retry
+from sqlalchemy import Engine
+
+from portico.core.database import create_database_engine
+from portico.core.rate_limits import RateLimiter
+from portico.core.settings import Settings
+from portico.mail.sender import MailSender
+from portico.media.store import MediaStore
+from portico.push.sender import PushSender
+
+REDIS_TIMEOUT_SECONDS = 1
+
+
+@dataclass(frozen=True)
+class Context:
+    """The long-lived dependencies of an API or worker process."""
+
+    settings: Settings
+    engine: Engine
+    redis: Redis
+    rate_limiter: RateLimiter
+    media: MediaStore
+    mail_sender: MailSender
+    push_sender: PushSender
+
+
+def create_redis_client(settings: Settings) -> Redis:
+    return Redis.from_url(
+        settings.redis_url,
+        socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
+        socket_timeout=REDIS_TIMEOUT_SECONDS,
+        # One retry replaces a pooled connection that a Redis restart has closed.
+        retry=Retry(NoBackoff(), retries=1),
+    )
+
+
+def create_context(
+    settings: Settings, *, mail_sender: MailSender, push_sender: PushSender
+) -> Context:
+    redis = create_redis_client(settings)
+    return Context(
+        settings=settings,
+        engine=create_database_engine(settings.database_url, settings.database_pool_size),
+        redis=redis,
+        rate_limiter=RateLimiter(settings, redis),
+        media=MediaStore(settings.media_directory, settings.public_base_url),
+        mail_sender=mail_sender,
+        push_sender=push_sender,
+    )

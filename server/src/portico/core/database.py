@@ -1,0 +1,24 @@
+from sqlalchemy import URL, Engine, create_engine, make_url
+from sqlmodel import Session
+
+CONNECT_TIMEOUT_SECONDS = 3
+
+
+def parse_database_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def create_database_engine(database_url: str, pool_size: int = 5) -> Engine:
+    return create_engine(
+        parse_database_url(database_url),
+        pool_size=pool_size,
+        pool_pre_ping=True,
+        # Parameters hold coordinates, search text and addresses, which must not reach the logs.
+        hide_parameters=True,
+        # PostGIS's cost estimates trigger JIT compilation, which takes longer than the queries.
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c jit=off"},
+    )
+
+
+def open_session(engine: Engine) -> Session:
+    return Session(engine, expire_on_commit=False)

@@ -1,0 +1,45 @@
+import shutil
+from dataclasses import dataclass
+from pathlib import Path
+from typing import BinaryIO
+from uuid import UUID, uuid4
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, Text, cast, literal
+
+from portico.media.renditions import Rendition, create_rendition, decode_image
+
+JPEG_QUALITY = 82
+
+
+@dataclass(frozen=True)
+class MediaStore:
+    """Stores each image as `<directory>/<image_id>/<rendition>.jpg`. Files never change."""
+
+    directory: Path
+    public_base_url: str
+
+    def save_image(self, file: BinaryIO) -> UUID:
+        image = decode_image(file)
+        image_id = uuid4()
+        (self.directory / str(image_id)).mkdir(parents=True)
+        for rendition in Rendition:
+            create_rendition(image, rendition).save(
+                self.get_path(image_id, rendition), quality=JPEG_QUALITY, progressive=True
+            )
+        return image_id
+
+    def delete_image(self, image_id: UUID) -> None:
+        shutil.rmtree(self.directory / str(image_id), ignore_errors=True)
+
+    def get_path(self, image_id: UUID, rendition: Rendition) -> Path:
+        return self.directory / str(image_id) / f"{rendition}.jpg"
+
+    def get_url(self, image_id: UUID, rendition: Rendition) -> str:
+        return f"{self.public_base_url}/media/{image_id}/{rendition}.jpg"
+
+    def build_url_expression(
+        self, image_id: SQLColumnExpression[UUID], rendition: Rendition
+    ) -> ColumnElement[str]:
+        """Return the SQL form of `get_url`, which is NULL where `image_id` is."""
+        prefix = literal(f"{self.public_base_url}/media/")
+        return prefix + cast(image_id, Text) + f"/{rendition}.jpg"

@@ -1,0 +1,29 @@
+from portico.accounts.router import router as accounts_router
+from portico.areas.router import router as areas_router
+from portico.core.health import router as health_router
+from portico.editor.router import router as editor_router
+from portico.events.router import router as events_router
+from portico.features.router import router as features_router
+from portico.feedback.router import router as feedback_router
+from portico.media.router import router as media_router
+from portico.organisers.router import router as organisers_router
+from portico.photos.router import router as photos_router
+from portico.places.router import router as places_router
+from portico.saves.router import router as saves_router
+from portico.venues.router import router as venues_router
+
+ROUTERS = (
+    accounts_router,
+    areas_router,
+    editor_router,
+    events_router,
+    features_router,
+    feedback_router,
+    health_router,
+    media_router,
+    organisers_router,
+    photos_router,
+    places_router,
+    saves_router,
+    venues_router,
+)

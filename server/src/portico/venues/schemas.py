@@ -1,0 +1,89 @@
+from datetime import date, datetime
+from enum import StrEnum
+from uuid import UUID
+
+from pydantic import Field
+
+from portico.core.schemas import ApiModel, ItemList, SearchText
+from portico.hours.schemas import HoursDetails, OpeningIntervalResponse
+from portico.places.schemas import RangeQuery
+from portico.venues.enums import Admission, Availability, Subject, VenueType
+
+MAX_SEARCH_RESULT_COUNT = 2000
+
+
+class OpenFilter(StrEnum):
+    ANY = "any"
+    NOW = "now"
+    LATER = "later"
+
+
+class VenueSort(StrEnum):
+    DISTANCE = "distance"
+    NAME = "name"
+
+
+class VenueSearchQuery(RangeQuery):
+    q: SearchText = ""
+    """Keeps the venues whose name contains every word."""
+    type: list[VenueType] = Field(default=[], max_length=20)
+    subject: list[Subject] = Field(default=[], max_length=40)
+    open: OpenFilter = OpenFilter.ANY
+    open_date: date | None = None
+    """Keeps the venues that open on this date, within the next year."""
+    free_admission: bool = False
+    step_free: bool = False
+    sort: VenueSort = VenueSort.DISTANCE
+    limit: int = Field(default=MAX_SEARCH_RESULT_COUNT, ge=1, le=MAX_SEARCH_RESULT_COUNT)
+
+
+class VenueSummary(ApiModel):
+    id: UUID
+    name: str
+    type: VenueType
+    subject: Subject
+    town: str
+    lat: float
+    lng: float
+    distance_miles: float | None
+    """From the searched point, to one decimal. Null outside a search."""
+    verified: bool
+    is_major: bool
+    is_shop: bool
+    admission: Admission
+    thumbnail_url: str | None
+    card_image_url: str | None
+    has_opening_hours: bool
+    intervals_start_date: date
+    """Today, or the search's `openDate`."""
+    opening_intervals: list[OpeningIntervalResponse]
+    """Covers `intervalsStartDate` and the next six days."""
+    next_opening: OpeningIntervalResponse | None
+    """The first interval after `intervalsStartDate`."""
+    is_closed_for_season: bool
+
+
+class VenueSearchResponse(ItemList[VenueSummary]):
+    total_count: int
+    """The number of matches before `limit`."""
+    unknown_hours_count: int
+    """The venues with no recorded hours that match every filter but `open` and `openDate`."""
+
+
+class VenueSummaryList(ItemList[VenueSummary]):
+    pass
+
+
+class VenueResponse(VenueSummary):
+    description: str
+    address: str
+    postcode: str
+    website: str | None
+    photos: list[str]
+    price_note: str | None
+    step_free: Availability
+    accessible_toilet: Availability
+    hearing_loop: Availability
+    blue_badge_parking: Availability
+    hours_details: HoursDetails | None
+    updated_at: datetime

@@ -1,0 +1,11 @@
+from celery import Celery
+
+from portico.core.context import Context
+from portico.core.task_queue import create_task_queue
+from portico.hours.tasks import register_hours_tasks
+
+
+def create_worker(context: Context) -> Celery:
+    worker = create_task_queue(context.settings)
+    register_hours_tasks(worker, context)
+    return worker

@@ -1,0 +1,29 @@
+import pytest
+from sqlmodel import func, select
+
+from dev.database import create_temporary_database
+from dev.entry import create_dev_context
+from dev.seed.run import seed_demo_data
+from dev.settings import DevSettings
+from portico.core.database import open_session
+from portico.core.errors import ConfigurationError
+from portico.venues.models import Venue
+from tests.support.factories import create_user
+
+
+def test_second_seed_adds_no_venue(tmp_path):
+    with create_temporary_database("portico_test") as database_url:
+        settings = DevSettings(database_url=database_url, media_directory=tmp_path)
+        context = create_dev_context(settings)
+        with open_session(context.engine) as session:
+            seed_demo_data(session, context.media, settings)
+            seed_demo_data(session, context.media, settings)
+
+            assert session.exec(select(func.count(Venue.id))).one() == 40
+
+
+def test_seed_refuses_unmarked_database_with_users(context, session, settings):
+    create_user(session)
+
+    with pytest.raises(ConfigurationError, match="DATABASE_URL has users"):
+        seed_demo_data(session, context.media, settings)
