@@ -1,0 +1,41 @@
+import type {AxiosInstance} from 'axios';
+
+import type {Services} from '../../src/services/services';
+import {createFakeCalendar} from './fakeCalendar';
+import {createFakeCrashReporter} from './fakeCrashReporter';
+import {FakeDateTimePicker} from './FakeDateTimePicker';
+import {createFakeHaptics} from './fakeHaptics';
+import {createFakeLinks} from './fakeLinks';
+import {createFakeLocation} from './fakeLocation';
+import {createFakeNetwork} from './fakeNetwork';
+import {createFakePhotoPicker} from './fakePhotoPicker';
+import {createFakeStorage} from './fakeStorage';
+import {createFakeTokenStore} from './fakeTokenStore';
+import {generateFakeUuid} from './generateFakeUuid';
+import {FakeMapView} from './map/FakeMapView';
+
+interface FakeServicesOptions {
+  httpClient: AxiosInstance;
+  /** The contents of the fake photo library. */
+  photoUris?: readonly string[];
+}
+
+export type FakeServices = ReturnType<typeof createFakeServices>;
+
+export function createFakeServices({httpClient, photoUris = []}: FakeServicesOptions) {
+  return {
+    calendar: createFakeCalendar(),
+    crashReporter: createFakeCrashReporter(),
+    haptics: createFakeHaptics(),
+    httpClient,
+    links: createFakeLinks(),
+    location: createFakeLocation(),
+    network: createFakeNetwork(),
+    photoPicker: createFakePhotoPicker(photoUris),
+    storage: createFakeStorage(),
+    tokenStore: createFakeTokenStore(),
+    generateUuid: generateFakeUuid,
+    DateTimePicker: FakeDateTimePicker,
+    MapView: FakeMapView,
+  } satisfies Services;
+}

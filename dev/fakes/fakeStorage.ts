@@ -1,0 +1,15 @@
+import type {KeyValueStorage} from '../../src/services/storage';
+
+export function createFakeStorage(): KeyValueStorage {
+  const values = new Map<string, string>();
+  return {
+    getItem: async key => values.get(key) ?? null,
+    getAllKeys: async () => [...values.keys()],
+    async setItem(key, value) {
+      values.set(key, value);
+    },
+    async removeItem(key) {
+      values.delete(key);
+    },
+  };
+}
