@@ -38,7 +38,7 @@ class MediaStore:
         return f"{self.public_base_url}/media/{image_id}/{rendition}.jpg"
 
     def build_url_expression(
-        self, image_id: SQLColumnExpression[UUID], rendition: Rendition
+        self, image_id: SQLColumnExpression[UUID | None], rendition: Rendition
     ) -> ColumnElement[str]:
         """Return the SQL form of `get_url`, which is NULL where `image_id` is."""
         prefix = literal(f"{self.public_base_url}/media/")

@@ -59,6 +59,9 @@ class Venue(Entity, table=True):
     edited_fields: list[str] = Field(default_factory=list, sa_type=ARRAY(Text))
     version: int = 1
     updated_at: datetime = Field(default_factory=get_utc_now)
+    created_by_user_id: UUID | None = Field(
+        default=None, foreign_key="users.id", ondelete="SET NULL"
+    )
 
 
 @event.listens_for(Venue, "before_insert")
