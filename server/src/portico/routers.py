@@ -11,6 +11,7 @@ from portico.photos.router import router as photos_router
 from portico.places.router import router as places_router
 from portico.saves.router import router as saves_router
 from portico.venues.router import router as venues_router
+from portico.web.router import router as web_router
 
 ROUTERS = (
     accounts_router,
@@ -26,4 +27,5 @@ ROUTERS = (
     places_router,
     saves_router,
     venues_router,
+    web_router,
 )

@@ -22,3 +22,14 @@ class UserSession(Entity, table=True):
 
     user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", index=True)
     expires_at: datetime
+
+
+class MagicLink(Entity, table=True):
+    """Names an address, not a user: the account is created when its first link is redeemed."""
+
+    __tablename__ = "magic_links"
+
+    token_hash: str = Field(unique=True)
+    email: str = Field(index=True)
+    expires_at: datetime
+    used_at: datetime | None = None

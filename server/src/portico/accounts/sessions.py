@@ -3,7 +3,7 @@ from typing import NamedTuple
 from uuid import UUID
 
 import jwt
-from sqlmodel import Session, select
+from sqlmodel import Session, col, delete, select
 
 from portico.accounts.models import User, UserSession
 from portico.core.clock import get_utc_now
@@ -43,3 +43,8 @@ def authenticate_token(session: Session, settings: Settings, *, token: str) -> P
     if row is None:
         raise UnauthenticatedError("session is revoked")
     return Principal(*row)
+
+
+def revoke_session(session: Session, *, user_session: UserSession) -> None:
+    session.exec(delete(UserSession).where(col(UserSession.id) == user_session.id))
+    session.commit()

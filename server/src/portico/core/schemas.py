@@ -40,7 +40,8 @@ class RequestModel(ApiModel):
     @classmethod
     def reject_nul_character(cls, value: object) -> object:
         # PostgreSQL cannot store or compare U+0000.
-        if isinstance(value, str) and "\x00" in value:
+        items = value if isinstance(value, list) else [value]
+        if any(isinstance(item, str) and "\x00" in item for item in items):
             raise UserInputError("Remove the invisible characters from this text.")
         return value
 

@@ -1,7 +1,8 @@
 from pathlib import Path
+from typing import Annotated, Literal
 
-from pydantic import SecretStr, field_validator
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic import Field, IPvAnyNetwork, SecretStr, field_validator
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 from sqlalchemy import make_url
 
 
@@ -10,13 +11,33 @@ class Settings(BaseSettings):
 
     model_config = SettingsConfigDict(env_ignore_empty=True)
 
-    database_url: str = "postgresql:///portico"
+    database_url: str = Field(default="postgresql:///portico", pattern=r"^postgres[\w+]*://")
     database_pool_size: int = 10
-    redis_url: str = "redis://127.0.0.1:6379"
+    redis_url: str = Field(default="redis://127.0.0.1:6379", pattern=r"^(rediss?|unix)://")
     public_base_url: str = "http://127.0.0.1:8000"
     media_directory: Path = Path("var/media")
     dataset_directory: Path | None = None
     session_secret: SecretStr = SecretStr("")
+    trusted_proxies: Annotated[list[IPvAnyNetwork], NoDecode] = []
+
+    smtp_host: str = "localhost"
+    smtp_port: int | None = None
+    """Defaults to the standard port of `smtp_security`: 587, 465 or 25."""
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr = SecretStr("")
+    mail_from: str | None = None
+    """Defaults to no-reply at the host of `public_base_url`."""
+
+    ios_app_id: str | None = None
+    """The team id and the bundle id, joined by a dot."""
+    android_package_name: str | None = None
+    android_certificate_fingerprints: Annotated[list[str], NoDecode] = []
+
+    @field_validator("trusted_proxies", "android_certificate_fingerprints", mode="before")
+    @classmethod
+    def split_at_commas(cls, value: object) -> object:
+        return value.replace(",", " ").split() if isinstance(value, str) else value
 
     @field_validator("public_base_url")
     @classmethod
