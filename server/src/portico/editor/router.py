@@ -1,3 +1,57 @@
+# Ruff cannot see the path parameters that an imported dependency reads.
+# ruff: noqa: FAST003
+
+from http import HTTPStatus
+
 from fastapi import APIRouter
 
+from portico.accounts.dependencies import AuthenticatedUser, Moderator
+from portico.core.dependencies import DatabaseSession, Media
+from portico.editor import pages, service
+from portico.editor.schemas import EditorVenue, VenueCreate, VenueHoursUpdate, VenueUpdate
+from portico.venues.access import EditableVenue
+from portico.venues.schemas import VenueSummaryList
+
 router = APIRouter(tags=["editor"])
+
+
+@router.get("/me/venues")
+def list_owned_venues(
+    session: DatabaseSession, media: Media, user: AuthenticatedUser
+) -> VenueSummaryList:
+    return VenueSummaryList(items=pages.list_owned_venues(session, media, user))
+
+
+@router.post("/venues", status_code=HTTPStatus.CREATED)
+def create_venue(
+    session: DatabaseSession, media: Media, moderator: Moderator, body: VenueCreate
+) -> EditorVenue:
+    venue = service.create_venue(session, moderator=moderator, body=body)
+    return pages.get_venue_editor(session, media, venue)
+
+
+@router.get("/venues/{venue_id}/editor")
+def get_venue_editor(session: DatabaseSession, media: Media, venue: EditableVenue) -> EditorVenue:
+    return pages.get_venue_editor(session, media, venue)
+
+
+@router.patch("/venues/{venue_id}")
+def update_venue(
+    session: DatabaseSession, media: Media, venue: EditableVenue, body: VenueUpdate
+) -> EditorVenue:
+    service.update_venue(session, venue=venue, body=body)
+    return pages.get_venue_editor(session, media, venue)
+
+
+@router.put("/venues/{venue_id}/hours")
+def update_venue_hours(
+    session: DatabaseSession,
+    media: Media,
+    user: AuthenticatedUser,
+    venue: EditableVenue,
+    body: VenueHoursUpdate,
+) -> EditorVenue:
+    service.update_venue_hours(
+        session, venue=venue, user=user, rules=body, expected_version=body.expected_version
+    )
+    return pages.get_venue_editor(session, media, venue)

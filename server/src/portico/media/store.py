@@ -1,4 +1,6 @@
 import shutil
+from collections.abc import Iterator
+from contextlib import contextmanager
 from dataclasses import dataclass
 from pathlib import Path
 from typing import BinaryIO
@@ -20,13 +22,27 @@ class MediaStore:
 
     def save_image(self, file: BinaryIO) -> UUID:
         image = decode_image(file)
-        image_id = uuid4()
-        (self.directory / str(image_id)).mkdir(parents=True)
-        for rendition in Rendition:
-            create_rendition(image, rendition).save(
-                self.get_path(image_id, rendition), quality=JPEG_QUALITY, progressive=True
-            )
+        with self.delete_on_error(uuid4()) as image_id:
+            (self.directory / str(image_id)).mkdir(parents=True)
+            for rendition in Rendition:
+                create_rendition(image, rendition).save(
+                    self.get_path(image_id, rendition), quality=JPEG_QUALITY, progressive=True
+                )
         return image_id
+
+    def copy_image(self, source_image_id: UUID) -> UUID:
+        """Each row owns its files, so that deleting one row's image leaves the other's."""
+        with self.delete_on_error(uuid4()) as image_id:
+            shutil.copytree(self.directory / str(source_image_id), self.directory / str(image_id))
+        return image_id
+
+    @contextmanager
+    def delete_on_error(self, image_id: UUID) -> Iterator[UUID]:
+        try:
+            yield image_id
+        except BaseException:
+            self.delete_image(image_id)
+            raise
 
     def delete_image(self, image_id: UUID) -> None:
         shutil.rmtree(self.directory / str(image_id), ignore_errors=True)

@@ -1,3 +1,43 @@
-from fastapi import APIRouter
+# Ruff cannot see the path parameters that an imported dependency reads.
+# ruff: noqa: FAST003
+
+from http import HTTPStatus
+from typing import Annotated
+from uuid import UUID, uuid4
+
+from fastapi import APIRouter, Query
+
+from portico.core.dependencies import DatabaseSession, Media
+from portico.media.uploads import UploadedFile
+from portico.photos import service
+from portico.photos.schemas import EditorPhoto, EditorPhotoList, PhotoOrder
+from portico.venues.access import EditableVenue
 
 router = APIRouter(tags=["photos"])
+
+
+@router.post("/venues/{venue_id}/photos", status_code=HTTPStatus.CREATED)
+def upload_venue_photo(
+    session: DatabaseSession,
+    media: Media,
+    venue: EditableVenue,
+    file: UploadedFile,
+    photo_id: Annotated[UUID | None, Query(alias="id")] = None,
+) -> EditorPhoto:
+    """Append a photo. `id` makes a retry idempotent. A 13th photo: 409, code `limit_reached`."""
+    return service.add_photo(session, media, venue=venue, photo_id=photo_id or uuid4(), file=file)
+
+
+@router.put("/venues/{venue_id}/photos/order")
+def reorder_venue_photos(
+    session: DatabaseSession, media: Media, venue: EditableVenue, body: PhotoOrder
+) -> EditorPhotoList:
+    photos = service.reorder_photos(session, venue=venue, photo_ids=body.photo_ids)
+    return EditorPhotoList(items=service.build_editor_photos(media, photos))
+
+
+@router.delete("/venues/{venue_id}/photos/{photo_id}", status_code=HTTPStatus.NO_CONTENT)
+def delete_venue_photo(
+    session: DatabaseSession, media: Media, venue: EditableVenue, photo_id: UUID
+) -> None:
+    service.delete_photo(session, media, venue=venue, photo_id=photo_id)

@@ -20,9 +20,13 @@ def get_venue_or_raise(session: Session, venue_id: UUID, *, include_hidden: bool
     return venue
 
 
+def is_venue_owner(session: Session, *, venue_id: UUID, user_id: UUID) -> bool:
+    return session.get(VenueOwner, (venue_id, user_id)) is not None
+
+
 def get_editable_venue(session: DatabaseSession, user: AuthenticatedUser, venue_id: UUID) -> Venue:
     venue = get_venue_or_raise(session, venue_id, include_hidden=user.is_moderator)
-    if not user.is_moderator and session.get(VenueOwner, (venue_id, user.id)) is None:
+    if not user.is_moderator and not is_venue_owner(session, venue_id=venue_id, user_id=user.id):
         raise ForbiddenError(f"user {user.id} does not own venue {venue_id}")
     return venue
 

@@ -9,6 +9,8 @@ from sqlmodel import Session, col, select
 from portico.core.clock import get_uk_today
 from portico.core.errors import NotFoundError
 from portico.core.tables import Visibility
+from portico.events.listings import get_upcoming_events
+from portico.features.service import get_current_features
 from portico.hours.service import get_hours_details
 from portico.media.renditions import Rendition
 from portico.media.store import MediaStore
@@ -55,9 +57,15 @@ def list_venue_pages(
     )
     photo_urls = get_photo_urls(session, media, venue_ids)
     hours_details = get_hours_details(session, venue_ids)
+    upcoming_events = get_upcoming_events(session, media, venue_ids)
+    features = get_current_features(session, venue_ids)
     return [
         VenueResponse(
-            **row._asdict(), photos=photo_urls[row.id], hours_details=hours_details.get(row.id)
+            **row._asdict(),
+            photos=photo_urls[row.id],
+            hours_details=hours_details.get(row.id),
+            upcoming_events=upcoming_events[row.id],
+            features=features[row.id] if row.verified else [],
         )
         for row in session.connection().execute(statement)
     ]

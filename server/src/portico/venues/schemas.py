@@ -5,6 +5,8 @@ from uuid import UUID
 from pydantic import Field
 
 from portico.core.schemas import ApiModel, ItemList, SearchText
+from portico.events.schemas import EventSummary
+from portico.features.schemas import FeatureResponse
 from portico.hours.schemas import HoursDetails, OpeningIntervalResponse
 from portico.places.schemas import RangeQuery
 from portico.venues.enums import Admission, Availability, Subject, VenueType
@@ -86,4 +88,8 @@ class VenueResponse(VenueSummary):
     hearing_loop: Availability
     blue_badge_parking: Availability
     hours_details: HoursDetails | None
+    upcoming_events: list[EventSummary]
+    """The first 20 current and upcoming events held at the venue, by start date."""
+    features: list[FeatureResponse]
+    """Tours and exhibitions that have not ended. Empty unless the venue is verified."""
     updated_at: datetime

@@ -1,0 +1,122 @@
+from io import BytesIO
+from uuid import uuid4
+
+import pytest
+from PIL import ExifTags, Image
+from sqlalchemy.exc import OperationalError
+from sqlmodel import Session
+
+from portico.venues.models import VenuePhoto
+from tests.support.factories import create_user, insert_row
+from tests.support.images import encode_image, upload_image
+
+MEBIBYTE = 1024 * 1024
+
+
+@pytest.fixture
+def photos_path(venue):
+    return f"/venues/{venue.id}/photos"
+
+
+def create_photo(session, venue, sort_index, **overrides):
+    photo = VenuePhoto(venue_id=venue.id, image_id=uuid4(), sort_index=sort_index, **overrides)
+    return str(insert_row(session, photo).id)
+
+
+def download_image(client, url):
+    return Image.open(BytesIO(client.get(url).content))
+
+
+def test_photo_is_served_upright(owner_client, photos_path):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    photo = upload_image(owner_client, photos_path, encode_image((400, 300), exif=exif)).json()
+
+    assert download_image(owner_client, photo["url"]).size == (300, 400)
+
+
+@pytest.mark.parametrize("rendition", ["hero", "card", "row"])
+def test_rendition_has_no_metadata(owner_client, photos_path, rendition):
+    exif = Image.Exif()
+    exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitudeRef: "N"}
+    photo = upload_image(owner_client, photos_path, encode_image(exif=exif)).json()
+
+    assert "exif" not in download_image(owner_client, photo["url"].replace("hero", rendition)).info
+
+
+@pytest.mark.parametrize(
+    ("create_content", "expected_code"),
+    [
+        (lambda: b"\x00\x00\x00\x18ftypheic" + bytes(100), "invalid_image"),
+        (lambda: encode_image((400, 300))[:-500], "invalid_image"),
+        (lambda: encode_image((5001, 5000), mode="1", image_format="PNG"), "too_many_pixels"),
+        (lambda: bytes(5 * MEBIBYTE + 1), "too_large"),
+        (lambda: bytes(12 * MEBIBYTE), "too_large"),
+    ],
+)
+def test_refused_upload_leaves_no_file(
+    owner_client, photos_path, count_stored_images, create_content, expected_code
+):
+    response = upload_image(owner_client, photos_path, create_content())
+
+    assert (response.json()["code"], count_stored_images()) == (expected_code, 0)
+
+
+def test_failed_commit_leaves_no_file(owner_client, photos_path, count_stored_images, monkeypatch):
+    def fail_commit(_session):
+        raise OperationalError("COMMIT", None, OSError())
+
+    monkeypatch.setattr(Session, "commit", fail_commit)
+
+    assert (upload_image(owner_client, photos_path).status_code, count_stored_images()) == (503, 0)
+
+
+def test_visitor_is_refused_before_the_file_is_decoded(client, session, sign_in, photos_path):
+    client.headers.update(sign_in(create_user(session)))
+
+    assert upload_image(client, photos_path, b"not an image").status_code == 403
+
+
+def test_retry_adds_no_photo(owner_client, photos_path, count_stored_images, send_concurrently):
+    photo_id = str(uuid4())
+
+    status_codes = send_concurrently(lambda _: upload_image(owner_client, photos_path, id=photo_id))
+
+    assert (status_codes, count_stored_images()) == ([201, 201, 201, 201], 1)
+
+
+def test_one_concurrent_upload_becomes_the_twelfth_photo(
+    owner_client, session, venue, photos_path, send_concurrently
+):
+    for index in range(11):
+        create_photo(session, venue, index)
+
+    status_codes = send_concurrently(lambda _: upload_image(owner_client, photos_path))
+
+    assert status_codes == [201, 409, 409, 409]
+
+
+def test_unlisted_photos_follow_the_reordered_ones(owner_client, session, venue, photos_path):
+    first, second, third = (create_photo(session, venue, index) for index in range(3))
+
+    owner_client.put(f"{photos_path}/order", json={"photoIds": [third]})
+
+    photos = owner_client.get(f"/venues/{venue.id}/editor").json()["photos"]
+    assert [photo["id"] for photo in photos] == [third, first, second]
+
+
+def test_hidden_photo_is_not_the_cover(owner_client, session, venue, photos_path):
+    create_photo(session, venue, 0, status="hidden")
+
+    photo = upload_image(owner_client, photos_path).json()
+
+    assert photo["isCover"] is True
+    assert owner_client.get(f"/venues/{venue.id}").json()["thumbnailUrl"] == photo["thumbnailUrl"]
+
+
+def test_deleting_a_photo_deletes_its_files(owner_client, photos_path, count_stored_images):
+    photo = upload_image(owner_client, photos_path).json()
+
+    response = owner_client.delete(f"{photos_path}/{photo['id']}")
+
+    assert (response.status_code, count_stored_images()) == (204, 0)
