@@ -4,6 +4,7 @@ from sqlmodel import Session, select
 from dev.database import quote_database_name
 from dev.seed.accounts import seed_accounts
 from dev.seed.demo_files import DemoImages
+from dev.seed.events import refresh_demo_dates, seed_events
 from dev.seed.gazetteer import seed_gazetteer
 from dev.seed.venues import seed_venues
 from dev.settings import DevSettings
@@ -33,5 +34,7 @@ def seed_demo_data(session: Session, media: MediaStore, settings: DevSettings) -
         seed_gazetteer(session)
         users = seed_accounts(session)
         seed_venues(session, images, users)
+        seed_events(session, media, images)
         session.commit()
+    refresh_demo_dates(session)
     refresh_all_opening_intervals(session)
