@@ -1,8 +1,9 @@
 from redis import Redis, RedisError
-from sqlalchemy import Engine, text
+from sqlalchemy import Engine, inspect, text
 from sqlalchemy.exc import OperationalError
 
 from portico.core.errors import ConfigurationError
+from portico.tables import metadata
 
 
 def check_database(engine: Engine) -> None:
@@ -19,6 +20,14 @@ def check_database(engine: Engine) -> None:
     if not has_postgis:
         raise ConfigurationError(
             "The server at DATABASE_URL has no PostGIS: install it, or name a server that has it."
+        )
+
+
+def check_schema(engine: Engine) -> None:
+    if missing_names := metadata.tables.keys() - inspect(engine).get_table_names():
+        raise ConfigurationError(
+            f"The database at DATABASE_URL has no table {min(missing_names)}:"
+            " run `alembic upgrade heads`."
         )
 
 
