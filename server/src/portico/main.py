@@ -2,6 +2,7 @@ from importlib.metadata import version
 
 from anyio import Semaphore
 from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
 
@@ -31,6 +32,8 @@ def create_app(context: Context) -> FastAPI:
     app.state.context = context
     app.state.connection_semaphore = Semaphore(context.settings.database_pool_size)
     app.add_middleware(BodyLimitMiddleware)
+    # Lists repeat their keys, so the fastest level already removes most of their size.
+    app.add_middleware(GZipMiddleware, minimum_size=4096, compresslevel=1)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

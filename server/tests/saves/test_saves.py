@@ -149,3 +149,10 @@ def test_query_count_is_constant_at_1000_saves(client, context, session, user, p
 
     assert count_queries(context.engine, lambda: client.get(path)) == expected_count
     assert len(client.get(path).json()["items"]) == 1000
+
+
+def test_long_list_is_compressed(client, session):
+    for _ in range(10):
+        post_save(client, create_venue(session))
+
+    assert client.get("/saves").headers["Content-Encoding"] == "gzip"
