@@ -19,19 +19,23 @@ class Principal(NamedTuple):
     user_session: UserSession
 
 
+def load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.from_secret(settings.session_secret.get_secret_value(), JWT_ALGORITHM)
+
+
 def create_session_token(session: Session, settings: Settings, *, user: User) -> str:
     user_session = UserSession(user_id=user.id, expires_at=get_utc_now() + SESSION_LIFETIME)
     session.add(user_session)
     session.commit()
     claims = {"sid": str(user_session.id), "exp": user_session.expires_at}
-    return jwt.encode(claims, settings.session_secret.get_secret_value(), JWT_ALGORITHM)
+    return jwt.encode(claims, load_signing_key(settings), JWT_ALGORITHM)
 
 
 def authenticate_token(session: Session, settings: Settings, *, token: str) -> Principal:
     try:
         claims = jwt.decode(
             token,
-            settings.session_secret.get_secret_value(),
+            load_signing_key(settings),
             algorithms=[JWT_ALGORITHM],
             options={"require": ["sid", "exp"]},
         )
