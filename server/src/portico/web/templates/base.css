@@ -73,6 +73,7 @@ h1 {
   font-weight: 900;
   line-height: 1.2;
   letter-spacing: -0.02em;
+  text-wrap: balance;
 }
 
 p,

@@ -17,7 +17,7 @@
   </header>
   <main>
     {% block cover %}
-    <svg class="cover" viewBox="0 0 400 180" fill="currentColor" aria-hidden="true">
+    <svg class="cover" viewBox="0 0 400 178" fill="currentColor" aria-hidden="true">
       <path d="M-18 180v-58a32 32 0 0 1 64 0v58zM354 180v-58a32 32 0 0 1 64 0v58z" opacity=".1"/>
       <path d="M60 180v-72a36 36 0 0 1 72 0v72zM268 180v-72a36 36 0 0 1 72 0v72z" opacity=".18"/>
       <path d="M146 180V86a54 54 0 0 1 108 0v94z" opacity=".3"/>
