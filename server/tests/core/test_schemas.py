@@ -1,7 +1,8 @@
 import pytest
+from pydantic import ValidationError
 
 from portico.core.errors import UserInputError
-from portico.core.schemas import normalize_https_url
+from portico.core.schemas import RequestModel, normalize_https_url
 
 
 @pytest.mark.parametrize(
@@ -28,3 +29,11 @@ def test_https_url_is_accepted_as_people_type_it(text, expected):
 def test_unsafe_or_malformed_url_is_refused(text):
     with pytest.raises(UserInputError):
         normalize_https_url(text)
+
+
+def test_nul_character_in_a_list_is_refused():
+    class TagRequest(RequestModel):
+        tags: list[str]
+
+    with pytest.raises(ValidationError, match="invisible characters"):
+        TagRequest(tags=["a\x00b"])

@@ -3,11 +3,13 @@ from sqlmodel import func, select
 
 from dev.database import create_temporary_database
 from dev.entry import create_dev_context
+from dev.seed.accounts import seed_accounts
 from dev.seed.run import seed_demo_data
 from dev.settings import DevSettings
 from portico.core.database import open_session
 from portico.core.errors import ConfigurationError
 from portico.venues.models import Venue
+from tests.support.accounts import post_password
 from tests.support.factories import create_user
 
 
@@ -27,3 +29,12 @@ def test_seed_refuses_unmarked_database_with_users(context, session, settings):
 
     with pytest.raises(ConfigurationError, match="DATABASE_URL has users"):
         seed_demo_data(session, context.media, settings)
+
+
+def test_demo_account_signs_in_with_its_password(client, session):
+    seed_accounts(session)
+    session.commit()
+
+    response = post_password(client, "moderator@example.com", "demo-moderator-password")
+
+    assert response.json()["user"]["role"] == "moderator"
