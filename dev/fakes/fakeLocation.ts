@@ -16,6 +16,7 @@ export function createFakeLocation(): FakeLocation {
       location.requestCount += 1;
       return currentResult;
     },
+    getLocationIfPermitted: async () => currentResult,
     setResult(result) {
       currentResult = result;
     },

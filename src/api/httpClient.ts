@@ -7,6 +7,9 @@ export function createHttpClient(baseUrl: string, adapter?: AxiosAdapter): Axios
     baseURL: baseUrl,
     adapter,
     timeout: REQUEST_TIMEOUT_MS,
+    // A captive portal's HTML page must fail the request, not become its data.
+    responseType: 'json',
+    transitional: {silentJSONParsing: false},
     // FastAPI reads a list as `type=a&type=b`, without brackets.
     paramsSerializer: {indexes: null},
   });

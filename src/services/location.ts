@@ -9,4 +9,6 @@ export type LocationResult =
 export interface LocationService {
   /** Requests the system permission if necessary. Never rejects. */
   getCurrentLocation(): Promise<LocationResult>;
+  /** Never prompts: a permission that is not granted yet gives no location. Never rejects. */
+  getLocationIfPermitted(): Promise<LocationResult>;
 }

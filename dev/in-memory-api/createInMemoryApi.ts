@@ -1,0 +1,85 @@
+import {
+  type AxiosAdapter,
+  AxiosError,
+  type AxiosResponse,
+  type InternalAxiosRequestConfig,
+} from 'axios';
+
+import {createDatabase, type Database, type ImageUriResolver} from './database';
+import {handlers} from './handlers';
+import {HttpError} from './HttpError';
+import {type ParsedRequest, parseRequest} from './parseRequest';
+import type {EndpointName, RequestContext} from './types';
+
+export const IN_MEMORY_BASE_URL = 'https://portico.example';
+
+/** `lostResponse` applies the request before it fails; `pending` never answers. */
+export type Fault = 'unreachable' | 'lostResponse' | 'pending' | {status: number; code: string};
+
+export interface InMemoryApi {
+  adapter: AxiosAdapter;
+  database: Database;
+  requests: ParsedRequest[];
+  /** Makes one endpoint, or every endpoint, fail. Null ends the fault. */
+  setFault(fault: Fault | null, endpointName?: EndpointName): void;
+}
+
+type UntypedHandler = (arg: unknown, context: RequestContext) => unknown;
+
+function createResponse(
+  config: InternalAxiosRequestConfig,
+  status: number,
+  body: unknown,
+): AxiosResponse {
+  return {config, status, statusText: '', headers: {}, data: JSON.stringify(body ?? null)};
+}
+
+function createNetworkError(config: InternalAxiosRequestConfig): AxiosError {
+  return new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+}
+
+/** A stand-in for the server, as an axios adapter, with the same routes and the demo data. */
+export function createInMemoryApi(
+  getImageUri: ImageUriResolver = fileName => `${IN_MEMORY_BASE_URL}/media/${fileName}`,
+): InMemoryApi {
+  const database = createDatabase(getImageUri);
+  const requests: ParsedRequest[] = [];
+  const faults = new Map<EndpointName | undefined, Fault | null>();
+
+  const adapter: AxiosAdapter = async config => {
+    const request = parseRequest(config);
+    const fault = faults.get(request.name) ?? faults.get(undefined) ?? null;
+    requests.push(request);
+    if (fault === 'pending') {
+      return new Promise(() => {});
+    }
+    if (fault === 'unreachable') {
+      throw createNetworkError(config);
+    }
+    try {
+      if (fault !== null && fault !== 'lostResponse') {
+        throw new HttpError(fault.status, fault.code);
+      }
+      const handleRequest = handlers[request.name] as UntypedHandler;
+      const result = handleRequest(request.arg, {database, sessionToken: request.sessionToken});
+      if (fault === 'lostResponse') {
+        throw createNetworkError(config);
+      }
+      return createResponse(config, request.successStatus, result);
+    } catch (error) {
+      if (!(error instanceof HttpError)) {
+        throw error;
+      }
+      const {status, code, message, fieldErrors} = error;
+      const response = createResponse(config, status, {code, message, fieldErrors});
+      throw new AxiosError(message, AxiosError.ERR_BAD_RESPONSE, config, null, response);
+    }
+  };
+
+  return {
+    adapter,
+    database,
+    requests,
+    setFault: (fault, endpointName) => faults.set(endpointName, fault),
+  };
+}

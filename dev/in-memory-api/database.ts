@@ -1,0 +1,14 @@
+import {createVenueRecords, type VenueRecord} from './records/venues';
+
+/** The mutable state of one in-memory API, which starts as the demo data. */
+export interface Database {
+  venues: VenueRecord[];
+}
+
+export type ImageUriResolver = (fileName: string) => string;
+
+export function createDatabase(getImageUri: ImageUriResolver): Database {
+  return {
+    venues: createVenueRecords(getImageUri),
+  };
+}

@@ -1,0 +1,77 @@
+import {act, render, screen, userEvent} from '@testing-library/react-native';
+
+import {createHttpClient} from '../../src/api/httpClient';
+import {App} from '../../src/App';
+import {type ActiveArea, persistedArea} from '../../src/features/area/areaSlice';
+import {writeSliceState} from '../../src/store/persistence';
+import {createFakeServices, type FakeServices} from '../fakes/createFakeServices';
+import {YORK_COORDINATES} from '../fakes/fakeLocation';
+import {
+  createInMemoryApi,
+  IN_MEMORY_BASE_URL,
+  type InMemoryApi,
+} from '../in-memory-api/createInMemoryApi';
+
+export const YORK_AREA: ActiveArea = {label: 'York', ...YORK_COORDINATES, radiusMiles: 5};
+
+/** A phone and its server. Its storage survives `restartApp`. */
+export interface TestEnvironment {
+  api: InMemoryApi;
+  services: FakeServices;
+}
+
+export function createTestEnvironment(): TestEnvironment {
+  const api = createInMemoryApi();
+  return {
+    api,
+    services: createFakeServices({httpClient: createHttpClient(IN_MEMORY_BASE_URL, api.adapter)}),
+  };
+}
+
+export async function advanceTime(durationMs: number): Promise<void> {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+interface LaunchOptions {
+  /** Null for a first run. */
+  area?: ActiveArea | null;
+  /** Runs before the app starts. */
+  arrange?: (environment: TestEnvironment) => unknown;
+}
+
+/** Renders the whole app, with its real store and navigator, on the in-memory API. */
+export async function launchApp({
+  area = YORK_AREA,
+  arrange,
+}: LaunchOptions = {}): Promise<TestEnvironment> {
+  const environment = createTestEnvironment();
+  await writeSliceState(environment.services.storage, persistedArea, {
+    activeArea: area,
+    followsDevice: false,
+  });
+  await arrange?.(environment);
+  await render(<App services={environment.services} />);
+  return environment;
+}
+
+export async function restartApp({services}: TestEnvironment): Promise<void> {
+  await screen.unmount();
+  await render(<App services={services} />);
+}
+
+export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
+  await userEvent.press(await screen.findByRole(role, {name}));
+}
+
+export async function openTab(name: string): Promise<void> {
+  await userEvent.press(await screen.findByTestId(`tab-${name}`));
+}
+
+export async function enterText(label: string, text: string): Promise<void> {
+  await userEvent.paste(await screen.findByLabelText(label), text);
+}
+
+/** The names in the mounted venue rows, in order. */
+export function listVenueNames(): unknown[] {
+  return screen.queryAllByTestId('venueName').map(element => element.children[0]);
+}

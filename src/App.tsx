@@ -1,0 +1,25 @@
+import type {ReactElement} from 'react';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+
+import {RootNavigator} from './navigation/RootNavigator';
+import {CrashBoundary} from './screens/shell/CrashBoundary';
+import type {Services} from './services/services';
+import {ServicesProvider} from './services/ServicesProvider';
+import {StoreProvider} from './store/StoreProvider';
+
+export function App({services}: {services: Services}): ReactElement {
+  return (
+    <ServicesProvider value={services}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <StoreProvider>
+            <CrashBoundary crashReporter={services.crashReporter}>
+              <RootNavigator />
+            </CrashBoundary>
+          </StoreProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </ServicesProvider>
+  );
+}

@@ -1,0 +1,60 @@
+import {isAxiosError} from 'axios';
+import {z} from 'zod';
+
+import type {ErrorResponse} from './generated';
+
+export interface ApiError extends ErrorResponse {
+  /** Null when no response arrived: no connection, an unreachable server or a timeout. */
+  status: number | null;
+  /** The same request can succeed later. */
+  isTransient: boolean;
+}
+
+const errorResponseSchema = z.object({
+  code: z.string(),
+  message: z.string(),
+  fieldErrors: z.record(z.string(), z.string()),
+});
+
+const USER_MESSAGES_BY_CODE: Record<string, string> = {
+  unreachable: 'We can’t reach Portico. Check your connection and try again.',
+  not_found: 'This has been removed or is no longer available.',
+  forbidden: 'Your account doesn’t have access to this.',
+  unauthenticated: 'Sign in to continue.',
+  outside_uk: 'Only UK places are covered.',
+  rate_limited: 'That’s too many tries for now. Wait a while and try again.',
+  too_large: 'That’s too large to send.',
+};
+const DEFAULT_USER_MESSAGE = 'Something went wrong on our side. Try again in a moment.';
+
+export function convertToApiError(error: unknown): ApiError {
+  if (!isAxiosError(error)) {
+    throw error;
+  }
+  const status = error.response?.status ?? null;
+  const body = errorResponseSchema.safeParse(error.response?.data);
+  if (status === null || !body.success) {
+    // A body in another format is from a proxy or a captive portal, not from the API.
+    return {
+      status: null,
+      code: 'unreachable',
+      message: error.message,
+      fieldErrors: {},
+      isTransient: true,
+    };
+  }
+  return {...body.data, status, isTransient: status === 429 || status >= 500};
+}
+
+export function isApiError(error: unknown): error is ApiError {
+  return typeof error === 'object' && error !== null && 'isTransient' in error;
+}
+
+/** Returns the text that the user sees for a failed request. */
+export function getErrorMessage(error: unknown): string {
+  if (!isApiError(error)) {
+    return DEFAULT_USER_MESSAGE;
+  }
+  const [firstFieldError] = Object.values(error.fieldErrors);
+  return USER_MESSAGES_BY_CODE[error.code] ?? firstFieldError ?? DEFAULT_USER_MESSAGE;
+}

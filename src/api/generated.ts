@@ -1,0 +1,1072 @@
+import {baseApi as api} from './baseApi';
+const injectedRtkApi = api.injectEndpoints({
+  endpoints: build => ({
+    requestMagicLink: build.mutation<RequestMagicLinkApiResponse, RequestMagicLinkApiArg>({
+      query: queryArg => ({
+        url: `/auth/magic-link`,
+        method: 'POST',
+        body: queryArg.magicLinkRequest,
+      }),
+    }),
+    inspectMagicLink: build.mutation<InspectMagicLinkApiResponse, InspectMagicLinkApiArg>({
+      query: queryArg => ({
+        url: `/auth/magic-link/inspect`,
+        method: 'POST',
+        body: queryArg.magicLinkToken,
+      }),
+    }),
+    verifyMagicLink: build.mutation<VerifyMagicLinkApiResponse, VerifyMagicLinkApiArg>({
+      query: queryArg => ({
+        url: `/auth/magic-link/verify`,
+        method: 'POST',
+        body: queryArg.magicLinkToken,
+      }),
+    }),
+    signInWithPassword: build.mutation<SignInWithPasswordApiResponse, SignInWithPasswordApiArg>({
+      query: queryArg => ({
+        url: `/auth/password`,
+        method: 'POST',
+        body: queryArg.passwordCredentials,
+      }),
+    }),
+    signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+      query: () => ({url: `/auth/sign-out`, method: 'POST'}),
+    }),
+    getMe: build.query<GetMeApiResponse, GetMeApiArg>({
+      query: () => ({url: `/me`}),
+    }),
+    deleteMe: build.mutation<DeleteMeApiResponse, DeleteMeApiArg>({
+      query: () => ({url: `/me`, method: 'DELETE'}),
+    }),
+    updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
+      query: queryArg => ({
+        url: `/me`,
+        method: 'PATCH',
+        body: queryArg.userUpdate,
+      }),
+    }),
+    setPassword: build.mutation<SetPasswordApiResponse, SetPasswordApiArg>({
+      query: queryArg => ({
+        url: `/me/password`,
+        method: 'PUT',
+        body: queryArg.passwordUpdate,
+      }),
+    }),
+    listAreas: build.query<ListAreasApiResponse, ListAreasApiArg>({
+      query: () => ({url: `/areas`}),
+    }),
+    createArea: build.mutation<CreateAreaApiResponse, CreateAreaApiArg>({
+      query: queryArg => ({
+        url: `/areas`,
+        method: 'POST',
+        body: queryArg.areaCreate,
+      }),
+    }),
+    deleteArea: build.mutation<DeleteAreaApiResponse, DeleteAreaApiArg>({
+      query: queryArg => ({
+        url: `/areas/${encodeURIComponent(String(queryArg.areaId))}`,
+        method: 'DELETE',
+      }),
+    }),
+    listOwnedVenues: build.query<ListOwnedVenuesApiResponse, ListOwnedVenuesApiArg>({
+      query: () => ({url: `/me/venues`}),
+    }),
+    createVenue: build.mutation<CreateVenueApiResponse, CreateVenueApiArg>({
+      query: queryArg => ({
+        url: `/venues`,
+        method: 'POST',
+        body: queryArg.venueCreate,
+      }),
+    }),
+    searchVenues: build.query<SearchVenuesApiResponse, SearchVenuesApiArg>({
+      query: queryArg => ({
+        url: `/venues`,
+        params: {
+          lat: queryArg.lat,
+          lng: queryArg.lng,
+          miles: queryArg.miles,
+          q: queryArg.q,
+          type: queryArg['type'],
+          subject: queryArg.subject,
+          open: queryArg.open,
+          openDate: queryArg.openDate,
+          freeAdmission: queryArg.freeAdmission,
+          stepFree: queryArg.stepFree,
+          sort: queryArg.sort,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    getVenueEditor: build.query<GetVenueEditorApiResponse, GetVenueEditorApiArg>({
+      query: queryArg => ({
+        url: `/venues/${encodeURIComponent(String(queryArg.venueId))}/editor`,
+      }),
+    }),
+    updateVenue: build.mutation<UpdateVenueApiResponse, UpdateVenueApiArg>({
+      query: queryArg => ({
+        url: `/venues/${encodeURIComponent(String(queryArg.venueId))}`,
+        method: 'PATCH',
+        body: queryArg.venueUpdate,
+      }),
+    }),
+    getVenue: build.query<GetVenueApiResponse, GetVenueApiArg>({
+      query: queryArg => ({
+        url: `/venues/${encodeURIComponent(String(queryArg.venueId))}`,
+      }),
+    }),
+    updateVenueHours: build.mutation<UpdateVenueHoursApiResponse, UpdateVenueHoursApiArg>({
+      query: queryArg => ({
+        url: `/venues/${encodeURIComponent(String(queryArg.venueId))}/hours`,
+        method: 'PUT',
+        body: queryArg.venueHoursUpdate,
+      }),
+    }),
+    listAreaEvents: build.query<ListAreaEventsApiResponse, ListAreaEventsApiArg>({
+      query: queryArg => ({
+        url: `/events`,
+        params: {
+          lat: queryArg.lat,
+          lng: queryArg.lng,
+          miles: queryArg.miles,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    listLatestEvents: build.query<ListLatestEventsApiResponse, ListLatestEventsApiArg>({
+      query: queryArg => ({
+        url: `/events/latest`,
+        params: {
+          lat: queryArg.lat,
+          lng: queryArg.lng,
+          miles: queryArg.miles,
+        },
+      }),
+    }),
+    getEvent: build.query<GetEventApiResponse, GetEventApiArg>({
+      query: queryArg => ({
+        url: `/events/${encodeURIComponent(String(queryArg.eventId))}`,
+      }),
+    }),
+    updateEvent: build.mutation<UpdateEventApiResponse, UpdateEventApiArg>({
+      query: queryArg => ({
+        url: `/events/${encodeURIComponent(String(queryArg.eventId))}`,
+        method: 'PATCH',
+        body: queryArg.eventUpdate,
+      }),
+    }),
+    createEvent: build.mutation<CreateEventApiResponse, CreateEventApiArg>({
+      query: queryArg => ({
+        url: `/venues/${encodeURIComponent(String(queryArg.venueId))}/events`,
+        method: 'POST',
+        body: queryArg.eventCreate,
+      }),
+    }),
+    cancelEvent: build.mutation<CancelEventApiResponse, CancelEventApiArg>({
+      query: queryArg => ({
+        url: `/events/${encodeURIComponent(String(queryArg.eventId))}/cancel`,
+        method: 'POST',
+      }),
+    }),
+    uploadEventImage: build.mutation<UploadEventImageApiResponse, UploadEventImageApiArg>({
+      query: queryArg => ({
+        url: `/events/${encodeURIComponent(String(queryArg.eventId))}/image`,
+        method: 'POST',
+        body: queryArg.bodyUploadEventImage,
+      }),
+    }),
+    deleteEventImage: build.mutation<DeleteEventImageApiResponse, DeleteEventImageApiArg>({
+      query: queryArg => ({
+        url: `/events/${encodeURIComponent(String(queryArg.eventId))}/image`,
+        method: 'DELETE',
+      }),
+    }),
+    createFeature: build.mutation<CreateFeatureApiResponse, CreateFeatureApiArg>({
+      query: queryArg => ({
+        url: `/venues/${encodeURIComponent(String(queryArg.venueId))}/features`,
+        method: 'POST',
+        body: queryArg.featureCreate,
+      }),
+    }),
+    updateFeature: build.mutation<UpdateFeatureApiResponse, UpdateFeatureApiArg>({
+      query: queryArg => ({
+        url: `/venues/${encodeURIComponent(String(queryArg.venueId))}/features/${encodeURIComponent(String(queryArg.featureId))}`,
+        method: 'PATCH',
+        body: queryArg.featureUpdate,
+      }),
+    }),
+    deleteFeature: build.mutation<DeleteFeatureApiResponse, DeleteFeatureApiArg>({
+      query: queryArg => ({
+        url: `/venues/${encodeURIComponent(String(queryArg.venueId))}/features/${encodeURIComponent(String(queryArg.featureId))}`,
+        method: 'DELETE',
+      }),
+    }),
+    createFeedback: build.mutation<CreateFeedbackApiResponse, CreateFeedbackApiArg>({
+      query: queryArg => ({
+        url: `/feedback`,
+        method: 'POST',
+        body: queryArg.feedbackCreate,
+      }),
+    }),
+    getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+      query: () => ({url: `/health`}),
+    }),
+    listOrganiserEvents: build.query<ListOrganiserEventsApiResponse, ListOrganiserEventsApiArg>({
+      query: queryArg => ({
+        url: `/organisers/${encodeURIComponent(String(queryArg.organiserId))}/events`,
+      }),
+    }),
+    createOrganiser: build.mutation<CreateOrganiserApiResponse, CreateOrganiserApiArg>({
+      query: queryArg => ({
+        url: `/venues/${encodeURIComponent(String(queryArg.venueId))}/organisers`,
+        method: 'POST',
+        body: queryArg.organiserCreate,
+      }),
+    }),
+    updateOrganiser: build.mutation<UpdateOrganiserApiResponse, UpdateOrganiserApiArg>({
+      query: queryArg => ({
+        url: `/venues/${encodeURIComponent(String(queryArg.venueId))}/organisers/${encodeURIComponent(String(queryArg.organiserId))}`,
+        method: 'PATCH',
+        body: queryArg.organiserUpdate,
+      }),
+    }),
+    deleteOrganiser: build.mutation<DeleteOrganiserApiResponse, DeleteOrganiserApiArg>({
+      query: queryArg => ({
+        url: `/venues/${encodeURIComponent(String(queryArg.venueId))}/organisers/${encodeURIComponent(String(queryArg.organiserId))}`,
+        method: 'DELETE',
+      }),
+    }),
+    uploadVenuePhoto: build.mutation<UploadVenuePhotoApiResponse, UploadVenuePhotoApiArg>({
+      query: queryArg => ({
+        url: `/venues/${encodeURIComponent(String(queryArg.venueId))}/photos`,
+        method: 'POST',
+        body: queryArg.bodyUploadVenuePhoto,
+        params: {
+          id: queryArg.id,
+        },
+      }),
+    }),
+    reorderVenuePhotos: build.mutation<ReorderVenuePhotosApiResponse, ReorderVenuePhotosApiArg>({
+      query: queryArg => ({
+        url: `/venues/${encodeURIComponent(String(queryArg.venueId))}/photos/order`,
+        method: 'PUT',
+        body: queryArg.photoOrder,
+      }),
+    }),
+    deleteVenuePhoto: build.mutation<DeleteVenuePhotoApiResponse, DeleteVenuePhotoApiArg>({
+      query: queryArg => ({
+        url: `/venues/${encodeURIComponent(String(queryArg.venueId))}/photos/${encodeURIComponent(String(queryArg.photoId))}`,
+        method: 'DELETE',
+      }),
+    }),
+    searchPlaces: build.query<SearchPlacesApiResponse, SearchPlacesApiArg>({
+      query: queryArg => ({
+        url: `/places`,
+        params: {
+          q: queryArg.q,
+        },
+      }),
+    }),
+    getNearestPlace: build.query<GetNearestPlaceApiResponse, GetNearestPlaceApiArg>({
+      query: queryArg => ({
+        url: `/places/nearest`,
+        params: {
+          lat: queryArg.lat,
+          lng: queryArg.lng,
+        },
+      }),
+    }),
+    listSaves: build.query<ListSavesApiResponse, ListSavesApiArg>({
+      query: () => ({url: `/saves`}),
+    }),
+    createSave: build.mutation<CreateSaveApiResponse, CreateSaveApiArg>({
+      query: queryArg => ({
+        url: `/saves`,
+        method: 'POST',
+        body: queryArg.saveTarget,
+      }),
+    }),
+    deleteSave: build.mutation<DeleteSaveApiResponse, DeleteSaveApiArg>({
+      query: queryArg => ({
+        url: `/saves`,
+        method: 'DELETE',
+        params: {
+          targetType: queryArg.targetType,
+          targetId: queryArg.targetId,
+        },
+      }),
+    }),
+    listSavedVenuePages: build.query<ListSavedVenuePagesApiResponse, ListSavedVenuePagesApiArg>({
+      query: () => ({url: `/saves/venue-pages`}),
+    }),
+    suggestVenues: build.query<SuggestVenuesApiResponse, SuggestVenuesApiArg>({
+      query: queryArg => ({
+        url: `/venues/suggestions`,
+        params: {
+          q: queryArg.q,
+        },
+      }),
+    }),
+  }),
+  overrideExisting: false,
+});
+export {injectedRtkApi as generatedApi};
+export type RequestMagicLinkApiResponse = /** status 202 Successful Response */ MagicLinkReceipt;
+export type RequestMagicLinkApiArg = {
+  magicLinkRequest: MagicLinkRequest;
+};
+export type InspectMagicLinkApiResponse = /** status 200 Successful Response */ MagicLinkAccount;
+export type InspectMagicLinkApiArg = {
+  magicLinkToken: MagicLinkToken;
+};
+export type VerifyMagicLinkApiResponse = /** status 200 Successful Response */ SessionResponse;
+export type VerifyMagicLinkApiArg = {
+  magicLinkToken: MagicLinkToken;
+};
+export type SignInWithPasswordApiResponse = /** status 200 Successful Response */ SessionResponse;
+export type SignInWithPasswordApiArg = {
+  passwordCredentials: PasswordCredentials;
+};
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = void;
+export type GetMeApiResponse = /** status 200 Successful Response */ UserResponse;
+export type GetMeApiArg = void;
+export type DeleteMeApiResponse = unknown;
+export type DeleteMeApiArg = void;
+export type UpdateMeApiResponse = /** status 200 Successful Response */ UserResponse;
+export type UpdateMeApiArg = {
+  userUpdate: UserUpdate;
+};
+export type SetPasswordApiResponse = unknown;
+export type SetPasswordApiArg = {
+  passwordUpdate: PasswordUpdate;
+};
+export type ListAreasApiResponse = /** status 200 Successful Response */ AreaList;
+export type ListAreasApiArg = void;
+export type CreateAreaApiResponse = /** status 201 Successful Response */ AreaResponse;
+export type CreateAreaApiArg = {
+  areaCreate: AreaCreate;
+};
+export type DeleteAreaApiResponse = unknown;
+export type DeleteAreaApiArg = {
+  areaId: string;
+};
+export type ListOwnedVenuesApiResponse = /** status 200 Successful Response */ VenueSummaryList;
+export type ListOwnedVenuesApiArg = void;
+export type CreateVenueApiResponse = /** status 201 Successful Response */ EditorVenue;
+export type CreateVenueApiArg = {
+  venueCreate: VenueCreate;
+};
+export type SearchVenuesApiResponse = /** status 200 Successful Response */ VenueSearchResponse;
+export type SearchVenuesApiArg = {
+  lat: number;
+  lng: number;
+  miles?: number;
+  /** Keeps the venues whose name contains every word. */
+  q?: string;
+  type?: VenueType[];
+  subject?: Subject[];
+  open?: OpenFilter;
+  /** Keeps the venues that open on this date, within the next year. */
+  openDate?: string | null;
+  freeAdmission?: boolean;
+  stepFree?: boolean;
+  sort?: VenueSort;
+  limit?: number;
+};
+export type GetVenueEditorApiResponse = /** status 200 Successful Response */ EditorVenue;
+export type GetVenueEditorApiArg = {
+  venueId: string;
+};
+export type UpdateVenueApiResponse = /** status 200 Successful Response */ EditorVenue;
+export type UpdateVenueApiArg = {
+  venueId: string;
+  venueUpdate: VenueUpdate;
+};
+export type GetVenueApiResponse = /** status 200 Successful Response */ VenueResponse;
+export type GetVenueApiArg = {
+  venueId: string;
+};
+export type UpdateVenueHoursApiResponse = /** status 200 Successful Response */ EditorVenue;
+export type UpdateVenueHoursApiArg = {
+  venueId: string;
+  venueHoursUpdate: VenueHoursUpdate;
+};
+export type ListAreaEventsApiResponse = /** status 200 Successful Response */ AreaEventList;
+export type ListAreaEventsApiArg = {
+  lat: number;
+  lng: number;
+  miles?: number;
+  limit?: number;
+};
+export type ListLatestEventsApiResponse = /** status 200 Successful Response */ EventSummaryList;
+export type ListLatestEventsApiArg = {
+  lat: number;
+  lng: number;
+  miles?: number;
+};
+export type GetEventApiResponse = /** status 200 Successful Response */ EventResponse;
+export type GetEventApiArg = {
+  eventId: string;
+};
+export type UpdateEventApiResponse = /** status 200 Successful Response */ EditorEvent;
+export type UpdateEventApiArg = {
+  eventId: string;
+  eventUpdate: EventUpdate;
+};
+export type CreateEventApiResponse = /** status 201 Successful Response */ EditorEvent;
+export type CreateEventApiArg = {
+  venueId: string;
+  eventCreate: EventCreate;
+};
+export type CancelEventApiResponse = /** status 200 Successful Response */ EditorEvent;
+export type CancelEventApiArg = {
+  eventId: string;
+};
+export type UploadEventImageApiResponse = /** status 200 Successful Response */ EditorEvent;
+export type UploadEventImageApiArg = {
+  eventId: string;
+  bodyUploadEventImage: BodyUploadEventImage;
+};
+export type DeleteEventImageApiResponse = /** status 200 Successful Response */ EditorEvent;
+export type DeleteEventImageApiArg = {
+  eventId: string;
+};
+export type CreateFeatureApiResponse = /** status 201 Successful Response */ EditorFeature;
+export type CreateFeatureApiArg = {
+  venueId: string;
+  featureCreate: FeatureCreate;
+};
+export type UpdateFeatureApiResponse = /** status 200 Successful Response */ EditorFeature;
+export type UpdateFeatureApiArg = {
+  featureId: string;
+  venueId: string;
+  featureUpdate: FeatureUpdate;
+};
+export type DeleteFeatureApiResponse = unknown;
+export type DeleteFeatureApiArg = {
+  featureId: string;
+  venueId: string;
+};
+export type CreateFeedbackApiResponse = /** status 201 Successful Response */ FeedbackReceipt;
+export type CreateFeedbackApiArg = {
+  feedbackCreate: FeedbackCreate;
+};
+export type GetHealthApiResponse = /** status 200 Successful Response */ HealthResponse;
+export type GetHealthApiArg = void;
+export type ListOrganiserEventsApiResponse = /** status 200 Successful Response */ EventSummaryList;
+export type ListOrganiserEventsApiArg = {
+  organiserId: string;
+};
+export type CreateOrganiserApiResponse = /** status 201 Successful Response */ EditorOrganiser;
+export type CreateOrganiserApiArg = {
+  venueId: string;
+  organiserCreate: OrganiserCreate;
+};
+export type UpdateOrganiserApiResponse = /** status 200 Successful Response */ EditorOrganiser;
+export type UpdateOrganiserApiArg = {
+  organiserId: string;
+  venueId: string;
+  organiserUpdate: OrganiserUpdate;
+};
+export type DeleteOrganiserApiResponse = unknown;
+export type DeleteOrganiserApiArg = {
+  organiserId: string;
+  venueId: string;
+};
+export type UploadVenuePhotoApiResponse = /** status 201 Successful Response */ EditorPhoto;
+export type UploadVenuePhotoApiArg = {
+  venueId: string;
+  id?: string | null;
+  bodyUploadVenuePhoto: BodyUploadVenuePhoto;
+};
+export type ReorderVenuePhotosApiResponse = /** status 200 Successful Response */ EditorPhotoList;
+export type ReorderVenuePhotosApiArg = {
+  venueId: string;
+  photoOrder: PhotoOrder;
+};
+export type DeleteVenuePhotoApiResponse = unknown;
+export type DeleteVenuePhotoApiArg = {
+  photoId: string;
+  venueId: string;
+};
+export type SearchPlacesApiResponse = /** status 200 Successful Response */ PlaceSearchResponse;
+export type SearchPlacesApiArg = {
+  q: string;
+};
+export type GetNearestPlaceApiResponse = /** status 200 Successful Response */ PlaceResponse;
+export type GetNearestPlaceApiArg = {
+  lat: number;
+  lng: number;
+};
+export type ListSavesApiResponse = /** status 200 Successful Response */ SaveList;
+export type ListSavesApiArg = void;
+export type CreateSaveApiResponse = /** status 201 Successful Response */ SaveResponse;
+export type CreateSaveApiArg = {
+  saveTarget: SaveTarget;
+};
+export type DeleteSaveApiResponse = unknown;
+export type DeleteSaveApiArg = {
+  targetType: SaveTargetType;
+  targetId: string;
+};
+export type ListSavedVenuePagesApiResponse = /** status 200 Successful Response */ VenuePageList;
+export type ListSavedVenuePagesApiArg = void;
+export type SuggestVenuesApiResponse = /** status 200 Successful Response */ VenueSummaryList;
+export type SuggestVenuesApiArg = {
+  q: string;
+};
+export type MagicLinkReceipt = {
+  expiresInMinutes: number;
+};
+export type ErrorResponse = {
+  code: string;
+  /** Technical text. The app chooses its own by `code`. */
+  message: string;
+  /** Text for the user, by dotted field path, such as `hours.0.close`. */
+  fieldErrors: {
+    [key: string]: string;
+  };
+};
+export type MagicLinkRequest = {
+  email: string;
+};
+export type MagicLinkAccount = {
+  email: string;
+};
+export type MagicLinkToken = {
+  token: string;
+};
+export type Role = 'visitor' | 'owner' | 'moderator';
+export type UserResponse = {
+  id: string;
+  email: string;
+  role: Role;
+  notificationsOn: boolean;
+  hasPassword: boolean;
+  ownedVenueIds: string[];
+  createdAt: string;
+};
+export type SessionResponse = {
+  token: string;
+  user: UserResponse;
+};
+export type PasswordCredentials = {
+  email: string;
+  password: string;
+};
+export type UserUpdate = {
+  notificationsOn: boolean;
+};
+export type PasswordUpdate = {
+  password: string;
+};
+export type AreaResponse = {
+  id: string;
+  label: string;
+  lat: number;
+  lng: number;
+  radiusMiles: number;
+  createdAt: string;
+};
+export type AreaList = {
+  items: AreaResponse[];
+};
+export type AreaCreate = {
+  lat: number;
+  lng: number;
+  /** Generated by the client, so that a retry creates no duplicate. */
+  id: string;
+  label: string;
+  radiusMiles: number;
+};
+export type VenueType = 'museum' | 'gallery' | 'historicHouse' | 'other';
+export type Subject =
+  | 'archaeology'
+  | 'art'
+  | 'belief'
+  | 'buildings'
+  | 'general'
+  | 'houses'
+  | 'industry'
+  | 'leisure'
+  | 'localHistory'
+  | 'maritime'
+  | 'military'
+  | 'nature'
+  | 'people'
+  | 'railways'
+  | 'ruralLife'
+  | 'science'
+  | 'transport';
+export type Admission = 'free' | 'paid' | 'unknown';
+export type OpeningIntervalResponse = {
+  date: string;
+  open: string;
+  close: string;
+};
+export type VenueSummary = {
+  id: string;
+  name: string;
+  type: VenueType;
+  subject: Subject;
+  town: string;
+  lat: number;
+  lng: number;
+  /** From the searched point, to one decimal. Null outside a search. */
+  distanceMiles: number | null;
+  verified: boolean;
+  isMajor: boolean;
+  isShop: boolean;
+  admission: Admission;
+  thumbnailUrl: string | null;
+  cardImageUrl: string | null;
+  hasOpeningHours: boolean;
+  /** Today, or the search's `openDate`. */
+  intervalsStartDate: string;
+  /** Covers `intervalsStartDate` and the next six days. */
+  openingIntervals: OpeningIntervalResponse[];
+  /** The first interval after `intervalsStartDate`. */
+  nextOpening: OpeningIntervalResponse | null;
+  isClosedForSeason: boolean;
+};
+export type VenueSummaryList = {
+  items: VenueSummary[];
+};
+export type Availability = 'yes' | 'no' | 'unknown';
+export type Visibility = 'active' | 'hidden';
+export type OpeningHours = {
+  /** 0 is Monday. */
+  weekday: number;
+  closedAllDay?: boolean;
+  open?: string | null;
+  close?: string | null;
+};
+export type Season = {
+  name?: string;
+  /** `MM-DD`, or `easter` for Good Friday. */
+  start: string | 'easter';
+  end: string;
+  hours: OpeningHours[];
+};
+export type DayHours = {
+  closed: boolean;
+  open?: string | null;
+  close?: string | null;
+};
+export type HoursException = {
+  closed: boolean;
+  open?: string | null;
+  close?: string | null;
+  date: string;
+  /** The last day of a range, included. Null for a single day. */
+  endDate?: string | null;
+};
+export type OpeningRules = {
+  hours: OpeningHours[];
+  seasons?: Season[];
+  /** Null keeps the usual hours on bank holidays. */
+  bankHolidays?: DayHours | null;
+  /** Where several cover a date, the shortest applies. */
+  exceptions?: HoursException[];
+  /** Minutes before closing. */
+  lastEntryMinutes?: number | null;
+};
+export type EditorPhoto = {
+  id: string;
+  url: string;
+  thumbnailUrl: string;
+  visibility: Visibility;
+  /** True for the first photo that is not hidden. */
+  isCover: boolean;
+};
+export type FeatureKind = 'tour' | 'exhibition';
+export type EditorFeature = {
+  id: string;
+  venueId: string;
+  kind: FeatureKind;
+  title: string;
+  description: string;
+  startDate: string | null;
+  endDate: string | null;
+  visibility: Visibility;
+  version: number;
+};
+export type EditorOrganiser = {
+  id: string;
+  name: string;
+  about: string;
+  website: string | null;
+  version: number;
+};
+export type EventStatus = 'scheduled' | 'cancelled';
+export type EditorEvent = {
+  id: string;
+  title: string;
+  thumbnailUrl: string | null;
+  cardImageUrl: string | null;
+  startDate: string;
+  endDate: string;
+  /** 0 is Monday. Null is every day of the range. */
+  weekdays: number[] | null;
+  dailyStart: string | null;
+  dailyEnd: string | null;
+  status: EventStatus;
+  /** Null for an event held elsewhere. */
+  venueId: string | null;
+  postedByVenueId: string;
+  /** The venue's name, or where an event held elsewhere is. */
+  locationText: string;
+  /** The posting venue's, for cover art. */
+  subject: Subject;
+  lat: number;
+  lng: number;
+  createdAt: string;
+  description: string;
+  /** The URL of the largest rendition. */
+  image: string | null;
+  bookingUrl: string | null;
+  organiserId: string;
+  visibility: Visibility;
+  version: number;
+};
+export type EditorVenue = {
+  id: string;
+  name: string;
+  type: VenueType;
+  subject: Subject;
+  description: string;
+  website: string | null;
+  address: string;
+  town: string;
+  postcode: string;
+  lat: number;
+  lng: number;
+  admission: Admission;
+  priceNote: string | null;
+  stepFree: Availability;
+  accessibleToilet: Availability;
+  hearingLoop: Availability;
+  blueBadgeParking: Availability;
+  status: Visibility;
+  /** Covers the details and the hours. */
+  version: number;
+  verified: boolean;
+  /** Null until an owner or a moderator has entered hours. */
+  openingRules: OpeningRules | null;
+  photos: EditorPhoto[];
+  features: EditorFeature[];
+  organisers: EditorOrganiser[];
+  /** By start date. Includes those that ended in the last 90 days. */
+  events: EditorEvent[];
+};
+export type VenueCreate = {
+  id: string;
+  name: string;
+  type: VenueType;
+  subject?: Subject;
+  description?: string;
+  website?: string | null;
+  address?: string;
+  town: string;
+  postcode?: string;
+  lat: number;
+  lng: number;
+  admission?: Admission;
+  priceNote?: string | null;
+  stepFree?: Availability;
+  accessibleToilet?: Availability;
+  hearingLoop?: Availability;
+  blueBadgeParking?: Availability;
+};
+export type VenueSearchResponse = {
+  items: VenueSummary[];
+  /** The number of matches before `limit`. */
+  totalCount: number;
+  /** The venues with no recorded hours that match every filter but `open` and `openDate`. */
+  unknownHoursCount: number;
+};
+export type OpenFilter = 'any' | 'now' | 'later';
+export type VenueSort = 'distance' | 'name';
+export type VenueUpdate = {
+  /** The `version` that the form loaded. If it is stale: 409, code `version_conflict`. */
+  expectedVersion?: number | null;
+  name?: string | null;
+  type?: VenueType | null;
+  subject?: Subject | null;
+  description?: string | null;
+  website?: string | null;
+  address?: string | null;
+  town?: string | null;
+  postcode?: string | null;
+  /** Sent together with `lng`. */
+  lat?: number | null;
+  lng?: number | null;
+  admission?: Admission | null;
+  priceNote?: string | null;
+  stepFree?: Availability | null;
+  accessibleToilet?: Availability | null;
+  hearingLoop?: Availability | null;
+  blueBadgeParking?: Availability | null;
+};
+export type HoursSource = 'owner' | 'moderator' | 'openStreetMap';
+export type HoursDetails = {
+  source: HoursSource;
+  updatedAt: string;
+  note: string | null;
+  lastEntryMinutes: number | null;
+};
+export type EventSummary = {
+  id: string;
+  title: string;
+  thumbnailUrl: string | null;
+  cardImageUrl: string | null;
+  startDate: string;
+  endDate: string;
+  /** 0 is Monday. Null is every day of the range. */
+  weekdays: number[] | null;
+  dailyStart: string | null;
+  dailyEnd: string | null;
+  status: EventStatus;
+  /** Null for an event held elsewhere. */
+  venueId: string | null;
+  postedByVenueId: string;
+  /** The venue's name, or where an event held elsewhere is. */
+  locationText: string;
+  /** The posting venue's, for cover art. */
+  subject: Subject;
+  lat: number;
+  lng: number;
+  createdAt: string;
+};
+export type FeatureResponse = {
+  id: string;
+  venueId: string;
+  kind: FeatureKind;
+  title: string;
+  description: string;
+  startDate: string | null;
+  endDate: string | null;
+};
+export type VenueResponse = {
+  id: string;
+  name: string;
+  type: VenueType;
+  subject: Subject;
+  town: string;
+  lat: number;
+  lng: number;
+  /** From the searched point, to one decimal. Null outside a search. */
+  distanceMiles: number | null;
+  verified: boolean;
+  isMajor: boolean;
+  isShop: boolean;
+  admission: Admission;
+  thumbnailUrl: string | null;
+  cardImageUrl: string | null;
+  hasOpeningHours: boolean;
+  /** Today, or the search's `openDate`. */
+  intervalsStartDate: string;
+  /** Covers `intervalsStartDate` and the next six days. */
+  openingIntervals: OpeningIntervalResponse[];
+  /** The first interval after `intervalsStartDate`. */
+  nextOpening: OpeningIntervalResponse | null;
+  isClosedForSeason: boolean;
+  description: string;
+  address: string;
+  postcode: string;
+  website: string | null;
+  photos: string[];
+  priceNote: string | null;
+  stepFree: Availability;
+  accessibleToilet: Availability;
+  hearingLoop: Availability;
+  blueBadgeParking: Availability;
+  hoursDetails: HoursDetails | null;
+  /** The first 20 current and upcoming events held at the venue, by start date. */
+  upcomingEvents: EventSummary[];
+  /** Tours and exhibitions that have not ended. Empty unless the venue is verified. */
+  features: FeatureResponse[];
+  updatedAt: string;
+};
+export type VenueHoursUpdate = {
+  /** The `version` that the form loaded. If it is stale: 409, code `version_conflict`. */
+  expectedVersion?: number | null;
+  hours: OpeningHours[];
+  seasons?: Season[];
+  /** Null keeps the usual hours on bank holidays. */
+  bankHolidays?: DayHours | null;
+  /** Where several cover a date, the shortest applies. */
+  exceptions?: HoursException[];
+  /** Minutes before closing. */
+  lastEntryMinutes?: number | null;
+};
+export type AreaEventList = {
+  items: EventSummary[];
+  /** The number of events in range before `limit`. */
+  totalCount: number;
+};
+export type EventSummaryList = {
+  items: EventSummary[];
+};
+export type OrganiserResponse = {
+  id: string;
+  name: string;
+  about: string;
+  website: string | null;
+};
+export type EventResponse = {
+  id: string;
+  title: string;
+  thumbnailUrl: string | null;
+  cardImageUrl: string | null;
+  startDate: string;
+  endDate: string;
+  /** 0 is Monday. Null is every day of the range. */
+  weekdays: number[] | null;
+  dailyStart: string | null;
+  dailyEnd: string | null;
+  status: EventStatus;
+  /** Null for an event held elsewhere. */
+  venueId: string | null;
+  postedByVenueId: string;
+  /** The venue's name, or where an event held elsewhere is. */
+  locationText: string;
+  /** The posting venue's, for cover art. */
+  subject: Subject;
+  lat: number;
+  lng: number;
+  createdAt: string;
+  description: string;
+  /** The URL of the largest rendition. */
+  image: string | null;
+  bookingUrl: string | null;
+  organiserId: string;
+  /** The venue's postal address on one line. Null for an event held elsewhere. */
+  address: string | null;
+  postedByVenueName: string;
+  organiser: OrganiserResponse;
+};
+export type EventUpdate = {
+  /** The `version` that the form loaded. If it is stale: 409, code `version_conflict`. */
+  expectedVersion?: number | null;
+  title?: string | null;
+  description?: string | null;
+  startDate?: string | null;
+  endDate?: string | null;
+  weekdays?: number[] | null;
+  dailyStart?: string | null;
+  dailyEnd?: string | null;
+  bookingUrl?: string | null;
+  organiserId?: string | null;
+  locationText?: string | null;
+  lat?: number | null;
+  lng?: number | null;
+};
+export type EventCreate = {
+  title: string;
+  description?: string;
+  startDate: string;
+  endDate: string;
+  /** 0 is Monday. Null is every day of the range. */
+  weekdays?: number[] | null;
+  dailyStart?: string | null;
+  dailyEnd?: string | null;
+  bookingUrl?: string | null;
+  /** Null is the venue itself. */
+  organiserId?: string | null;
+  /** With `lat` and `lng`, for an event held elsewhere. All three null is at the venue. */
+  locationText?: string | null;
+  lat?: number | null;
+  lng?: number | null;
+  id: string;
+  /** Copies the image of another event of this venue, for a duplicate. */
+  imageSourceEventId?: string | null;
+};
+export type BodyUploadEventImage = {
+  file: Blob;
+};
+export type FeatureCreate = {
+  /** Makes a retry idempotent. */
+  id?: string;
+  kind: FeatureKind;
+  title: string;
+  description?: string;
+  startDate?: string | null;
+  endDate?: string | null;
+};
+export type FeatureUpdate = {
+  /** The `version` that the form loaded. If it is stale: 409, code `version_conflict`. */
+  expectedVersion?: number | null;
+  kind?: FeatureKind | null;
+  title?: string | null;
+  description?: string | null;
+  startDate?: string | null;
+  endDate?: string | null;
+};
+export type FeedbackReceipt = {
+  id: string;
+};
+export type FeedbackCreate = {
+  text: string;
+  contactOk?: boolean;
+  /** Stored only for a signed-out sender who sets `contactOk`. */
+  email?: string | null;
+};
+export type HealthResponse = {
+  status: 'ok';
+};
+export type OrganiserCreate = {
+  id: string;
+  name: string;
+  about?: string;
+  website?: string | null;
+};
+export type OrganiserUpdate = {
+  /** The `version` that the form loaded. If it is stale: 409, code `version_conflict`. */
+  expectedVersion?: number | null;
+  name?: string | null;
+  about?: string | null;
+  website?: string | null;
+};
+export type BodyUploadVenuePhoto = {
+  file: Blob;
+};
+export type EditorPhotoList = {
+  items: EditorPhoto[];
+};
+export type PhotoOrder = {
+  /** These come first. Any other photo, such as a colleague's new one, follows in its order. */
+  photoIds: string[];
+};
+export type PlaceKind = 'place' | 'postcode' | 'district';
+export type PlaceResponse = {
+  label: string;
+  region: string;
+  kind: PlaceKind;
+  lat: number;
+  lng: number;
+};
+export type PlaceSearchResponse = {
+  items: PlaceResponse[];
+  /** The text names a place outside the UK. */
+  outsideUk: boolean;
+};
+export type SaveTargetType = 'venue' | 'event';
+export type SaveResponse = {
+  id: string;
+  targetType: SaveTargetType;
+  targetId: string;
+  createdAt: string;
+  venue: VenueSummary | null;
+  event: EventSummary | null;
+};
+export type SaveList = {
+  items: SaveResponse[];
+};
+export type SaveTarget = {
+  targetType: SaveTargetType;
+  targetId: string;
+};
+export type VenuePageList = {
+  items: VenueResponse[];
+};

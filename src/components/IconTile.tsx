@@ -1,0 +1,27 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import type {Tone} from '../theme/colors';
+import {useTheme} from '../theme/useTheme';
+import {Icon, type IconName} from './Icon';
+
+export const ICON_TILE_SIZE = 36;
+
+export function IconTile({icon, tone = 'accent'}: {icon: IconName; tone?: Tone}): ReactElement {
+  const {colors} = useTheme();
+  return (
+    <View style={[styles.tile, {backgroundColor: colors[`${tone}Tint`]}]}>
+      <Icon name={icon} color={tone} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    width: ICON_TILE_SIZE,
+    height: ICON_TILE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 10,
+  },
+});

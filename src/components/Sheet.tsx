@@ -1,0 +1,83 @@
+import type {ReactElement, ReactNode} from 'react';
+import {KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import Animated, {css, useReducedMotion} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {RADII, SPACING} from '../theme/tokens';
+import {createThemedStyles} from '../theme/useTheme';
+import {AppText} from './AppText';
+import {IconButton} from './IconButton';
+import {useScrollContentStyle} from './Screen';
+
+interface SheetProps {
+  title: string;
+  isVisible: boolean;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export function Sheet({title, isVisible, onClose, children}: SheetProps): ReactElement {
+  const styles = useStyles();
+  const contentStyle = useScrollContentStyle();
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={isMotionReduced ? 'none' : 'fade'}
+      aria-label={title}
+      visible={isVisible}
+      onRequestClose={onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.backdrop, {paddingTop: insets.top + SPACING.section}]}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Animated.View
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, !isMotionReduced && animations.enter]}>
+          <View style={styles.header}>
+            <AppText role="heading" variant="section" style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton icon="close" variant="plain" accessibilityLabel="Close" onPress={onClose} />
+          </View>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[contentStyle, styles.content]}>
+            {children}
+          </ScrollView>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const animations = css.create({
+  enter: {
+    animationName: {from: {transform: [{translateY: 120}]}},
+    animationDuration: '220ms',
+    animationTimingFunction: 'ease-out',
+  },
+});
+
+const useStyles = createThemedStyles(colors => ({
+  backdrop: {flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim},
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.sheet,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.gutter,
+    paddingRight: SPACING.sm,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.sm,
+  },
+  title: {flex: 1},
+  content: {gap: SPACING.md},
+}));

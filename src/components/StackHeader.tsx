@@ -1,0 +1,38 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {SIZES, SPACING} from '../theme/tokens';
+import {AppText} from './AppText';
+import {IconButton} from './IconButton';
+
+interface StackHeaderProps {
+  title: string;
+  trailing?: ReactNode;
+}
+
+export function StackHeader({title, trailing}: StackHeaderProps): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <View style={styles.header}>
+      <IconButton icon="chevron-left" accessibilityLabel="Back" onPress={navigation.goBack} />
+      <AppText role="heading" variant="rowTitle" numberOfLines={2} style={styles.title}>
+        {title}
+      </AppText>
+      <View style={styles.trailing}>{trailing}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.gutter,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.lg,
+  },
+  title: {flex: 1, fontSize: 18, lineHeight: 23, textAlign: 'center'},
+  trailing: {minWidth: SIZES.touchTarget},
+});

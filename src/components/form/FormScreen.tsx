@@ -1,0 +1,56 @@
+import type {ReactElement, ReactNode} from 'react';
+import {KeyboardAvoidingView, StyleSheet} from 'react-native';
+
+import {SPACING} from '../../theme/tokens';
+import {BottomBar} from '../BottomBar';
+import {Button} from '../Button';
+import {Notice} from '../Notice';
+import {Screen} from '../Screen';
+import {ScrollBody} from '../ScrollBody';
+import {StackHeader} from '../StackHeader';
+import {DiscardGuard} from './DiscardGuard';
+import type {FormSubmission} from './useFormSubmission';
+
+interface FormScreenProps {
+  title: string;
+  submitLabel: string;
+  submission: FormSubmission;
+  /** Stays in view below the header, such as segments or a step indicator. */
+  subheader?: ReactNode;
+  secondaryAction?: ReactNode;
+  children: ReactNode;
+}
+
+/** A form whose submit button and error stay above the keyboard, and whose edits are guarded. */
+export function FormScreen({
+  title,
+  submitLabel,
+  submission,
+  subheader,
+  secondaryAction,
+  children,
+}: FormScreenProps): ReactElement {
+  const {submitForm, isSubmitting, errorMessage, hasUnsavedChanges} = submission;
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.container}>
+      <Screen>
+        <StackHeader title={title} />
+        {subheader}
+        <ScrollBody gap={SPACING.lg}>{children}</ScrollBody>
+        {errorMessage !== undefined && (
+          <Notice tone="danger" message={errorMessage} style={styles.error} />
+        )}
+        <BottomBar>
+          {secondaryAction}
+          <Button label={submitLabel} isBusy={isSubmitting} onPress={submitForm} />
+        </BottomBar>
+        <DiscardGuard hasUnsavedChanges={hasUnsavedChanges} />
+      </Screen>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {flex: 1},
+  error: {marginHorizontal: SPACING.gutter, marginVertical: SPACING.sm},
+});

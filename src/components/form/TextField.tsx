@@ -1,0 +1,69 @@
+import type {ReactElement} from 'react';
+import {
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+  useController,
+} from 'react-hook-form';
+
+import {AppText} from '../AppText';
+import {InputBox, type InputBoxProps} from '../InputBox';
+import {FieldFrame} from './FieldFrame';
+
+/** The keyboard and autofill settings of each kind of text. */
+const INPUT_PROPS_BY_KIND = {
+  text: {},
+  email: {inputMode: 'email', autoComplete: 'email', autoCapitalize: 'none', autoCorrect: false},
+  url: {inputMode: 'url', autoCapitalize: 'none', autoCorrect: false},
+  phone: {inputMode: 'tel', autoComplete: 'tel'},
+  postcode: {autoComplete: 'postal-code', autoCapitalize: 'characters', autoCorrect: false},
+} as const satisfies Record<string, InputBoxProps>;
+
+type TextFieldProps<Values extends FieldValues, Output> = InputBoxProps & {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, string>;
+  label: string;
+  kind?: keyof typeof INPUT_PROPS_BY_KIND;
+  hint?: string;
+  /** Shows a counter. It counts code points, as the server does, and never truncates. */
+  characterLimit?: number;
+};
+
+export function TextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  kind = 'text',
+  hint,
+  characterLimit,
+  ...inputProps
+}: TextFieldProps<Values, Output>): ReactElement {
+  const {
+    field: {ref, value, onChange, onBlur},
+    fieldState,
+  } = useController({control, name});
+  const characterCount = [...value.trim()].length;
+  const counter = characterLimit !== undefined && (
+    <AppText variant="secondary" color={characterCount > characterLimit ? 'danger' : 'neutral'}>
+      {characterCount} / {characterLimit}
+    </AppText>
+  );
+  return (
+    <FieldFrame
+      label={label}
+      hint={hint}
+      errorMessage={fieldState.error?.message}
+      accessory={counter}>
+      <InputBox
+        ref={ref}
+        aria-label={label}
+        isInvalid={fieldState.invalid}
+        value={value}
+        onChangeText={onChange}
+        onBlur={onBlur}
+        {...INPUT_PROPS_BY_KIND[kind]}
+        {...inputProps}
+      />
+    </FieldFrame>
+  );
+}

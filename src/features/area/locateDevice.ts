@@ -1,0 +1,71 @@
+import {isApiError} from '../../api/apiError';
+import {generatedApi} from '../../api/generated';
+import type {Coordinates} from '../../services/location';
+import type {AppThunk} from '../../store/types';
+import {type AreaSelection, setDeviceArea} from './areaSlice';
+import {getDistanceMiles} from './distance';
+
+const FALLBACK_LABEL = 'Near you';
+const MIN_MOVE_MILES = 0.25;
+
+export type LocationProblem = 'denied' | 'unavailable' | 'outsideUk';
+
+/** Three decimals are about 100 m: enough for a search, too coarse to identify a home. */
+function roundCoordinates({lat, lng}: Coordinates): Coordinates {
+  return {lat: Number(lat.toFixed(3)), lng: Number(lng.toFixed(3))};
+}
+
+function fetchAreaAt(
+  point: Coordinates,
+): AppThunk<Promise<AreaSelection | 'outsideUk' | 'failed'>> {
+  return async dispatch => {
+    const {data, error} = await dispatch(
+      generatedApi.endpoints.getNearestPlace.initiate(point, {subscribe: false}),
+    );
+    if (data !== undefined) {
+      return {...point, label: data.label};
+    }
+    return isApiError(error) && error.code === 'outside_uk' ? 'outsideUk' : 'failed';
+  };
+}
+
+/** Moves the active area to the device, prompting if necessary. Resolves to null on success. */
+export function locateDevice(): AppThunk<Promise<LocationProblem | null>> {
+  return async (dispatch, _getState, {location}) => {
+    const result = await location.getCurrentLocation();
+    if (result.status !== 'located') {
+      return result.status;
+    }
+    const point = roundCoordinates(result.coordinates);
+    const area = await dispatch(fetchAreaAt(point));
+    if (area === 'outsideUk') {
+      return area;
+    }
+    dispatch(setDeviceArea(area === 'failed' ? {...point, label: FALLBACK_LABEL} : area));
+    return null;
+  };
+}
+
+/**
+ * Moves an area that follows the device, without a prompt. It stays when the server does not
+ * answer, because the cache holds results only for the current point.
+ */
+export function refreshDeviceArea(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, {location}) => {
+    const {activeArea, followsDevice} = getState().area;
+    if (activeArea === null || !followsDevice) {
+      return;
+    }
+    const result = await location.getLocationIfPermitted();
+    if (
+      result.status !== 'located' ||
+      getDistanceMiles(activeArea, result.coordinates) < MIN_MOVE_MILES
+    ) {
+      return;
+    }
+    const area = await dispatch(fetchAreaAt(roundCoordinates(result.coordinates)));
+    if (typeof area === 'object' && getState().area.followsDevice) {
+      dispatch(setDeviceArea(area));
+    }
+  };
+}

@@ -1,0 +1,35 @@
+import type {OpeningIntervalResponse, VenueResponse, VenueSummary} from '../../api/generated';
+import {formatTime, formatTimeRange} from '../time/formatters';
+import {addDaysToDate, convertToMinutes, convertToTime, type UkDateTime} from '../time/ukTime';
+
+const COVERED_DAY_COUNT = 7;
+
+type WeekHours = Pick<VenueSummary, 'intervalsStartDate' | 'openingIntervals'>;
+
+export function listCoveredDates({intervalsStartDate}: WeekHours): string[] {
+  return Array.from({length: COVERED_DAY_COUNT}, (_, index) =>
+    addDaysToDate(intervalsStartDate, index),
+  );
+}
+
+export function getIntervalsOn(venue: WeekHours, date: string): OpeningIntervalResponse[] {
+  return venue.openingIntervals.filter(interval => interval.date === date);
+}
+
+/** Returns one line for each of the day's intervals, or "Closed". */
+export function formatDayHours(venue: WeekHours, date: string): string[] {
+  const lines = getIntervalsOn(venue, date).map(({open, close}) => formatTimeRange(open, close));
+  return lines.length > 0 ? lines : ['Closed'];
+}
+
+/** "Last entry 4.30pm", for today's current or next interval. */
+export function formatLastEntry(venue: VenueResponse, now: UkDateTime): string | null {
+  const interval = getIntervalsOn(venue, now.date).find(({close}) => close > now.time);
+  const minutesBeforeClose = venue.hoursDetails?.lastEntryMinutes;
+  if (interval === undefined || !minutesBeforeClose) {
+    return null;
+  }
+  const lastEntryMinutes = convertToMinutes(interval.close) - minutesBeforeClose;
+  const isAfterOpening = lastEntryMinutes >= convertToMinutes(interval.open);
+  return isAfterOpening ? `Last entry ${formatTime(convertToTime(lastEntryMinutes))}` : null;
+}

@@ -1,0 +1,24 @@
+import {createSlice, type PayloadAction, type UnknownAction} from '@reduxjs/toolkit';
+
+export interface Toast {
+  message: string;
+  /** Dispatched when the user presses Undo. */
+  undoAction?: UnknownAction;
+}
+
+const initialState: {current: Toast | null} = {current: null};
+
+export const toastSlice = createSlice({
+  name: 'toast',
+  initialState,
+  reducers: {
+    showToast(state, {payload: toast}: PayloadAction<Toast>) {
+      state.current = toast;
+    },
+    dismissToast: () => initialState,
+  },
+  selectors: {selectToast: state => state.current},
+});
+
+export const {showToast, dismissToast} = toastSlice.actions;
+export const {selectToast} = toastSlice.selectors;

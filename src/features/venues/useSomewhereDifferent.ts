@@ -1,0 +1,38 @@
+import {useState} from 'react';
+
+import type {VenueSummary} from '../../api/generated';
+import {useAppSelector} from '../../store/hooks';
+import {filterRecentViews, selectVenueViews, type VenueView} from './viewedVenuesSlice';
+
+export function listSuggestionCandidates(
+  venues: readonly VenueSummary[],
+  views: readonly VenueView[],
+  timestamp: number,
+): VenueSummary[] {
+  const viewedIds = new Set(filterRecentViews(views, timestamp).map(view => view.venueId));
+  return venues.filter(venue => !viewedIds.has(venue.id) && (venue.verified || !venue.isShop));
+}
+
+interface SomewhereDifferent {
+  venue: VenueSummary | undefined;
+  /** Undefined when there is no other candidate. */
+  pickAnother: (() => void) | undefined;
+}
+
+/** Picks a random venue that the user has not viewed in the last 30 days. */
+export function useSomewhereDifferent(venues: readonly VenueSummary[]): SomewhereDifferent {
+  const views = useAppSelector(selectVenueViews);
+  const [mountedAt] = useState(Date.now);
+  const [position, setPosition] = useState(() => Math.floor(Math.random() * 1_000_000));
+  const candidates = listSuggestionCandidates(venues, views, mountedAt);
+
+  function pickAnother(): void {
+    const step = 1 + Math.floor(Math.random() * (candidates.length - 1));
+    setPosition(position + step);
+  }
+
+  return {
+    venue: candidates[position % candidates.length],
+    pickAnother: candidates.length > 1 ? pickAnother : undefined,
+  };
+}

@@ -1,0 +1,32 @@
+import {skipToken} from '@reduxjs/toolkit/query';
+
+import type {SearchVenuesApiArg} from '../../api/generated';
+import {MAX_RADIUS_MILES} from '../area/areaSlice';
+import {venuesApi} from './venuesApi';
+
+const FEW_RESULTS_COUNT = 5;
+const RADIUS_STEPS_MILES = [5, 20, MAX_RADIUS_MILES];
+
+export type RangeSearch = SearchVenuesApiArg & {miles: number};
+
+export interface WiderRange {
+  miles: number;
+  extraCount: number;
+}
+
+function useMatchCount(search: RangeSearch, miles: number | undefined): number | undefined {
+  const arg = miles === undefined ? skipToken : {...search, miles, limit: 1};
+  return venuesApi.useSearchVenuesQuery(arg).currentData?.totalCount;
+}
+
+/** For a search with few results, finds a wider range that has more: the next step, or the widest. */
+export function useWiderRange(search: RangeSearch, resultCount: number): WiderRange | null {
+  const nextMiles =
+    resultCount < FEW_RESULTS_COUNT
+      ? RADIUS_STEPS_MILES.find(miles => miles > search.miles)
+      : undefined;
+  const nextCount = useMatchCount(search, nextMiles);
+  const miles = nextCount === resultCount ? MAX_RADIUS_MILES : nextMiles;
+  const extraCount = (useMatchCount(search, miles) ?? 0) - resultCount;
+  return miles !== undefined && extraCount > 0 ? {miles, extraCount} : null;
+}

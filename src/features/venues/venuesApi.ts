@@ -1,0 +1,32 @@
+import type {SkipToken} from '@reduxjs/toolkit/query';
+
+import {
+  generatedApi,
+  type SearchVenuesApiArg,
+  type VenueResponse,
+  type VenueSearchResponse,
+} from '../../api/generated';
+import type {QueryState} from '../../api/queryState';
+import {useCachedQueryState} from '../offline/useCachedQueryState';
+
+export const venuesApi = generatedApi.enhanceEndpoints({
+  endpoints: {
+    getVenue: {providesTags: ['Venue']},
+    searchVenues: {providesTags: ['Venue']},
+    suggestVenues: {providesTags: ['Venue']},
+  },
+});
+
+export function useVenueSearch(
+  arg: SearchVenuesApiArg | SkipToken,
+): QueryState<VenueSearchResponse> {
+  return useCachedQueryState(venuesApi.useSearchVenuesQuery(arg), {
+    endpointName: 'searchVenues',
+    arg,
+  });
+}
+
+export function useVenue(venueId: string): QueryState<VenueResponse> {
+  const arg = {venueId};
+  return useCachedQueryState(venuesApi.useGetVenueQuery(arg), {endpointName: 'getVenue', arg});
+}

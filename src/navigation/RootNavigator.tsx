@@ -1,0 +1,51 @@
+import {DefaultTheme, NavigationContainer, type Theme} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {type ReactElement, useMemo} from 'react';
+import {StatusBar} from 'react-native';
+
+import {AreaPickerScreen} from '../screens/area/AreaPickerScreen';
+import {AboutScreen} from '../screens/settings/AboutScreen';
+import {ToastHost} from '../screens/shell/ToastHost';
+import {VenueScreen} from '../screens/venue/VenueScreen';
+import {useServices} from '../services/ServicesProvider';
+import {useTheme} from '../theme/useTheme';
+import {createLinkingOptions} from './linking';
+import type {StackRoutes} from './routes';
+import {TabNavigator} from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+function useNavigationTheme(): Theme {
+  const {colors, colorScheme} = useTheme();
+  return {
+    ...DefaultTheme,
+    dark: colorScheme === 'dark',
+    colors: {
+      primary: colors.accent,
+      background: colors.page,
+      card: colors.card,
+      text: colors.text,
+      border: colors.border,
+      notification: colors.accentFill,
+    },
+  };
+}
+
+/** One stack over the tabs, so that detail screens cover the tab bar. */
+export function RootNavigator(): ReactElement {
+  const services = useServices();
+  const linking = useMemo(() => createLinkingOptions(services), [services]);
+  const theme = useNavigationTheme();
+  return (
+    <NavigationContainer linking={linking} theme={theme}>
+      <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
+      <Stack.Navigator screenOptions={{headerShown: false}}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="AreaPicker" component={AreaPickerScreen} />
+        <Stack.Screen name="Venue" component={VenueScreen} />
+      </Stack.Navigator>
+      <ToastHost />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,70 @@
+import {
+  type BottomTabNavigationOptions,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+import type {ReactElement} from 'react';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {Icon, type IconName} from '../components/Icon';
+import {DiscoverScreen} from '../screens/discover/DiscoverScreen';
+import {SearchScreen} from '../screens/search/SearchScreen';
+import {SettingsScreen} from '../screens/settings/SettingsScreen';
+import {SIZES} from '../theme/tokens';
+import {createThemedStyles, useTheme} from '../theme/useTheme';
+import type {TabRoutes} from './routes';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+function createIconOptions(
+  activeIcon: IconName,
+  inactiveIcon: IconName,
+): BottomTabNavigationOptions {
+  return {
+    tabBarIcon: ({focused}) => (
+      <Icon
+        name={focused ? activeIcon : inactiveIcon}
+        size={26}
+        color={focused ? 'accent' : 'neutral'}
+      />
+    ),
+  };
+}
+
+export function TabNavigator(): ReactElement {
+  const styles = useStyles();
+  const {colors} = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={({route}) => ({
+        headerShown: false,
+        tabBarButtonTestID: `tab-${route.name}`,
+        tabBarActiveTintColor: colors.accent,
+        tabBarInactiveTintColor: colors.neutral,
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: styles.label,
+        tabBarStyle: [styles.bar, {height: SIZES.tabBar + insets.bottom}],
+      })}>
+      <Tab.Screen
+        name="Discover"
+        component={DiscoverScreen}
+        options={createIconOptions('compass', 'compass-outline')}
+      />
+      <Tab.Screen
+        name="Search"
+        component={SearchScreen}
+        options={createIconOptions('magnify', 'magnify')}
+      />
+      <Tab.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={createIconOptions('cog', 'cog-outline')}
+      />
+    </Tab.Navigator>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  bar: {paddingTop: 2, borderTopColor: colors.border, backgroundColor: colors.page},
+  label: {fontSize: 11, fontWeight: '700'},
+}));

@@ -1,0 +1,24 @@
+import {type NavigatorScreenParams, useNavigation} from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+import type {LocationProblem} from '../features/area/locateDevice';
+
+export type TabRoutes = {
+  Discover: undefined;
+  Search: undefined;
+  Settings: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  About: undefined;
+  AreaPicker: {locationProblem: LocationProblem} | undefined;
+  Venue: {venueId: string};
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+export const useAppNavigation = useNavigation<NativeStackNavigationProp<StackRoutes>>;

@@ -1,0 +1,75 @@
+import {type ReactElement, useState} from 'react';
+import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
+
+import {Button} from '../../components/Button';
+import {Screen} from '../../components/Screen';
+import {ScrollBody} from '../../components/ScrollBody';
+import {SearchField} from '../../components/SearchField';
+import {StackHeader} from '../../components/StackHeader';
+import {type AreaSelection, setActiveArea} from '../../features/area/areaSlice';
+import {useDeviceLocator} from '../../features/area/useDeviceLocator';
+import {MAJOR_CITIES} from '../../features/places/majorCities';
+import {usePlaceSearch} from '../../features/places/usePlaceSearch';
+import type {ScreenProps} from '../../navigation/routes';
+import {useAppDispatch} from '../../store/hooks';
+import {SPACING} from '../../theme/tokens';
+import {LocationProblemNotice} from './LocationProblemNotice';
+import {PlaceList} from './PlaceList';
+import {PlaceResults} from './PlaceResults';
+
+export function AreaPickerScreen({navigation, route}: ScreenProps<'AreaPicker'>): ReactElement {
+  const dispatch = useAppDispatch();
+  const {isLocating, moveAreaToDevice} = useDeviceLocator();
+  const [text, setText] = useState('');
+  const placeQuery = usePlaceSearch(text);
+  const [locationProblem, setLocationProblem] = useState(route.params?.locationProblem ?? null);
+
+  function selectArea(area: AreaSelection): void {
+    dispatch(setActiveArea(area));
+    navigation.goBack();
+  }
+
+  async function selectDeviceArea(): Promise<void> {
+    const problem = await moveAreaToDevice();
+    setLocationProblem(problem);
+    if (problem === null && navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.container}>
+      <Screen>
+        <StackHeader title="Choose an area" />
+        <View style={styles.controls}>
+          {locationProblem && <LocationProblemNotice problem={locationProblem} />}
+          <SearchField
+            autoFocus
+            placeholder="Town, city or postcode"
+            value={text}
+            onChangeText={setText}
+          />
+          <Button
+            label="Use my location"
+            icon="crosshairs-gps"
+            variant="secondary"
+            isBusy={isLocating}
+            onPress={selectDeviceArea}
+          />
+        </View>
+        {text.trim() === '' ? (
+          <ScrollBody>
+            <PlaceList title="Popular cities" places={MAJOR_CITIES} onSelect={selectArea} />
+          </ScrollBody>
+        ) : (
+          <PlaceResults query={placeQuery} onSelect={selectArea} />
+        )}
+      </Screen>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {flex: 1},
+  controls: {gap: SPACING.md, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.xs},
+});

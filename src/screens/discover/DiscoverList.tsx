@@ -1,0 +1,63 @@
+import {FlashList} from '@shopify/flash-list';
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+
+import {QueryView} from '../../components/QueryView';
+import {useScrollContentStyle} from '../../components/Screen';
+import {SectionHeader} from '../../components/SectionHeader';
+import {RowSeparator} from '../../components/ThumbnailRow';
+import {useRefreshControl} from '../../components/useRefreshControl';
+import {type ActiveArea, getRangeParameters} from '../../features/area/areaSlice';
+import {useVenueSearch} from '../../features/venues/venuesApi';
+import {useAppNavigation} from '../../navigation/routes';
+import {SPACING} from '../../theme/tokens';
+import {VenueListItem} from '../venue/VenueListItem';
+import {WiderRangeButton} from '../venue/WiderRangeButton';
+import {DiscoverEmptyState} from './DiscoverEmptyState';
+import {DiscoverSkeleton} from './DiscoverSkeleton';
+import {HighlightsSection} from './HighlightsSection';
+import {SomewhereDifferentCard} from './SomewhereDifferentCard';
+
+export function DiscoverList({area}: {area: ActiveArea}): ReactElement {
+  const navigation = useAppNavigation();
+  const contentStyle = useScrollContentStyle();
+  const search = getRangeParameters(area);
+  const query = useVenueSearch(search);
+  const refreshControl = useRefreshControl(query.refetch);
+
+  return (
+    <QueryView
+      query={query}
+      skeleton={<DiscoverSkeleton />}
+      empty={{isEmpty: ({items}) => items.length === 0, view: <DiscoverEmptyState area={area} />}}>
+      {({items: venues}) => (
+        <FlashList
+          data={venues}
+          keyExtractor={venue => venue.id}
+          renderItem={({item}) => <VenueListItem venue={item} />}
+          ItemSeparatorComponent={RowSeparator}
+          ListHeaderComponent={
+            <>
+              <SomewhereDifferentCard venues={venues} />
+              <HighlightsSection venues={venues} />
+              <SectionHeader
+                title="Nearby"
+                onSeeAll={() => navigation.navigate('Tabs', {screen: 'Search'})}
+              />
+            </>
+          }
+          ListFooterComponent={
+            <WiderRangeButton search={search} resultCount={venues.length} style={styles.footer} />
+          }
+          maintainVisibleContentPosition={{disabled: true}}
+          contentContainerStyle={contentStyle}
+          refreshControl={refreshControl}
+        />
+      )}
+    </QueryView>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {marginTop: SPACING.lg},
+});

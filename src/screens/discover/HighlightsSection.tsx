@@ -1,0 +1,42 @@
+import type {ReactElement} from 'react';
+
+import type {VenueSummary} from '../../api/generated';
+import {ArchCard} from '../../components/ArchCard';
+import {HorizontalList} from '../../components/HorizontalList';
+import {SectionHeader} from '../../components/SectionHeader';
+import {formatDistanceOrTown, joinDetails, SUBJECT_LABELS} from '../../features/venues/labels';
+import {useAppNavigation} from '../../navigation/routes';
+
+const MAX_HIGHLIGHT_COUNT = 12;
+
+export function HighlightsSection({
+  venues,
+}: {
+  venues: readonly VenueSummary[];
+}): ReactElement | null {
+  const navigation = useAppNavigation();
+  const highlights = venues.filter(venue => venue.isMajor).slice(0, MAX_HIGHLIGHT_COUNT);
+  if (highlights.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <SectionHeader title="Highlights" />
+      <HorizontalList>
+        {highlights.map(venue => (
+          <ArchCard
+            key={venue.id}
+            cover={{id: venue.id, subject: venue.subject, url: venue.cardImageUrl}}
+            overline={SUBJECT_LABELS[venue.subject]}
+            title={venue.name}
+            subtitle={joinDetails(
+              formatDistanceOrTown(venue),
+              venue.admission === 'free' && 'Free',
+            )}
+            onPress={() => navigation.navigate('Venue', {venueId: venue.id})}
+          />
+        ))}
+      </HorizontalList>
+    </>
+  );
+}

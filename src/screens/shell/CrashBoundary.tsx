@@ -1,0 +1,32 @@
+import {Component, type ReactNode} from 'react';
+
+import type {CrashReporter} from '../../services/crashReporter';
+import {RecoveryScreen} from './RecoveryScreen';
+
+interface CrashBoundaryProps {
+  crashReporter: CrashReporter;
+  children: ReactNode;
+}
+
+interface CrashBoundaryState {
+  hasCrashed: boolean;
+}
+
+export class CrashBoundary extends Component<CrashBoundaryProps, CrashBoundaryState> {
+  override state: CrashBoundaryState = {hasCrashed: false};
+
+  static getDerivedStateFromError(): CrashBoundaryState {
+    return {hasCrashed: true};
+  }
+
+  override componentDidCatch(error: unknown): void {
+    this.props.crashReporter.captureError(error);
+  }
+
+  override render(): ReactNode {
+    if (this.state.hasCrashed) {
+      return <RecoveryScreen onRestart={() => this.setState({hasCrashed: false})} />;
+    }
+    return this.props.children;
+  }
+}

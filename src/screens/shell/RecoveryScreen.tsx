@@ -1,0 +1,30 @@
+import type {ReactElement} from 'react';
+
+import {baseApi} from '../../api/baseApi';
+import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
+import {Screen} from '../../components/Screen';
+import {clearCacheEntries} from '../../features/offline/cacheIndexSlice';
+import {useAppDispatch} from '../../store/hooks';
+
+export function RecoveryScreen({onRestart}: {onRestart: () => void}): ReactElement {
+  const dispatch = useAppDispatch();
+
+  // A cached response can be the cause, and would crash the restarted screens again.
+  function restartWithoutCache(): void {
+    dispatch(clearCacheEntries());
+    dispatch(baseApi.util.resetApiState());
+    onRestart();
+  }
+
+  return (
+    <Screen>
+      <EmptyState
+        icon="lifebuoy"
+        title="Something went wrong"
+        message="Portico hit a problem. Everything you’ve saved is safe.">
+        <Button label="Start again" icon="refresh" onPress={restartWithoutCache} />
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import type {HoursDetails, HoursSource, VenueResponse} from '../../api/generated';
+import {AppText} from '../../components/AppText';
+import {ICON_TILE_SIZE} from '../../components/IconTile';
+import {formatDayHours, listCoveredDates} from '../../features/hours/weekHours';
+import {formatDate} from '../../features/time/formatters';
+import {getUkDateTime} from '../../features/time/ukTime';
+import {SPACING} from '../../theme/tokens';
+
+const SOURCE_LABELS: Record<HoursSource, string> = {
+  owner: 'the venue',
+  moderator: 'Portico',
+  openStreetMap: 'OpenStreetMap',
+};
+
+const TODAY_TEXT = {variant: 'label', color: 'text'} as const;
+const OTHER_DAY_TEXT = {variant: 'body', color: 'neutral'} as const;
+
+function formatProvenance({source, updatedAt}: HoursDetails): string {
+  const {date} = getUkDateTime(Date.parse(updatedAt));
+  return `From ${SOURCE_LABELS[source]} · updated ${formatDate(date, 'd MMM yyyy')}`;
+}
+
+export function WeekTable({venue, today}: {venue: VenueResponse; today: string}): ReactElement {
+  const dates = listCoveredDates(venue).filter(date => date >= today);
+  return (
+    <View style={styles.table}>
+      {dates.map(date => {
+        const textProps = date === today ? TODAY_TEXT : OTHER_DAY_TEXT;
+        return (
+          <View key={date} accessible style={styles.day}>
+            <AppText {...textProps}>{date === today ? 'Today' : formatDate(date, 'EEEE')}</AppText>
+            <AppText {...textProps} style={styles.hours}>
+              {formatDayHours(venue, date).join('\n')}
+            </AppText>
+          </View>
+        );
+      })}
+      {venue.hoursDetails && (
+        <View style={styles.footer}>
+          {venue.hoursDetails.note !== null && (
+            <AppText variant="secondary">{venue.hoursDetails.note}</AppText>
+          )}
+          <AppText variant="secondary" color="neutral">
+            {formatProvenance(venue.hoursDetails)}
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  table: {
+    gap: SPACING.xxs,
+    paddingLeft: SPACING.lg + ICON_TILE_SIZE + SPACING.md,
+    paddingRight: SPACING.lg,
+    paddingBottom: SPACING.lg,
+  },
+  day: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm},
+  hours: {flexGrow: 1, textAlign: 'right'},
+  footer: {gap: SPACING.xs, marginTop: SPACING.sm},
+});

@@ -1,0 +1,38 @@
+import type {z} from 'zod';
+
+import type {KeyValueStorage} from '../services/storage';
+
+/** Each slice has a storage key of its own, so that a corrupt one loses no other. */
+export interface PersistedSlice<State = unknown> {
+  name: string;
+  schema: z.ZodType<State>;
+  /** `migrations[n]` upgrades version `n + 1`. The current version is `migrations.length + 1`. */
+  migrations: readonly ((state: unknown) => unknown)[];
+}
+
+function getStorageKey(slice: PersistedSlice): string {
+  return `state:${slice.name}`;
+}
+
+/** Resolves to undefined when the stored state is absent or corrupt. */
+export async function readSliceState<State>(
+  storage: KeyValueStorage,
+  slice: PersistedSlice<State>,
+): Promise<State | undefined> {
+  try {
+    const {version, state} = JSON.parse((await storage.getItem(getStorageKey(slice))) ?? '');
+    const pendingMigrations = slice.migrations.slice(version - 1);
+    return slice.schema.parse(pendingMigrations.reduce((value, migrate) => migrate(value), state));
+  } catch {
+    return undefined;
+  }
+}
+
+export function writeSliceState(
+  storage: KeyValueStorage,
+  slice: PersistedSlice,
+  state: unknown,
+): Promise<void> {
+  const version = slice.migrations.length + 1;
+  return storage.setItem(getStorageKey(slice), JSON.stringify({version, state}));
+}

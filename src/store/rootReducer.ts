@@ -1,0 +1,22 @@
+import {combineSlices} from '@reduxjs/toolkit';
+
+import {baseApi} from '../api/baseApi';
+import {areaSlice, persistedArea} from '../features/area/areaSlice';
+import {cacheIndexSlice, persistedCacheIndex} from '../features/offline/cacheIndexSlice';
+import {toastSlice} from '../features/toasts/toastSlice';
+import {persistedViewedVenues, viewedVenuesSlice} from '../features/venues/viewedVenuesSlice';
+import type {PersistedSlice} from './persistence';
+
+export const rootReducer = combineSlices(
+  areaSlice,
+  baseApi,
+  cacheIndexSlice,
+  toastSlice,
+  viewedVenuesSlice,
+);
+
+export const PERSISTED_SLICES: readonly PersistedSlice[] = [
+  persistedArea,
+  persistedCacheIndex,
+  persistedViewedVenues,
+];

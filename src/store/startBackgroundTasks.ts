@@ -1,0 +1,24 @@
+import {AppState} from 'react-native';
+
+import {refreshDeviceArea} from '../features/area/locateDevice';
+import {removeOrphanedResponses} from '../features/offline/responseCache';
+import {watchDeviceState} from '../features/offline/watchDeviceState';
+import type {AppThunk} from './types';
+
+/** Starts what runs for as long as the app does. Returns the function that stops it. */
+export function startBackgroundTasks(): AppThunk<() => void> {
+  return dispatch => {
+    dispatch(removeOrphanedResponses());
+    dispatch(refreshDeviceArea());
+    const stopWatchingDeviceState = dispatch(watchDeviceState());
+    const appStateSubscription = AppState.addEventListener('change', appState => {
+      if (appState === 'active') {
+        dispatch(refreshDeviceArea());
+      }
+    });
+    return () => {
+      stopWatchingDeviceState();
+      appStateSubscription.remove();
+    };
+  };
+}
