@@ -1,3 +1,6 @@
+// A zone far from the UK exposes any use of the device's time in place of UK time.
+process.env.TZ = 'America/New_York';
+
 /** Prefixes of the packages that publish ES modules or untranspiled source. */
 const TRANSFORMED_PACKAGES = [
   '@?expo',

@@ -75,3 +75,14 @@ export async function enterText(label: string, text: string): Promise<void> {
 export function listVenueNames(): unknown[] {
   return screen.queryAllByTestId('venueName').map(element => element.children[0]);
 }
+
+/** Starts the app from a deep link, such as `v/<id>`. */
+export function launchAppAtPath(path: string, {arrange, ...options}: LaunchOptions = {}): Promise<TestEnvironment> {
+  return launchApp({
+    ...options,
+    arrange(environment) {
+      environment.services.links.setInitialUrl(`portico://${path}`);
+      return arrange?.(environment);
+    },
+  });
+}

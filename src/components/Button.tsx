@@ -38,6 +38,7 @@ export function Button({
   const color = LABEL_COLORS[variant];
   return (
     <Touchable
+      aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}

@@ -25,7 +25,7 @@ export function Chip({
   isSelected = false,
   icon,
   trailingIcon,
-  accessibilityLabel,
+  accessibilityLabel = label,
 }: ChipProps): ReactElement {
   const styles = useStyles();
   const color = isSelected ? 'accent' : 'neutral';

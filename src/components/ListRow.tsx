@@ -10,6 +10,8 @@ import {Touchable, type TouchableProps} from './Touchable';
 
 interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'aria-expanded'> {
   title: ReactNode;
+  /** The text of `title` for a screen reader, where `title` is not a string. */
+  spokenTitle?: string;
   subtitle?: string | null;
   icon?: IconName;
   tone?: Tone;
@@ -22,6 +24,7 @@ interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'a
 
 export function ListRow({
   title,
+  spokenTitle = String(title),
   subtitle,
   icon,
   tone,
@@ -47,7 +50,11 @@ export function ListRow({
     </>
   );
   return onPress ? (
-    <Touchable onPress={() => onPress()} style={styles.row} {...accessibilityProps}>
+    <Touchable
+      aria-label={subtitle ? `${spokenTitle}, ${subtitle}` : spokenTitle}
+      onPress={() => onPress()}
+      style={styles.row}
+      {...accessibilityProps}>
       {content}
     </Touchable>
   ) : (

@@ -4,7 +4,7 @@ import type {VenueResponse} from '../../api/generated';
 import {Card} from '../../components/Card';
 import {Icon} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
-import {getOpenStatus} from '../../features/hours/openStatus';
+import {formatOpenStatus, getOpenStatus} from '../../features/hours/openStatus';
 import {formatLastEntry} from '../../features/hours/weekHours';
 import {getVenueWebUrl, openExternalUrl} from '../../features/links/externalLinks';
 import {useUkNow} from '../../features/time/useUkNow';
@@ -38,6 +38,7 @@ export function VenueHoursSection({venue}: {venue: VenueResponse}): ReactElement
       <ListRow
         icon="clock-outline"
         title={<OpenStatusText status={status} size="page" />}
+        spokenTitle={formatOpenStatus(status)}
         subtitle={formatLastEntry(venue, now)}
         trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="neutral" />}
         aria-expanded={isExpanded}

@@ -1,0 +1,103 @@
+import {screen} from '@testing-library/react-native';
+
+import {
+  enterText,
+  launchApp,
+  listVenueNames,
+  pressControl,
+  restartApp,
+} from '../../../dev/testing/launchApp';
+
+const PLACE_FIELD = 'Town, city or postcode';
+
+async function requestLocation(result) {
+  const environment = await launchApp({
+    area: null,
+    arrange: ({services}) => services.location.setResult(result),
+  });
+  await pressControl('Use my location');
+  return environment;
+}
+
+async function searchPlaces(text) {
+  const environment = await launchApp();
+  await pressControl(/^Change area/);
+  await enterText(PLACE_FIELD, text);
+  return environment;
+}
+
+it('lists venues for a postcode after location is denied', async () => {
+  await requestLocation({status: 'denied'});
+
+  await enterText(PLACE_FIELD, 'yo1 7hh');
+  await pressControl(/^YO1 7HH/);
+
+  await screen.findByText('Nearby');
+  expect(listVenueNames()).toContain('Ouse River Museum');
+});
+
+it('links to the system settings after a denial', async () => {
+  const {services} = await requestLocation({status: 'denied'});
+
+  await pressControl('Open settings');
+
+  expect(services.links.systemSettingsOpenCount).toBe(1);
+});
+
+it.each([
+  [{status: 'unavailable'}, /couldn’t find where you are/],
+  [{status: 'located', coordinates: {lat: 48.857, lng: 2.352}}, /Only UK places are covered\./],
+])('explains the location result %j', async (result, expectedMessage) => {
+  await requestLocation(result);
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(expectedMessage);
+});
+
+it('sends coordinates rounded to three decimals', async () => {
+  const {api} = await requestLocation({
+    status: 'located',
+    coordinates: {lat: 53.958712, lng: -1.081649},
+  });
+
+  await screen.findByText('Nearby');
+
+  const sentPoints = api.requests
+    .filter(({arg}) => 'lat' in arg)
+    .map(({arg}) => `${arg.lat},${arg.lng}`);
+  expect(new Set(sentPoints)).toEqual(new Set(['53.959,-1.082']));
+});
+
+it('follows the device to a new town on the next start', async () => {
+  const environment = await requestLocation({
+    status: 'located',
+    coordinates: {lat: 53.959, lng: -1.082},
+  });
+  await screen.findByText('York · 5 miles');
+  environment.services.location.setResult({
+    status: 'located',
+    coordinates: {lat: 60.155, lng: -1.145},
+  });
+
+  await restartApp(environment);
+
+  expect(await screen.findByText('Lerwick · 5 miles')).toBeVisible();
+});
+
+it('keeps a chosen town after a restart', async () => {
+  const environment = await searchPlaces('Caerdydd');
+  await pressControl(/^Cardiff/);
+
+  await restartApp(environment);
+
+  await screen.findByText('Nearby');
+  expect(screen.getByText('Cardiff · 5 miles')).toBeVisible();
+});
+
+it.each([
+  ['Paris', 'Only UK places are covered.'],
+  ['zzzz', 'No places found'],
+])('answers a search for %s with "%s"', async (text, expectedMessage) => {
+  await searchPlaces(text);
+
+  expect(await screen.findByText(expectedMessage)).toBeVisible();
+});

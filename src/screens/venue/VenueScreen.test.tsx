@@ -1,0 +1,99 @@
+import {screen} from '@testing-library/react-native';
+
+import {getDemoVenueId, UNKNOWN_ID} from '../../../dev/testing/demoIds';
+import {advanceTime, launchAppAtPath, pressControl} from '../../../dev/testing/launchApp';
+
+async function openVenue(name) {
+  const environment = await launchAppAtPath(`v/${getDemoVenueId(name)}`);
+  await screen.findByRole('heading', {name});
+  return environment;
+}
+
+it.each([
+  ['its type, town and distance', 'Museum · York · 0.2 mi'],
+  ['the verified badge', 'Verified'],
+  ['the current status', 'Open · closes 5pm'],
+  ['the last entry', 'Last entry 4.30pm'],
+  ['the source of its hours', 'From the venue · updated 13 Jan 2027'],
+  ['the price note', 'Adults £8, under-16s free'],
+])('shows %s', async (_description, expectedText) => {
+  await openVenue('Ouse River Museum');
+
+  expect(screen.getByText(expectedText)).toBeVisible();
+});
+
+it('lists the full week', async () => {
+  await openVenue('Ouse River Museum');
+
+  expect(screen.getAllByText('10am – 5pm')).toHaveLength(7);
+});
+
+it('updates the status as time passes', async () => {
+  jest.setSystemTime(new Date('2027-01-13T10:59:00Z'));
+  await openVenue('Holgate Carriage Works');
+
+  await advanceTime(60_000);
+
+  expect(screen.getByText('Open · closes 5pm')).toBeVisible();
+});
+
+it('says when the hours are not known', async () => {
+  await openVenue('The Old Observatory');
+
+  expect(screen.getByText('Hours not known')).toBeVisible();
+});
+
+it('shows the photos in a carousel', async () => {
+  await openVenue('Foss Bank Gallery');
+
+  expect(screen.getByLabelText('Photo 1 of 4')).toBeVisible();
+});
+
+it('opens directions in the maps app', async () => {
+  const {services} = await openVenue('Ouse River Museum');
+
+  await pressControl('Directions');
+
+  expect(services.links.openedDestinations).toEqual([
+    {name: 'Ouse River Museum', lat: 53.9561, lng: -1.0838},
+  ]);
+});
+
+it('says when no maps app opens', async () => {
+  const {services} = await openVenue('Ouse River Museum');
+  services.links.openDirections = () => Promise.reject(new Error('no app handles the URL'));
+
+  await pressControl('Directions');
+
+  expect(await screen.findByText('We couldn’t open a maps app.')).toBeVisible();
+});
+
+it('opens the website', async () => {
+  const {services} = await openVenue('Ouse River Museum');
+
+  await pressControl('Website');
+
+  expect(services.links.openedUrls).toEqual(['https://ouse-river-museum.example']);
+});
+
+it('searches the web for a venue that has no website', async () => {
+  const {services} = await launchAppAtPath(`v/${getDemoVenueId('Ouse River Museum')}`, {
+    arrange: ({api}) =>
+      Object.assign(api.database.venues[0], {name: 'Bell & Anchor', website: null}),
+  });
+
+  await pressControl('Search the web');
+
+  expect(services.links.openedUrls).toEqual([
+    'https://duckduckgo.com/?q=Bell%20%26%20Anchor%20York',
+  ]);
+});
+
+it('returns to Discover from a venue that does not exist', async () => {
+  await launchAppAtPath(`v/${UNKNOWN_ID}`);
+  await screen.findByText('No longer listed');
+
+  await pressControl('Back');
+
+  expect(await screen.findByRole('heading', {name: 'Discover'})).toBeVisible();
+});
