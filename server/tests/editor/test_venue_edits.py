@@ -38,6 +38,12 @@ def test_editor_lists_hidden_and_recently_ended_events(owner_client, session, ve
     ]
 
 
+def test_editor_counts_followers(owner_client, venue, venue_path):
+    owner_client.post("/saves", json={"targetType": "venue", "targetId": str(venue.id)})
+
+    assert owner_client.get(f"{venue_path}/editor").json()["followerCount"] == 1
+
+
 def test_only_changed_fields_are_marked_edited(owner_client, session, venue, venue_path):
     owner_client.patch(venue_path, json={"name": "Test Museum", "stepFree": "yes", "website": ""})
 

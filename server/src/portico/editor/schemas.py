@@ -107,6 +107,8 @@ class EditorVenueDetails(ApiModel):
 
 class EditorVenue(EditorVenueDetails):
     verified: bool
+    follower_count: int
+    """The users who have saved the venue."""
     opening_rules: OpeningRules | None
     """Null until an owner or a moderator has entered hours."""
     photos: list[EditorPhoto]
