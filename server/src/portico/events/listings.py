@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import any_, or_, select
+from sqlalchemy import or_, select
 from sqlalchemy.orm import aliased
 from sqlmodel import Session, col, func
 
@@ -40,8 +40,7 @@ def select_events_in_range(media: MediaStore, query: RangeQuery) -> EventStateme
     )
     return select_event_summaries(media).where(
         or_(
-            # Under OR, PostgreSQL uses an index for `= ANY(ARRAY(...))`, but not for `IN (...)`.
-            col(Event.venue_id) == any_(func.array(venue_ids.scalar_subquery())),
+            col(Event.venue_id).in_(venue_ids),
             is_within_miles(Event.location, query.point, query.miles),
         )
     )

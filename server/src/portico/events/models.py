@@ -27,6 +27,9 @@ class Event(Entity, table=True):
             "num_nonnulls(lat, lng, location_text) = CASE WHEN venue_id IS NULL THEN 3 ELSE 0 END",
             name="has_venue_or_own_location",
         ),
+        # Lists for an area read only the recent or the current events, never the history.
+        Index(None, "created_at"),
+        Index(None, "end_date"),
         Index(None, "posted_by_venue_id", "end_date"),
         Index(None, "venue_id", "end_date"),
         Index(None, "organiser_id", "end_date"),
