@@ -13,6 +13,7 @@ from portico.core.text import normalize_search_text
         ("King’s Lynn", "kings lynn"),
         (" Saint  Albans", "st albans"),
         ("Stoke-on-Trent", "stoke on trent"),
+        ("York 🏰", "york"),
         ("V&A", "v and a"),
         ("Ynys Môn", "ynys mon"),
     ],

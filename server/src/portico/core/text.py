@@ -9,6 +9,8 @@ APOSTROPHE_PATTERN = re.compile(r"['`\u00b4]")
 
 def remove_symbols(text: str) -> str:
     """Replace symbols with spaces, because `anyascii` spells an emoji out as words."""
+    if text.isascii():
+        return text
     return "".join(
         " " if unicodedata.category(character).startswith(("S", "Cn")) else character
         for character in text

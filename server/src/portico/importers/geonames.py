@@ -3,7 +3,8 @@
 import re
 import unicodedata
 from collections import Counter
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
+from dataclasses import replace
 from zipfile import ZipFile
 
 from pydantic import BaseModel, NonNegativeInt
@@ -27,7 +28,10 @@ NATIONS = {
     "NIR": Nation.NORTHERN_IRELAND,
 }
 DEFUNCT_FEATURE_CODES = {"PPLH", "PPLQ", "PPLW"}
-NEIGHBOURHOOD_FEATURE_CODES = {"PPLL", "PPLX"}
+COUNTY_FEATURE_CODE = "ADM2"
+NON_SETTLEMENT_FEATURE_CODES = {"PPLL", "PPLX", COUNTY_FEATURE_CODE}
+# Ranks a county above a hamlet of the same name, and below its county town.
+COUNTY_RANKING_POPULATION = 10_000
 COUNCIL_TITLE_PATTERN = re.compile(
     r"^((City and |Royal |Metropolitan )?(Borough|City|County|District) of|Sir|The) "
     r"| (County Borough|City|Council)$",
@@ -81,19 +85,35 @@ def build_place_record(geoname: GeoName, county: str | None) -> PlaceRecord:
         population=geoname.population,
         lat=geoname.lat,
         lng=geoname.lng,
-        is_settlement=geoname.feature_code not in NEIGHBOURHOOD_FEATURE_CODES,
+        is_settlement=geoname.feature_code not in NON_SETTLEMENT_FEATURE_CODES,
     )
 
 
+def build_place_records(geonames: Iterable[GeoName], counties: list[GeoName]) -> list[PlaceRecord]:
+    """Return the places, and each county that is not named after a place within it."""
+    county_names = {row.admin2: COUNCIL_TITLE_PATTERN.sub("", row.name) for row in counties}
+    places = [build_place_record(row, county_names.get(row.admin2)) for row in geonames]
+    eponymous_names = {place.name for place in places if place.name == place.county}
+    return places + [
+        replace(
+            build_place_record(county, None),
+            name=county_names[county.admin2],
+            population=COUNTY_RANKING_POPULATION,
+        )
+        for county in counties
+        if county_names[county.admin2] not in eponymous_names
+    ]
+
+
 def import_places(context: ImportContext) -> list[ImportResult]:
-    counties: dict[str, str] = {}
+    counties: list[GeoName] = []
     geonames: dict[int, GeoName] = {}
     skip_counts: Counter[str] = Counter()
     for geoname in read_geonames(context, PLACES_FILE_NAME, "GB.txt"):
-        if geoname.feature_code == "ADM2":
-            counties[geoname.admin2] = COUNCIL_TITLE_PATTERN.sub("", geoname.name)
-        if geoname.feature_class != "P":
-            skip_counts["not a populated place"] += 1
+        if geoname.feature_code == COUNTY_FEATURE_CODE:
+            counties.append(geoname)
+        elif geoname.feature_class != "P" or geoname.name.endswith(" County Borough"):
+            skip_counts["not a settlement"] += 1
         elif geoname.feature_code in DEFUNCT_FEATURE_CODES:
             skip_counts["no longer inhabited"] += 1
         elif geoname.admin1 not in NATIONS:
@@ -102,7 +122,7 @@ def import_places(context: ImportContext) -> list[ImportResult]:
             geonames[geoname.id] = geoname
 
     context.register_file(PLACES_FILE_NAME, len(geonames))
-    places = [build_place_record(row, counties.get(row.admin2)) for row in geonames.values()]
+    places = build_place_records(geonames.values(), counties)
     return [ImportResult("Places", replace_places(context.session, places), skip_counts)]
 
 
@@ -113,10 +133,12 @@ def import_foreign_cities(context: ImportContext) -> list[ImportResult]:
         if city.country_code == "GB":
             skip_counts["in the UK"] += 1
             continue
-        # A major city's English name can be an alternate one: Cologne, New York.
-        is_major = city.population > MAJOR_CITY_POPULATION
-        names = [city.name, *list_alternate_names(city)] if is_major else [city.name]
-        cities.extend((name, city.population) for name in names)
+        cities.append((city.name, city.population))
+        if city.population > MAJOR_CITY_POPULATION:
+            cities.append((city.name.removesuffix(" City"), city.population))
+            # An alternate name can be the English one (Cologne) or an obsolete one (Victoria, for
+            # Hong Kong), so it gets a population too low to outrank a UK namesake.
+            cities.extend((name, MAJOR_CITY_POPULATION) for name in list_alternate_names(city))
 
     context.register_file(CITIES_FILE_NAME, len(cities))
     row_counts = replace_foreign_cities(context.session, cities)

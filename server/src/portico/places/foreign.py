@@ -8,13 +8,21 @@ from sqlmodel import Session, col, func, select
 
 from portico.core.text import normalize_search_text
 from portico.places.models import ForeignCity, Place, PlaceName
+from portico.places.name_search import IS_EXACT_MATCH, NAME_PARAMETER, SEARCH_NAME
 from portico.places.postcode_format import PostcodePrefix
 from portico.places.prefixes import has_prefix
 
 MAJOR_CITY_POPULATION = 1_000_000
-# "Man" is a city in Ivory Coast, but far more often the start of "Manchester".
-UK_COMPLETION_FACTOR = 10
+# "Pert" names Perth in Australia, but is far more often the start of a UK town's name.
+MAX_UK_COMPLETION_POPULATION = 20_000
+MIN_FOREIGN_NAME_LENGTH = 4
 INFORMAL_COUNTRY_NAMES = {"america", "usa", "republic of ireland"}
+
+UK_POPULATIONS_STATEMENT = (
+    select(func.max(Place.population).filter(IS_EXACT_MATCH), func.max(Place.population))
+    .join_from(PlaceName, Place)
+    .where(IS_EXACT_MATCH | (col(PlaceName.is_town_name) & has_prefix(SEARCH_NAME, NAME_PARAMETER)))
+)
 
 
 @cache
@@ -33,18 +41,14 @@ def is_foreign_postcode(prefix: PostcodePrefix) -> bool:
 def is_foreign_name(session: Session, name: str) -> bool:
     """Return whether the normalised `name` more probably means a place abroad than a UK one."""
     is_country = name in load_country_names()
-    city = session.get(ForeignCity, name)
+    city = session.get(ForeignCity, name) if len(name) >= MIN_FOREIGN_NAME_LENGTH else None
     if city is None and not is_country:
         return False
 
-    search_name = col(PlaceName.search_name)
-    max_population = func.max(Place.population)
     namesake_population, completion_population = session.exec(
-        select(max_population.filter(search_name == name), func.coalesce(max_population, 0))
-        .join_from(PlaceName, Place)
-        .where(has_prefix(search_name, name), col(PlaceName.is_primary) | (search_name == name))
+        UK_POPULATIONS_STATEMENT, params={"name": name}
     ).one()
-    if is_country or city is None or city.population > MAJOR_CITY_POPULATION:
-        return not namesake_population
-    is_dominant = city.population > UK_COMPLETION_FACTOR * completion_population
-    return namesake_population is None and is_dominant
+    if namesake_population is None:
+        return (completion_population or 0) < MAX_UK_COMPLETION_POPULATION
+    is_major_city = city is not None and city.population > MAJOR_CITY_POPULATION
+    return namesake_population == 0 and (is_country or is_major_city)

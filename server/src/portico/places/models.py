@@ -29,7 +29,7 @@ class Place(SQLModel, table=True):
     search_region: str
     nation: Nation = Field(sa_type=create_enum_type(Nation))
     population: int
-    # False for a neighbourhood or a locality, which is searchable but never labels a point.
+    # False for a neighbourhood or a county, which is searchable but never labels a point.
     is_settlement: bool
     lat: float
     lng: float

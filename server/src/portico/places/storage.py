@@ -42,10 +42,11 @@ def estimate_radius_metres(place: PlaceRecord) -> float | None:
 
 
 def build_place_row(place: PlaceRecord) -> Sequence[object]:
+    is_own_county = normalize_search_text(place.county or "") == normalize_search_text(place.name)
     return (
         place.id,
         place.name,
-        format_region(None if place.county == place.name else place.county, place.nation),
+        format_region(None if is_own_county else place.county, place.nation),
         normalize_search_text(format_region(place.county, place.nation)),
         place.nation.value,
         place.population,
