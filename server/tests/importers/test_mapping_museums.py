@@ -11,6 +11,7 @@ CSV_VARIANTS = {
     "byte order mark": "\ufeff" + format_museums(),
     "CRLF": format_museums().replace("\n", "\r\n"),
     "semicolons and decimal commas": format_museums(delimiter=";").replace("53.9", "53,9"),
+    "NUL padding": format_museums().replace("Keels", "Keels\x00"),
     "tabs": format_museums(delimiter="\t"),
     "empty rows": format_museums().replace("\n", "\n,,,\n\n"),
     "title row": "Museums\n\n" + format_museums(),

@@ -35,6 +35,11 @@ def normalize_column_name(name: str) -> str:
     return re.sub(r"[\W_]", "", name).lower()
 
 
+def normalize_cell(text: str) -> str:
+    """Collapse white space and control characters. PostgreSQL cannot store U+0000."""
+    return re.sub(r"[\s\x00-\x1f]+", " ", text).strip()
+
+
 def find_header(lines: list[str], column_names: list[str]) -> tuple[int, str]:
     """Return the index and the delimiter of the line that holds every one of `column_names`."""
     fewest_missing_names = column_names
@@ -67,7 +72,7 @@ def read_csv_records(file: BinaryIO, model: type[RecordT]) -> Iterator[RecordT]:
                 f"line {line_number} has {len(row)} fields, but the header has {len(header)};"
                 " the file is truncated or the line is not a record"
             )
-        values = {name: " ".join(row[index].split()) for name, index in column_indexes.items()}
+        values = {name: normalize_cell(row[index]) for name, index in column_indexes.items()}
         try:
             yield model.model_validate(values)
         except ValidationError as error:

@@ -17,7 +17,6 @@ from portico.places.regions import NATION_NAMES
 
 FILE_NAME = "mapping_museums.csv"
 STILL_OPEN = "9999:9999"
-# Over 50,000 visits a year.
 MAJOR_SIZES = {"large", "huge"}
 TERRITORY_NATIONS: dict[str, Nation | None] = {
     **{name.lower(): nation for nation, name in NATION_NAMES.items()},

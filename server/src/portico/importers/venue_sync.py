@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from typing import NamedTuple
 
 from pydantic import BaseModel, Field
-from sqlmodel import Session, select
+from sqlmodel import Session, func, select
 
 from portico.core.clock import get_utc_now
 from portico.core.geography import Nation
@@ -93,4 +93,6 @@ def synchronize_venues(
     session.flush()
     session.add_all(new_links)
     analyze_table(session, Venue.metadata.tables[Venue.__tablename__])
+    # Until a vacuum merges them, every name search would scan the index's pending entries.
+    session.exec(select(func.gin_clean_pending_list("ix_venues_search_name")))
     return row_counts

@@ -1,10 +1,16 @@
-"""Suggests venues by name. Normalised text holds no LIKE or regular expression syntax."""
+"""Suggests venues by name.
 
+The statements are built once, because building one takes longer than executing it.
+"""
+
+from datetime import date
 from difflib import get_close_matches
+from functools import cache, lru_cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, or_
+from sqlalchemy import ColumnElement, Text, and_, bindparam, or_
 from sqlmodel import Session, col, func, select
+from sqlmodel.sql.expression import SelectOfScalar
 
 from portico.core.clock import get_uk_today
 from portico.core.tables import Visibility
@@ -12,7 +18,7 @@ from portico.core.text import normalize_search_text
 from portico.media.store import MediaStore
 from portico.venues.models import Venue
 from portico.venues.schemas import VenueSummary
-from portico.venues.summaries import fetch_venue_summaries, select_venue_summaries
+from portico.venues.summaries import SummaryStatement, fetch_venue_summaries, select_venue_summaries
 
 MAX_SUGGESTION_COUNT = 10
 MAX_WORD_COUNT = 12
@@ -47,50 +53,68 @@ def list_distinctive_words(text: str) -> list[str]:
     return words if len("".join(words)) >= MIN_DISTINCTIVE_LENGTH else []
 
 
-def has_word_prefix(prefix: str) -> ColumnElement[bool]:
-    return SEARCH_NAME.like(f"{prefix}%") | SEARCH_NAME.like(f"% {prefix}%")
+def has_word_prefix(prefix: ColumnElement[str]) -> ColumnElement[bool]:
+    return SEARCH_NAME.startswith(prefix) | SEARCH_NAME.contains(" " + prefix)
 
 
-def find_prefix_matches(session: Session, text: str) -> list[UUID]:
-    full_name = ABBREVIATIONS.get(text.removeprefix("the ").removesuffix(" museum"), text)
-    is_full_name = SEARCH_NAME.in_([full_name, f"the {full_name}", full_name.removeprefix("the ")])
-    prefixes = list_distinctive_words(text) or [text.removeprefix("the ")]
+@cache
+def select_prefix_matches(prefix_count: int) -> SelectOfScalar[UUID]:
+    text, full_name = bindparam("text", type_=Text), bindparam("full_name", type_=Text)
+    prefixes = [bindparam(f"prefix_{index}", type_=Text) for index in range(prefix_count)]
+    is_full_name = SEARCH_NAME.in_([full_name, "the " + full_name])
     # Some of the words may name the town: "railway museum york".
     has_every_prefix = and_(
         or_(*map(has_word_prefix, prefixes)),
         *(has_word_prefix(prefix) | col(Venue.town).istartswith(prefix) for prefix in prefixes),
     )
-    statement = VISIBLE_VENUE_IDS.where(is_full_name | has_every_prefix).order_by(
+    return VISIBLE_VENUE_IDS.where(is_full_name | has_every_prefix).order_by(
         is_full_name.desc(),
         has_word_prefix(text).desc(),
         col(Venue.is_major).desc(),
-        (SEARCH_NAME.like(f"{text}%") | SEARCH_NAME.like(f"the {text}%")).desc(),
+        (SEARCH_NAME.startswith(text) | SEARCH_NAME.startswith("the " + text)).desc(),
         *TIE_BREAKERS,
     )
-    return list(session.exec(statement))
 
 
-def find_similar_names(session: Session, text: str) -> list[UUID]:
-    distinctive_text = " ".join(list_distinctive_words(text))
-    if not distinctive_text:
-        return []
-    session.exec(TRANSACTION_SETTINGS)
-    statement = VISIBLE_VENUE_IDS.where(SEARCH_NAME.bool_op("%>")(distinctive_text)).order_by(
+@cache
+def select_similar_names() -> SelectOfScalar[UUID]:
+    distinctive_text = bindparam("distinctive_text", type_=Text)
+    return VISIBLE_VENUE_IDS.where(SEARCH_NAME.bool_op("%>")(distinctive_text)).order_by(
         func.word_similarity(distinctive_text, SEARCH_NAME).desc(),
         col(Venue.is_major).desc(),
-        func.similarity(text, SEARCH_NAME).desc(),
+        func.similarity(bindparam("text", type_=Text), SEARCH_NAME).desc(),
         *TIE_BREAKERS,
     )
-    return list(session.exec(statement))
+
+
+@lru_cache(maxsize=1)
+def select_summaries_by_id(media: MediaStore, start_date: date) -> SummaryStatement:
+    statement = select_venue_summaries(media, start_date=start_date)
+    return statement.where(col(Venue.id).in_(bindparam("venue_ids")))
+
+
+def find_venue_ids(session: Session, text: str) -> list[UUID]:
+    """Return the venues whose words start with those of `text` or, failing that, resemble them."""
+    words = list_distinctive_words(text)
+    prefixes = words or [text]
+    parameters = {
+        "text": text,
+        "full_name": ABBREVIATIONS.get(text.removesuffix(" museum"), text),
+        "distinctive_text": " ".join(words),
+        **{f"prefix_{index}": prefix for index, prefix in enumerate(prefixes)},
+    }
+    venue_ids = list(session.exec(select_prefix_matches(len(prefixes)), params=parameters))
+    if venue_ids or not words:
+        return venue_ids
+    session.exec(TRANSACTION_SETTINGS)
+    return list(session.exec(select_similar_names(), params=parameters))
 
 
 def suggest_venues(session: Session, media: MediaStore, search_text: str) -> list[VenueSummary]:
-    text = " ".join(normalize_search_text(search_text).split()[:MAX_WORD_COUNT])
-    if not text or not any(map(str.isalnum, search_text)):
-        return []
-    venue_ids = find_prefix_matches(session, text) or find_similar_names(session, text)
+    words = normalize_search_text(search_text.strip("& ")).removeprefix("the ").split()
+    venue_ids = find_venue_ids(session, " ".join(words[:MAX_WORD_COUNT])) if words else []
     if not venue_ids:
         return []
-    statement = select_venue_summaries(media, start_date=get_uk_today())
-    summaries = fetch_venue_summaries(session, statement.where(col(Venue.id).in_(venue_ids)))
+    statement = select_summaries_by_id(media, get_uk_today()).params(venue_ids=venue_ids)
+    summaries = fetch_venue_summaries(session, statement)
     return sorted(summaries, key=lambda summary: venue_ids.index(summary.id))
