@@ -1,0 +1,39 @@
+import {randomUUID} from 'expo-crypto';
+import {Platform} from 'react-native';
+
+import {createHttpClient} from '../../api/httpClient';
+import type {Services} from '../services';
+import {readBuildSettings} from './buildSettings';
+import {AndroidDateTimePicker} from './dateTimePicker/AndroidDateTimePicker';
+import {IosDateTimePicker} from './dateTimePicker/IosDateTimePicker';
+import {deviceCalendar} from './deviceCalendar';
+import {createDeviceCrashReporter} from './deviceCrashReporter';
+import {deviceHaptics} from './deviceHaptics';
+import {deviceLinks} from './deviceLinks';
+import {createDeviceLocation} from './deviceLocation';
+import {createDeviceNetwork} from './deviceNetwork';
+import {devicePhotoPicker} from './devicePhotoPicker';
+import {createDeviceStorage} from './deviceStorage';
+import {createDeviceTokenStore} from './deviceTokenStore';
+import {GoogleMapView} from './map/GoogleMapView';
+import {UnavailableMapView} from './map/UnavailableMapView';
+
+/** Configures the native modules. Call it once, before the first render. */
+export function createDeviceServices(): Services {
+  const {apiBaseUrl, hasMapsKey, sentryDsn} = readBuildSettings();
+  return {
+    calendar: deviceCalendar,
+    crashReporter: createDeviceCrashReporter(sentryDsn),
+    haptics: deviceHaptics,
+    httpClient: createHttpClient(apiBaseUrl),
+    links: deviceLinks,
+    location: createDeviceLocation(),
+    network: createDeviceNetwork(apiBaseUrl),
+    photoPicker: devicePhotoPicker,
+    storage: createDeviceStorage('app'),
+    tokenStore: createDeviceTokenStore(createDeviceStorage('keychain')),
+    generateUuid: randomUUID,
+    DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
+    MapView: hasMapsKey ? GoogleMapView : UnavailableMapView,
+  };
+}

@@ -1,0 +1,53 @@
+import {getGenericPassword, resetGenericPassword} from 'react-native-keychain';
+
+import {createFakeStorage} from '../../../dev/fakes/fakeStorage';
+import {createDeviceTokenStore} from './deviceTokenStore';
+
+const mockKeychain = new Map();
+
+jest.mock('react-native-keychain', () => ({
+  ACCESSIBLE: {},
+  STORAGE_TYPE: {},
+  getGenericPassword: jest.fn(async ({service}) => mockKeychain.get(service) ?? false),
+  resetGenericPassword: jest.fn(async ({service}) => mockKeychain.delete(service)),
+  setGenericPassword: async (_username, password, {service}) =>
+    mockKeychain.set(service, {password}),
+}));
+
+let storage;
+
+beforeEach(async () => {
+  storage = createFakeStorage();
+  await createDeviceTokenStore(storage).setToken('session-token');
+});
+
+it('returns the token after a restart', async () => {
+  expect(await createDeviceTokenStore(storage).getToken()).toBe('session-token');
+});
+
+it('returns no token on the first run after a reinstall', async () => {
+  expect(await createDeviceTokenStore(createFakeStorage()).getToken()).toBeNull();
+});
+
+it('clears the keychain on the first run after a reinstall', async () => {
+  await createDeviceTokenStore(createFakeStorage()).getToken();
+
+  expect(mockKeychain.size).toBe(0);
+});
+
+it('returns no token when the keychain cannot be read', async () => {
+  getGenericPassword.mockRejectedValueOnce(new Error('Decryption failed'));
+
+  expect(await createDeviceTokenStore(storage).getToken()).toBeNull();
+});
+
+it('stays signed out when the keychain entry cannot be deleted', async () => {
+  const tokenStore = createDeviceTokenStore(storage);
+  resetGenericPassword
+    .mockRejectedValueOnce(new Error('Keychain unavailable'))
+    .mockRejectedValueOnce(new Error('Keychain unavailable'));
+
+  await tokenStore.clearToken();
+
+  expect(await tokenStore.getToken()).toBeNull();
+});
