@@ -36,5 +36,5 @@ module.exports = {
   // Tests that render (*.test.tsx) run as both platforms; the others run once.
   projects: [createProject('ios', '{ts,tsx}'), createProject('android', 'tsx')],
   // The first test of a file also transforms React Native's lazily loaded modules.
-  testTimeout: 60_000,
+  testTimeout: 30_000,
 };

@@ -1,0 +1,11 @@
+import './src/services/device/intlPolyfills';
+
+import {registerRootComponent} from 'expo';
+import {createElement} from 'react';
+
+import {App} from './src/App';
+import {createDeviceServices} from './src/services/device/createDeviceServices';
+
+const services = createDeviceServices();
+
+registerRootComponent(() => createElement(App, {services}));
