@@ -3,7 +3,7 @@ import {render, screen} from '@testing-library/react-native';
 import {createDeviceServices} from './createDeviceServices';
 
 jest.mock('@react-native-async-storage/async-storage', () => ({}));
-jest.mock('@react-native-community/geolocation', () => ({setRNConfiguration: jest.fn()}));
+jest.mock('@react-native-community/geolocation', () => ({}));
 jest.mock('@react-native-community/netinfo', () => ({configure: jest.fn()}));
 jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@sentry/react-native', () => ({}));

@@ -10,7 +10,7 @@ import {deviceCalendar} from './deviceCalendar';
 import {createDeviceCrashReporter} from './deviceCrashReporter';
 import {deviceHaptics} from './deviceHaptics';
 import {deviceLinks} from './deviceLinks';
-import {createDeviceLocation} from './deviceLocation';
+import {deviceLocation} from './deviceLocation';
 import {createDeviceNetwork} from './deviceNetwork';
 import {devicePhotoPicker} from './devicePhotoPicker';
 import {createDeviceStorage} from './deviceStorage';
@@ -27,7 +27,7 @@ export function createDeviceServices(): Services {
     haptics: deviceHaptics,
     httpClient: createHttpClient(apiBaseUrl),
     links: deviceLinks,
-    location: createDeviceLocation(),
+    location: deviceLocation,
     network: createDeviceNetwork(apiBaseUrl),
     photoPicker: devicePhotoPicker,
     storage: createDeviceStorage('app'),

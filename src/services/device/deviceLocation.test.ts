@@ -1,61 +1,53 @@
 import Geolocation from '@react-native-community/geolocation';
-import {Platform} from 'react-native';
+import {AppState} from 'react-native';
 
-import {createDeviceLocation} from './deviceLocation';
+import {deviceLocation} from './deviceLocation';
 
 jest.mock('@react-native-community/geolocation', () => ({
-  getCurrentPosition: jest.fn(),
-  requestAuthorization: jest.fn(),
+  getCurrentPosition: jest.fn(onSuccess =>
+    onSuccess({coords: {latitude: 53.959, longitude: -1.082}}),
+  ),
   setRNConfiguration: jest.fn(),
 }));
 
 const LOCATED_RESULT = {status: 'located', coordinates: {lat: 53.959, lng: -1.082}};
 
+function failNextRequest(code) {
+  Geolocation.getCurrentPosition.mockImplementationOnce((_onSuccess, onError) => onError({code}));
+}
+
 beforeEach(() => {
-  jest.restoreAllMocks();
-  Geolocation.requestAuthorization.mockReset().mockImplementationOnce(onGranted => onGranted());
-  Geolocation.getCurrentPosition
-    .mockReset()
-    .mockImplementation(onSuccess => onSuccess({coords: {latitude: 53.959, longitude: -1.082}}));
+  AppState.currentState = 'active';
 });
 
-describe.each(['ios', 'android'])('on %s', os => {
-  beforeEach(() => {
-    jest.replaceProperty(Platform, 'OS', os);
-  });
-
-  it('returns the coordinates', async () => {
-    expect(await createDeviceLocation().getCurrentLocation()).toEqual(LOCATED_RESULT);
-  });
-
-  it.each([
-    ['denied permission', 'denied', 1],
-    ['disabled location services', 'unavailable', 2],
-    ['a timeout', 'unavailable', 3],
-  ])('reports %s as %s', async (_cause, status, code) => {
-    Geolocation.getCurrentPosition.mockImplementation((_onSuccess, onError) => onError({code}));
-
-    expect(await createDeviceLocation().getCurrentLocation()).toEqual({status});
-  });
+it('returns the coordinates', async () => {
+  expect(await deviceLocation.getCurrentLocation()).toEqual(LOCATED_RESULT);
 });
 
-it('does not start the timeout while the iOS prompt is open', () => {
-  Geolocation.requestAuthorization.mockReset();
+it.each([
+  ['denied permission', 'denied', 1],
+  ['disabled location services', 'unavailable', 2],
+  ['a timeout', 'unavailable', 3],
+])('reports %s as %s', async (_cause, status, code) => {
+  failNextRequest(code);
 
-  createDeviceLocation().getCurrentLocation();
-
-  expect(Geolocation.getCurrentPosition).not.toHaveBeenCalled();
+  expect(await deviceLocation.getCurrentLocation()).toEqual({status});
 });
 
-it('returns the coordinates after a denial is reversed in the iOS settings', async () => {
-  Geolocation.requestAuthorization
-    .mockReset()
-    .mockImplementationOnce((_onGranted, onError) => onError({code: 1}));
-  Geolocation.getCurrentPosition.mockImplementationOnce((_onSuccess, onError) =>
-    onError({code: 1}),
+it('retries after a timeout while the iOS prompt is open', async () => {
+  AppState.currentState = 'inactive';
+  failNextRequest(3);
+
+  expect(await deviceLocation.getCurrentLocation()).toEqual(LOCATED_RESULT);
+});
+
+it.each([
+  ['getCurrentLocation', false],
+  ['getLocationIfPermitted', true],
+])('%s sets skipPermissionRequests to %s', async (methodName, skipPermissionRequests) => {
+  await deviceLocation[methodName]();
+
+  expect(Geolocation.setRNConfiguration).toHaveBeenLastCalledWith(
+    expect.objectContaining({skipPermissionRequests}),
   );
-  const location = createDeviceLocation();
-  await location.getCurrentLocation();
-
-  expect(await location.getCurrentLocation()).toEqual(LOCATED_RESULT);
 });

@@ -1,45 +1,39 @@
 import Geolocation from '@react-native-community/geolocation';
-import {Platform} from 'react-native';
+import {AppState} from 'react-native';
 
 import type {LocationResult, LocationService} from '../location';
 
 const POSITION_OPTIONS = {enableHighAccuracy: false, maximumAge: 60_000, timeout: 15_000};
 const PERMISSION_DENIED_CODE = 1;
+const TIMEOUT_CODE = 3;
 
-function waitForAuthorization(): Promise<void> {
-  return new Promise(resolve => Geolocation.requestAuthorization(resolve, () => resolve()));
-}
+function requestPosition({canPrompt}: {canPrompt: boolean}): Promise<LocationResult> {
+  Geolocation.setRNConfiguration({
+    skipPermissionRequests: !canPrompt,
+    authorizationLevel: 'whenInUse',
+    enableBackgroundLocationUpdates: false,
+    // The library's Play services provider ignores `timeout`, and does not check the permission.
+    locationProvider: 'android',
+  });
 
-function requestPosition(): Promise<LocationResult> {
   return new Promise(resolve =>
     Geolocation.getCurrentPosition(
       ({coords}) =>
         resolve({status: 'located', coordinates: {lat: coords.latitude, lng: coords.longitude}}),
-      ({code}) => resolve({status: code === PERMISSION_DENIED_CODE ? 'denied' : 'unavailable'}),
+      ({code}) => {
+        // On iOS, `timeout` also runs during the permission prompt, which makes the app inactive.
+        if (code === TIMEOUT_CODE && AppState.currentState === 'inactive') {
+          resolve(requestPosition({canPrompt}));
+        } else {
+          resolve({status: code === PERMISSION_DENIED_CODE ? 'denied' : 'unavailable'});
+        }
+      },
       POSITION_OPTIONS,
     ),
   );
 }
 
-export function createDeviceLocation(): LocationService {
-  Geolocation.setRNConfiguration({
-    skipPermissionRequests: false,
-    authorizationLevel: 'whenInUse',
-    enableBackgroundLocationUpdates: false,
-    // The library's Play services provider ignores `timeout`.
-    locationProvider: 'android',
-  });
-  let authorization: Promise<void> | undefined;
-
-  return {
-    async getCurrentLocation() {
-      // On iOS, `timeout` would include the time spent reading the permission prompt.
-      // requestAuthorization calls back only on its first call there, so its result is reused.
-      if (Platform.OS === 'ios') {
-        authorization ??= waitForAuthorization();
-        await authorization;
-      }
-      return requestPosition();
-    },
-  };
-}
+export const deviceLocation: LocationService = {
+  getCurrentLocation: () => requestPosition({canPrompt: true}),
+  getLocationIfPermitted: () => requestPosition({canPrompt: false}),
+};
