@@ -1,17 +1,16 @@
-import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-icons/static';
-import {registerRootComponent} from 'expo';
-import {Text} from 'react-native';
+import '../src/services/device/intlPolyfills';
 
+import {registerRootComponent} from 'expo';
+import type {ReactElement} from 'react';
+
+import {App} from '../src/App';
+import {createDevServices} from './createDevServices';
 import {usePreviewFonts} from './usePreviewFonts';
 
-function DevApp() {
-  return usePreviewFonts() ? (
-    <Text style={{fontSize: 34}}>
-      <MaterialDesignIcons name="bank-outline" size={34} /> Portico{' '}
-      <Text style={{fontWeight: '600'}}>Portico</Text>{' '}
-      <Text style={{fontWeight: '900'}}>Portico</Text>
-    </Text>
-  ) : null;
+const services = createDevServices();
+
+function DevApp(): ReactElement | null {
+  return usePreviewFonts() ? <App services={services} /> : null;
 }
 
 registerRootComponent(DevApp);

@@ -26,7 +26,9 @@ function getBodyArgName({requestBody}: Operation): string | null {
 }
 
 function listRoutes(paths: Record<string, Record<string, Operation>>): Route[] {
-  return Object.entries(paths).flatMap(([path, operations]) =>
+  // `{` sorts after letters, so a literal path precedes the template that also matches it.
+  const sortedPaths = Object.entries(paths).sort(([first], [second]) => (first < second ? -1 : 1));
+  return sortedPaths.flatMap(([path, operations]) =>
     Object.entries(operations).map(([method, operation]) => ({
       name: operation.operationId,
       method,

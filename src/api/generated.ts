@@ -1,92 +1,107 @@
-import {baseApi as api} from './baseApi';
+import { baseApi as api } from "./baseApi";
 const injectedRtkApi = api.injectEndpoints({
-  endpoints: build => ({
-    requestMagicLink: build.mutation<RequestMagicLinkApiResponse, RequestMagicLinkApiArg>({
-      query: queryArg => ({
+  endpoints: (build) => ({
+    requestMagicLink: build.mutation<
+      RequestMagicLinkApiResponse,
+      RequestMagicLinkApiArg
+    >({
+      query: (queryArg) => ({
         url: `/auth/magic-link`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.magicLinkRequest,
       }),
     }),
-    inspectMagicLink: build.mutation<InspectMagicLinkApiResponse, InspectMagicLinkApiArg>({
-      query: queryArg => ({
+    inspectMagicLink: build.mutation<
+      InspectMagicLinkApiResponse,
+      InspectMagicLinkApiArg
+    >({
+      query: (queryArg) => ({
         url: `/auth/magic-link/inspect`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.magicLinkToken,
       }),
     }),
-    verifyMagicLink: build.mutation<VerifyMagicLinkApiResponse, VerifyMagicLinkApiArg>({
-      query: queryArg => ({
+    verifyMagicLink: build.mutation<
+      VerifyMagicLinkApiResponse,
+      VerifyMagicLinkApiArg
+    >({
+      query: (queryArg) => ({
         url: `/auth/magic-link/verify`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.magicLinkToken,
       }),
     }),
-    signInWithPassword: build.mutation<SignInWithPasswordApiResponse, SignInWithPasswordApiArg>({
-      query: queryArg => ({
+    signInWithPassword: build.mutation<
+      SignInWithPasswordApiResponse,
+      SignInWithPasswordApiArg
+    >({
+      query: (queryArg) => ({
         url: `/auth/password`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.passwordCredentials,
       }),
     }),
     signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
-      query: () => ({url: `/auth/sign-out`, method: 'POST'}),
+      query: () => ({ url: `/auth/sign-out`, method: "POST" }),
     }),
     getMe: build.query<GetMeApiResponse, GetMeApiArg>({
-      query: () => ({url: `/me`}),
+      query: () => ({ url: `/me` }),
     }),
     deleteMe: build.mutation<DeleteMeApiResponse, DeleteMeApiArg>({
-      query: () => ({url: `/me`, method: 'DELETE'}),
+      query: () => ({ url: `/me`, method: "DELETE" }),
     }),
     updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/me`,
-        method: 'PATCH',
+        method: "PATCH",
         body: queryArg.userUpdate,
       }),
     }),
     setPassword: build.mutation<SetPasswordApiResponse, SetPasswordApiArg>({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/me/password`,
-        method: 'PUT',
+        method: "PUT",
         body: queryArg.passwordUpdate,
       }),
     }),
     listAreas: build.query<ListAreasApiResponse, ListAreasApiArg>({
-      query: () => ({url: `/areas`}),
+      query: () => ({ url: `/areas` }),
     }),
     createArea: build.mutation<CreateAreaApiResponse, CreateAreaApiArg>({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/areas`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.areaCreate,
       }),
     }),
     deleteArea: build.mutation<DeleteAreaApiResponse, DeleteAreaApiArg>({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/areas/${encodeURIComponent(String(queryArg.areaId))}`,
-        method: 'DELETE',
+        method: "DELETE",
       }),
     }),
-    listOwnedVenues: build.query<ListOwnedVenuesApiResponse, ListOwnedVenuesApiArg>({
-      query: () => ({url: `/me/venues`}),
+    listOwnedVenues: build.query<
+      ListOwnedVenuesApiResponse,
+      ListOwnedVenuesApiArg
+    >({
+      query: () => ({ url: `/me/venues` }),
     }),
     createVenue: build.mutation<CreateVenueApiResponse, CreateVenueApiArg>({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/venues`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.venueCreate,
       }),
     }),
     searchVenues: build.query<SearchVenuesApiResponse, SearchVenuesApiArg>({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/venues`,
         params: {
           lat: queryArg.lat,
           lng: queryArg.lng,
           miles: queryArg.miles,
           q: queryArg.q,
-          type: queryArg['type'],
+          type: queryArg["type"],
           subject: queryArg.subject,
           open: queryArg.open,
           openDate: queryArg.openDate,
@@ -97,32 +112,41 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
-    getVenueEditor: build.query<GetVenueEditorApiResponse, GetVenueEditorApiArg>({
-      query: queryArg => ({
+    getVenueEditor: build.query<
+      GetVenueEditorApiResponse,
+      GetVenueEditorApiArg
+    >({
+      query: (queryArg) => ({
         url: `/venues/${encodeURIComponent(String(queryArg.venueId))}/editor`,
       }),
     }),
     updateVenue: build.mutation<UpdateVenueApiResponse, UpdateVenueApiArg>({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/venues/${encodeURIComponent(String(queryArg.venueId))}`,
-        method: 'PATCH',
+        method: "PATCH",
         body: queryArg.venueUpdate,
       }),
     }),
     getVenue: build.query<GetVenueApiResponse, GetVenueApiArg>({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/venues/${encodeURIComponent(String(queryArg.venueId))}`,
       }),
     }),
-    updateVenueHours: build.mutation<UpdateVenueHoursApiResponse, UpdateVenueHoursApiArg>({
-      query: queryArg => ({
+    updateVenueHours: build.mutation<
+      UpdateVenueHoursApiResponse,
+      UpdateVenueHoursApiArg
+    >({
+      query: (queryArg) => ({
         url: `/venues/${encodeURIComponent(String(queryArg.venueId))}/hours`,
-        method: 'PUT',
+        method: "PUT",
         body: queryArg.venueHoursUpdate,
       }),
     }),
-    listAreaEvents: build.query<ListAreaEventsApiResponse, ListAreaEventsApiArg>({
-      query: queryArg => ({
+    listAreaEvents: build.query<
+      ListAreaEventsApiResponse,
+      ListAreaEventsApiArg
+    >({
+      query: (queryArg) => ({
         url: `/events`,
         params: {
           lat: queryArg.lat,
@@ -132,8 +156,11 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
-    listLatestEvents: build.query<ListLatestEventsApiResponse, ListLatestEventsApiArg>({
-      query: queryArg => ({
+    listLatestEvents: build.query<
+      ListLatestEventsApiResponse,
+      ListLatestEventsApiArg
+    >({
+      query: (queryArg) => ({
         url: `/events/latest`,
         params: {
           lat: queryArg.lat,
@@ -143,131 +170,173 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     getEvent: build.query<GetEventApiResponse, GetEventApiArg>({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/events/${encodeURIComponent(String(queryArg.eventId))}`,
       }),
     }),
     updateEvent: build.mutation<UpdateEventApiResponse, UpdateEventApiArg>({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/events/${encodeURIComponent(String(queryArg.eventId))}`,
-        method: 'PATCH',
+        method: "PATCH",
         body: queryArg.eventUpdate,
       }),
     }),
     createEvent: build.mutation<CreateEventApiResponse, CreateEventApiArg>({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/venues/${encodeURIComponent(String(queryArg.venueId))}/events`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.eventCreate,
       }),
     }),
     cancelEvent: build.mutation<CancelEventApiResponse, CancelEventApiArg>({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/events/${encodeURIComponent(String(queryArg.eventId))}/cancel`,
-        method: 'POST',
+        method: "POST",
       }),
     }),
-    uploadEventImage: build.mutation<UploadEventImageApiResponse, UploadEventImageApiArg>({
-      query: queryArg => ({
+    uploadEventImage: build.mutation<
+      UploadEventImageApiResponse,
+      UploadEventImageApiArg
+    >({
+      query: (queryArg) => ({
         url: `/events/${encodeURIComponent(String(queryArg.eventId))}/image`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.bodyUploadEventImage,
       }),
     }),
-    deleteEventImage: build.mutation<DeleteEventImageApiResponse, DeleteEventImageApiArg>({
-      query: queryArg => ({
+    deleteEventImage: build.mutation<
+      DeleteEventImageApiResponse,
+      DeleteEventImageApiArg
+    >({
+      query: (queryArg) => ({
         url: `/events/${encodeURIComponent(String(queryArg.eventId))}/image`,
-        method: 'DELETE',
+        method: "DELETE",
       }),
     }),
-    createFeature: build.mutation<CreateFeatureApiResponse, CreateFeatureApiArg>({
-      query: queryArg => ({
+    createFeature: build.mutation<
+      CreateFeatureApiResponse,
+      CreateFeatureApiArg
+    >({
+      query: (queryArg) => ({
         url: `/venues/${encodeURIComponent(String(queryArg.venueId))}/features`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.featureCreate,
       }),
     }),
-    updateFeature: build.mutation<UpdateFeatureApiResponse, UpdateFeatureApiArg>({
-      query: queryArg => ({
+    updateFeature: build.mutation<
+      UpdateFeatureApiResponse,
+      UpdateFeatureApiArg
+    >({
+      query: (queryArg) => ({
         url: `/venues/${encodeURIComponent(String(queryArg.venueId))}/features/${encodeURIComponent(String(queryArg.featureId))}`,
-        method: 'PATCH',
+        method: "PATCH",
         body: queryArg.featureUpdate,
       }),
     }),
-    deleteFeature: build.mutation<DeleteFeatureApiResponse, DeleteFeatureApiArg>({
-      query: queryArg => ({
+    deleteFeature: build.mutation<
+      DeleteFeatureApiResponse,
+      DeleteFeatureApiArg
+    >({
+      query: (queryArg) => ({
         url: `/venues/${encodeURIComponent(String(queryArg.venueId))}/features/${encodeURIComponent(String(queryArg.featureId))}`,
-        method: 'DELETE',
+        method: "DELETE",
       }),
     }),
-    createFeedback: build.mutation<CreateFeedbackApiResponse, CreateFeedbackApiArg>({
-      query: queryArg => ({
+    createFeedback: build.mutation<
+      CreateFeedbackApiResponse,
+      CreateFeedbackApiArg
+    >({
+      query: (queryArg) => ({
         url: `/feedback`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.feedbackCreate,
       }),
     }),
     getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
-      query: () => ({url: `/health`}),
+      query: () => ({ url: `/health` }),
     }),
-    listOrganiserEvents: build.query<ListOrganiserEventsApiResponse, ListOrganiserEventsApiArg>({
-      query: queryArg => ({
+    listOrganiserEvents: build.query<
+      ListOrganiserEventsApiResponse,
+      ListOrganiserEventsApiArg
+    >({
+      query: (queryArg) => ({
         url: `/organisers/${encodeURIComponent(String(queryArg.organiserId))}/events`,
       }),
     }),
-    createOrganiser: build.mutation<CreateOrganiserApiResponse, CreateOrganiserApiArg>({
-      query: queryArg => ({
+    createOrganiser: build.mutation<
+      CreateOrganiserApiResponse,
+      CreateOrganiserApiArg
+    >({
+      query: (queryArg) => ({
         url: `/venues/${encodeURIComponent(String(queryArg.venueId))}/organisers`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.organiserCreate,
       }),
     }),
-    updateOrganiser: build.mutation<UpdateOrganiserApiResponse, UpdateOrganiserApiArg>({
-      query: queryArg => ({
+    updateOrganiser: build.mutation<
+      UpdateOrganiserApiResponse,
+      UpdateOrganiserApiArg
+    >({
+      query: (queryArg) => ({
         url: `/venues/${encodeURIComponent(String(queryArg.venueId))}/organisers/${encodeURIComponent(String(queryArg.organiserId))}`,
-        method: 'PATCH',
+        method: "PATCH",
         body: queryArg.organiserUpdate,
       }),
     }),
-    deleteOrganiser: build.mutation<DeleteOrganiserApiResponse, DeleteOrganiserApiArg>({
-      query: queryArg => ({
+    deleteOrganiser: build.mutation<
+      DeleteOrganiserApiResponse,
+      DeleteOrganiserApiArg
+    >({
+      query: (queryArg) => ({
         url: `/venues/${encodeURIComponent(String(queryArg.venueId))}/organisers/${encodeURIComponent(String(queryArg.organiserId))}`,
-        method: 'DELETE',
+        method: "DELETE",
       }),
     }),
-    uploadVenuePhoto: build.mutation<UploadVenuePhotoApiResponse, UploadVenuePhotoApiArg>({
-      query: queryArg => ({
+    uploadVenuePhoto: build.mutation<
+      UploadVenuePhotoApiResponse,
+      UploadVenuePhotoApiArg
+    >({
+      query: (queryArg) => ({
         url: `/venues/${encodeURIComponent(String(queryArg.venueId))}/photos`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.bodyUploadVenuePhoto,
         params: {
           id: queryArg.id,
         },
       }),
     }),
-    reorderVenuePhotos: build.mutation<ReorderVenuePhotosApiResponse, ReorderVenuePhotosApiArg>({
-      query: queryArg => ({
+    reorderVenuePhotos: build.mutation<
+      ReorderVenuePhotosApiResponse,
+      ReorderVenuePhotosApiArg
+    >({
+      query: (queryArg) => ({
         url: `/venues/${encodeURIComponent(String(queryArg.venueId))}/photos/order`,
-        method: 'PUT',
+        method: "PUT",
         body: queryArg.photoOrder,
       }),
     }),
-    deleteVenuePhoto: build.mutation<DeleteVenuePhotoApiResponse, DeleteVenuePhotoApiArg>({
-      query: queryArg => ({
+    deleteVenuePhoto: build.mutation<
+      DeleteVenuePhotoApiResponse,
+      DeleteVenuePhotoApiArg
+    >({
+      query: (queryArg) => ({
         url: `/venues/${encodeURIComponent(String(queryArg.venueId))}/photos/${encodeURIComponent(String(queryArg.photoId))}`,
-        method: 'DELETE',
+        method: "DELETE",
       }),
     }),
     searchPlaces: build.query<SearchPlacesApiResponse, SearchPlacesApiArg>({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/places`,
         params: {
           q: queryArg.q,
         },
       }),
     }),
-    getNearestPlace: build.query<GetNearestPlaceApiResponse, GetNearestPlaceApiArg>({
-      query: queryArg => ({
+    getNearestPlace: build.query<
+      GetNearestPlaceApiResponse,
+      GetNearestPlaceApiArg
+    >({
+      query: (queryArg) => ({
         url: `/places/nearest`,
         params: {
           lat: queryArg.lat,
@@ -276,30 +345,33 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     listSaves: build.query<ListSavesApiResponse, ListSavesApiArg>({
-      query: () => ({url: `/saves`}),
+      query: () => ({ url: `/saves` }),
     }),
     createSave: build.mutation<CreateSaveApiResponse, CreateSaveApiArg>({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/saves`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.saveTarget,
       }),
     }),
     deleteSave: build.mutation<DeleteSaveApiResponse, DeleteSaveApiArg>({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/saves`,
-        method: 'DELETE',
+        method: "DELETE",
         params: {
           targetType: queryArg.targetType,
           targetId: queryArg.targetId,
         },
       }),
     }),
-    listSavedVenuePages: build.query<ListSavedVenuePagesApiResponse, ListSavedVenuePagesApiArg>({
-      query: () => ({url: `/saves/venue-pages`}),
+    listSavedVenuePages: build.query<
+      ListSavedVenuePagesApiResponse,
+      ListSavedVenuePagesApiArg
+    >({
+      query: () => ({ url: `/saves/venue-pages` }),
     }),
     suggestVenues: build.query<SuggestVenuesApiResponse, SuggestVenuesApiArg>({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/venues/suggestions`,
         params: {
           q: queryArg.q,
@@ -309,30 +381,36 @@ const injectedRtkApi = api.injectEndpoints({
   }),
   overrideExisting: false,
 });
-export {injectedRtkApi as generatedApi};
-export type RequestMagicLinkApiResponse = /** status 202 Successful Response */ MagicLinkReceipt;
+export { injectedRtkApi as generatedApi };
+export type RequestMagicLinkApiResponse =
+  /** status 202 Successful Response */ MagicLinkReceipt;
 export type RequestMagicLinkApiArg = {
   magicLinkRequest: MagicLinkRequest;
 };
-export type InspectMagicLinkApiResponse = /** status 200 Successful Response */ MagicLinkAccount;
+export type InspectMagicLinkApiResponse =
+  /** status 200 Successful Response */ MagicLinkAccount;
 export type InspectMagicLinkApiArg = {
   magicLinkToken: MagicLinkToken;
 };
-export type VerifyMagicLinkApiResponse = /** status 200 Successful Response */ SessionResponse;
+export type VerifyMagicLinkApiResponse =
+  /** status 200 Successful Response */ SessionResponse;
 export type VerifyMagicLinkApiArg = {
   magicLinkToken: MagicLinkToken;
 };
-export type SignInWithPasswordApiResponse = /** status 200 Successful Response */ SessionResponse;
+export type SignInWithPasswordApiResponse =
+  /** status 200 Successful Response */ SessionResponse;
 export type SignInWithPasswordApiArg = {
   passwordCredentials: PasswordCredentials;
 };
 export type SignOutApiResponse = unknown;
 export type SignOutApiArg = void;
-export type GetMeApiResponse = /** status 200 Successful Response */ UserResponse;
+export type GetMeApiResponse =
+  /** status 200 Successful Response */ UserResponse;
 export type GetMeApiArg = void;
 export type DeleteMeApiResponse = unknown;
 export type DeleteMeApiArg = void;
-export type UpdateMeApiResponse = /** status 200 Successful Response */ UserResponse;
+export type UpdateMeApiResponse =
+  /** status 200 Successful Response */ UserResponse;
 export type UpdateMeApiArg = {
   userUpdate: UserUpdate;
 };
@@ -340,9 +418,11 @@ export type SetPasswordApiResponse = unknown;
 export type SetPasswordApiArg = {
   passwordUpdate: PasswordUpdate;
 };
-export type ListAreasApiResponse = /** status 200 Successful Response */ AreaList;
+export type ListAreasApiResponse =
+  /** status 200 Successful Response */ AreaList;
 export type ListAreasApiArg = void;
-export type CreateAreaApiResponse = /** status 201 Successful Response */ AreaResponse;
+export type CreateAreaApiResponse =
+  /** status 201 Successful Response */ AreaResponse;
 export type CreateAreaApiArg = {
   areaCreate: AreaCreate;
 };
@@ -350,13 +430,16 @@ export type DeleteAreaApiResponse = unknown;
 export type DeleteAreaApiArg = {
   areaId: string;
 };
-export type ListOwnedVenuesApiResponse = /** status 200 Successful Response */ VenueSummaryList;
+export type ListOwnedVenuesApiResponse =
+  /** status 200 Successful Response */ VenueSummaryList;
 export type ListOwnedVenuesApiArg = void;
-export type CreateVenueApiResponse = /** status 201 Successful Response */ EditorVenue;
+export type CreateVenueApiResponse =
+  /** status 201 Successful Response */ EditorVenue;
 export type CreateVenueApiArg = {
   venueCreate: VenueCreate;
 };
-export type SearchVenuesApiResponse = /** status 200 Successful Response */ VenueSearchResponse;
+export type SearchVenuesApiResponse =
+  /** status 200 Successful Response */ VenueSearchResponse;
 export type SearchVenuesApiArg = {
   lat: number;
   lng: number;
@@ -373,70 +456,84 @@ export type SearchVenuesApiArg = {
   sort?: VenueSort;
   limit?: number;
 };
-export type GetVenueEditorApiResponse = /** status 200 Successful Response */ EditorVenue;
+export type GetVenueEditorApiResponse =
+  /** status 200 Successful Response */ EditorVenue;
 export type GetVenueEditorApiArg = {
   venueId: string;
 };
-export type UpdateVenueApiResponse = /** status 200 Successful Response */ EditorVenue;
+export type UpdateVenueApiResponse =
+  /** status 200 Successful Response */ EditorVenue;
 export type UpdateVenueApiArg = {
   venueId: string;
   venueUpdate: VenueUpdate;
 };
-export type GetVenueApiResponse = /** status 200 Successful Response */ VenueResponse;
+export type GetVenueApiResponse =
+  /** status 200 Successful Response */ VenueResponse;
 export type GetVenueApiArg = {
   venueId: string;
 };
-export type UpdateVenueHoursApiResponse = /** status 200 Successful Response */ EditorVenue;
+export type UpdateVenueHoursApiResponse =
+  /** status 200 Successful Response */ EditorVenue;
 export type UpdateVenueHoursApiArg = {
   venueId: string;
   venueHoursUpdate: VenueHoursUpdate;
 };
-export type ListAreaEventsApiResponse = /** status 200 Successful Response */ AreaEventList;
+export type ListAreaEventsApiResponse =
+  /** status 200 Successful Response */ AreaEventList;
 export type ListAreaEventsApiArg = {
   lat: number;
   lng: number;
   miles?: number;
   limit?: number;
 };
-export type ListLatestEventsApiResponse = /** status 200 Successful Response */ EventSummaryList;
+export type ListLatestEventsApiResponse =
+  /** status 200 Successful Response */ EventSummaryList;
 export type ListLatestEventsApiArg = {
   lat: number;
   lng: number;
   miles?: number;
 };
-export type GetEventApiResponse = /** status 200 Successful Response */ EventResponse;
+export type GetEventApiResponse =
+  /** status 200 Successful Response */ EventResponse;
 export type GetEventApiArg = {
   eventId: string;
 };
-export type UpdateEventApiResponse = /** status 200 Successful Response */ EditorEvent;
+export type UpdateEventApiResponse =
+  /** status 200 Successful Response */ EditorEvent;
 export type UpdateEventApiArg = {
   eventId: string;
   eventUpdate: EventUpdate;
 };
-export type CreateEventApiResponse = /** status 201 Successful Response */ EditorEvent;
+export type CreateEventApiResponse =
+  /** status 201 Successful Response */ EditorEvent;
 export type CreateEventApiArg = {
   venueId: string;
   eventCreate: EventCreate;
 };
-export type CancelEventApiResponse = /** status 200 Successful Response */ EditorEvent;
+export type CancelEventApiResponse =
+  /** status 200 Successful Response */ EditorEvent;
 export type CancelEventApiArg = {
   eventId: string;
 };
-export type UploadEventImageApiResponse = /** status 200 Successful Response */ EditorEvent;
+export type UploadEventImageApiResponse =
+  /** status 200 Successful Response */ EditorEvent;
 export type UploadEventImageApiArg = {
   eventId: string;
   bodyUploadEventImage: BodyUploadEventImage;
 };
-export type DeleteEventImageApiResponse = /** status 200 Successful Response */ EditorEvent;
+export type DeleteEventImageApiResponse =
+  /** status 200 Successful Response */ EditorEvent;
 export type DeleteEventImageApiArg = {
   eventId: string;
 };
-export type CreateFeatureApiResponse = /** status 201 Successful Response */ EditorFeature;
+export type CreateFeatureApiResponse =
+  /** status 201 Successful Response */ EditorFeature;
 export type CreateFeatureApiArg = {
   venueId: string;
   featureCreate: FeatureCreate;
 };
-export type UpdateFeatureApiResponse = /** status 200 Successful Response */ EditorFeature;
+export type UpdateFeatureApiResponse =
+  /** status 200 Successful Response */ EditorFeature;
 export type UpdateFeatureApiArg = {
   featureId: string;
   venueId: string;
@@ -447,22 +544,27 @@ export type DeleteFeatureApiArg = {
   featureId: string;
   venueId: string;
 };
-export type CreateFeedbackApiResponse = /** status 201 Successful Response */ FeedbackReceipt;
+export type CreateFeedbackApiResponse =
+  /** status 201 Successful Response */ FeedbackReceipt;
 export type CreateFeedbackApiArg = {
   feedbackCreate: FeedbackCreate;
 };
-export type GetHealthApiResponse = /** status 200 Successful Response */ HealthResponse;
+export type GetHealthApiResponse =
+  /** status 200 Successful Response */ HealthResponse;
 export type GetHealthApiArg = void;
-export type ListOrganiserEventsApiResponse = /** status 200 Successful Response */ EventSummaryList;
+export type ListOrganiserEventsApiResponse =
+  /** status 200 Successful Response */ EventSummaryList;
 export type ListOrganiserEventsApiArg = {
   organiserId: string;
 };
-export type CreateOrganiserApiResponse = /** status 201 Successful Response */ EditorOrganiser;
+export type CreateOrganiserApiResponse =
+  /** status 201 Successful Response */ EditorOrganiser;
 export type CreateOrganiserApiArg = {
   venueId: string;
   organiserCreate: OrganiserCreate;
 };
-export type UpdateOrganiserApiResponse = /** status 200 Successful Response */ EditorOrganiser;
+export type UpdateOrganiserApiResponse =
+  /** status 200 Successful Response */ EditorOrganiser;
 export type UpdateOrganiserApiArg = {
   organiserId: string;
   venueId: string;
@@ -473,13 +575,15 @@ export type DeleteOrganiserApiArg = {
   organiserId: string;
   venueId: string;
 };
-export type UploadVenuePhotoApiResponse = /** status 201 Successful Response */ EditorPhoto;
+export type UploadVenuePhotoApiResponse =
+  /** status 201 Successful Response */ EditorPhoto;
 export type UploadVenuePhotoApiArg = {
   venueId: string;
   id?: string | null;
   bodyUploadVenuePhoto: BodyUploadVenuePhoto;
 };
-export type ReorderVenuePhotosApiResponse = /** status 200 Successful Response */ EditorPhotoList;
+export type ReorderVenuePhotosApiResponse =
+  /** status 200 Successful Response */ EditorPhotoList;
 export type ReorderVenuePhotosApiArg = {
   venueId: string;
   photoOrder: PhotoOrder;
@@ -489,18 +593,22 @@ export type DeleteVenuePhotoApiArg = {
   photoId: string;
   venueId: string;
 };
-export type SearchPlacesApiResponse = /** status 200 Successful Response */ PlaceSearchResponse;
+export type SearchPlacesApiResponse =
+  /** status 200 Successful Response */ PlaceSearchResponse;
 export type SearchPlacesApiArg = {
   q: string;
 };
-export type GetNearestPlaceApiResponse = /** status 200 Successful Response */ PlaceResponse;
+export type GetNearestPlaceApiResponse =
+  /** status 200 Successful Response */ PlaceResponse;
 export type GetNearestPlaceApiArg = {
   lat: number;
   lng: number;
 };
-export type ListSavesApiResponse = /** status 200 Successful Response */ SaveList;
+export type ListSavesApiResponse =
+  /** status 200 Successful Response */ SaveList;
 export type ListSavesApiArg = void;
-export type CreateSaveApiResponse = /** status 201 Successful Response */ SaveResponse;
+export type CreateSaveApiResponse =
+  /** status 201 Successful Response */ SaveResponse;
 export type CreateSaveApiArg = {
   saveTarget: SaveTarget;
 };
@@ -509,9 +617,11 @@ export type DeleteSaveApiArg = {
   targetType: SaveTargetType;
   targetId: string;
 };
-export type ListSavedVenuePagesApiResponse = /** status 200 Successful Response */ VenuePageList;
+export type ListSavedVenuePagesApiResponse =
+  /** status 200 Successful Response */ VenuePageList;
 export type ListSavedVenuePagesApiArg = void;
-export type SuggestVenuesApiResponse = /** status 200 Successful Response */ VenueSummaryList;
+export type SuggestVenuesApiResponse =
+  /** status 200 Successful Response */ VenueSummaryList;
 export type SuggestVenuesApiArg = {
   q: string;
 };
@@ -536,7 +646,7 @@ export type MagicLinkAccount = {
 export type MagicLinkToken = {
   token: string;
 };
-export type Role = 'visitor' | 'owner' | 'moderator';
+export type Role = "visitor" | "owner" | "moderator";
 export type UserResponse = {
   id: string;
   email: string;
@@ -579,26 +689,26 @@ export type AreaCreate = {
   label: string;
   radiusMiles: number;
 };
-export type VenueType = 'museum' | 'gallery' | 'historicHouse' | 'other';
+export type VenueType = "museum" | "gallery" | "historicHouse" | "other";
 export type Subject =
-  | 'archaeology'
-  | 'art'
-  | 'belief'
-  | 'buildings'
-  | 'general'
-  | 'houses'
-  | 'industry'
-  | 'leisure'
-  | 'localHistory'
-  | 'maritime'
-  | 'military'
-  | 'nature'
-  | 'people'
-  | 'railways'
-  | 'ruralLife'
-  | 'science'
-  | 'transport';
-export type Admission = 'free' | 'paid' | 'unknown';
+  | "archaeology"
+  | "art"
+  | "belief"
+  | "buildings"
+  | "general"
+  | "houses"
+  | "industry"
+  | "leisure"
+  | "localHistory"
+  | "maritime"
+  | "military"
+  | "nature"
+  | "people"
+  | "railways"
+  | "ruralLife"
+  | "science"
+  | "transport";
+export type Admission = "free" | "paid" | "unknown";
 export type OpeningIntervalResponse = {
   date: string;
   open: string;
@@ -632,8 +742,8 @@ export type VenueSummary = {
 export type VenueSummaryList = {
   items: VenueSummary[];
 };
-export type Availability = 'yes' | 'no' | 'unknown';
-export type Visibility = 'active' | 'hidden';
+export type Availability = "yes" | "no" | "unknown";
+export type Visibility = "active" | "hidden";
 export type OpeningHours = {
   /** 0 is Monday. */
   weekday: number;
@@ -644,7 +754,7 @@ export type OpeningHours = {
 export type Season = {
   name?: string;
   /** `MM-DD`, or `easter` for Good Friday. */
-  start: string | 'easter';
+  start: string | "easter";
   end: string;
   hours: OpeningHours[];
 };
@@ -679,7 +789,7 @@ export type EditorPhoto = {
   /** True for the first photo that is not hidden. */
   isCover: boolean;
 };
-export type FeatureKind = 'tour' | 'exhibition';
+export type FeatureKind = "tour" | "exhibition";
 export type EditorFeature = {
   id: string;
   venueId: string;
@@ -698,7 +808,7 @@ export type EditorOrganiser = {
   website: string | null;
   version: number;
 };
-export type EventStatus = 'scheduled' | 'cancelled';
+export type EventStatus = "scheduled" | "cancelled";
 export type EditorEvent = {
   id: string;
   title: string;
@@ -785,8 +895,8 @@ export type VenueSearchResponse = {
   /** The venues with no recorded hours that match every filter but `open` and `openDate`. */
   unknownHoursCount: number;
 };
-export type OpenFilter = 'any' | 'now' | 'later';
-export type VenueSort = 'distance' | 'name';
+export type OpenFilter = "any" | "now" | "later";
+export type VenueSort = "distance" | "name";
 export type VenueUpdate = {
   /** The `version` that the form loaded. If it is stale: 409, code `version_conflict`. */
   expectedVersion?: number | null;
@@ -808,7 +918,7 @@ export type VenueUpdate = {
   hearingLoop?: Availability | null;
   blueBadgeParking?: Availability | null;
 };
-export type HoursSource = 'owner' | 'moderator' | 'openStreetMap';
+export type HoursSource = "owner" | "moderator" | "openStreetMap";
 export type HoursDetails = {
   source: HoursSource;
   updatedAt: string;
@@ -1013,7 +1123,7 @@ export type FeedbackCreate = {
   email?: string | null;
 };
 export type HealthResponse = {
-  status: 'ok';
+  status: "ok";
 };
 export type OrganiserCreate = {
   id: string;
@@ -1038,7 +1148,7 @@ export type PhotoOrder = {
   /** These come first. Any other photo, such as a colleague's new one, follows in its order. */
   photoIds: string[];
 };
-export type PlaceKind = 'place' | 'postcode' | 'district';
+export type PlaceKind = "place" | "postcode" | "district";
 export type PlaceResponse = {
   label: string;
   region: string;
@@ -1051,7 +1161,7 @@ export type PlaceSearchResponse = {
   /** The text names a place outside the UK. */
   outsideUk: boolean;
 };
-export type SaveTargetType = 'venue' | 'event';
+export type SaveTargetType = "venue" | "event";
 export type SaveResponse = {
   id: string;
   targetType: SaveTargetType;

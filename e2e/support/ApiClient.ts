@@ -1,0 +1,48 @@
+import {type AxiosInstance, isAxiosError} from 'axios';
+
+import routes from '../../dev/in-memory-api/generatedRoutes.json';
+import {convertToCamelCase} from '../../dev/in-memory-api/naming';
+import type {EndpointArg, EndpointName, EndpointResult} from '../../dev/in-memory-api/types';
+import {validateResponse} from './responseSchemas';
+
+/** Calls an endpoint by its generated name, and validates every response against its schema. */
+export class ApiClient {
+  constructor(
+    private readonly httpClient: AxiosInstance,
+    readonly sessionToken: string | null = null,
+  ) {}
+
+  withSessionToken(sessionToken: string): ApiClient {
+    return new ApiClient(this.httpClient, sessionToken);
+  }
+
+  async callEndpoint<Name extends EndpointName>(
+    name: Name,
+    arg: EndpointArg<Name>,
+  ): Promise<{status: number; body: EndpointResult<Name>}> {
+    const route = routes.find(candidate => candidate.name === name);
+    if (route === undefined) {
+      throw new Error(`no route is named ${name}`);
+    }
+    const params = new Map<string, unknown>(Object.entries(arg ?? {}));
+    const takeParam = (paramName: string) => {
+      const value = params.get(paramName);
+      params.delete(paramName);
+      return value;
+    };
+
+    const response = await this.httpClient
+      .request({
+        method: route.method,
+        url: route.path.replace(/{(\w+)}/g, (_match, key: string) =>
+          String(takeParam(convertToCamelCase(key))),
+        ),
+        data: route.bodyArgName === null ? undefined : takeParam(route.bodyArgName),
+        params: Object.fromEntries(params),
+        headers: this.sessionToken === null ? {} : {Authorization: `Bearer ${this.sessionToken}`},
+      })
+      .catch(error => (isAxiosError(error) && error.response) || Promise.reject(error));
+    validateResponse(route, response.status, response.data);
+    return {status: response.status, body: response.data};
+  }
+}

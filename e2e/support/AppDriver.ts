@@ -1,0 +1,80 @@
+import AxeBuilder from '@axe-core/playwright';
+import {expect, type Locator, type Page, test} from '@playwright/test';
+
+import type {Fault} from '../../dev/in-memory-api/createInMemoryApi';
+import type {EndpointName} from '../../dev/in-memory-api/types';
+import type {LocationResult} from '../../src/services/location';
+
+type Role = Parameters<Page['getByRole']>[0];
+
+/** Operates the dev entry in the browser, as a user would, and controls its fakes. */
+export class AppDriver {
+  constructor(readonly page: Page) {}
+
+  async openPath(path = '/'): Promise<void> {
+    await this.page.goto(path);
+    await this.page.getByRole('heading').first().waitFor();
+  }
+
+  /** Passes the first run, at the fake location's default. */
+  async launchInYork(): Promise<void> {
+    await this.openPath();
+    await this.pressControl('Use my location');
+    await this.getControl(/^Change area/).waitFor();
+  }
+
+  getControl(name: string | RegExp, role: Role = 'button'): Locator {
+    return this.page.getByRole(role, {name, exact: true});
+  }
+
+  getText(text: string | RegExp): Locator {
+    return this.page.getByText(text).filter({visible: true}).first();
+  }
+
+  async pressControl(name: string | RegExp, role: Role = 'button'): Promise<void> {
+    await this.getControl(name, role).click();
+  }
+
+  async openTab(name: string): Promise<void> {
+    await this.page.getByTestId(`tab-${name}`).click();
+  }
+
+  async enterText(label: string, text: string): Promise<void> {
+    await this.page.getByLabel(label, {exact: true}).filter({visible: true}).fill(text);
+  }
+
+  async setLocationResult(result: LocationResult): Promise<void> {
+    await this.page.evaluate(value => porticoTestHooks?.services.location.setResult(value), result);
+  }
+
+  async setConnected(isConnected: boolean): Promise<void> {
+    await this.page.evaluate(
+      value => porticoTestHooks?.services.network.setConnected(value),
+      isConnected,
+    );
+  }
+
+  /** Affects the in-memory backend only. */
+  async setFault(fault: Fault | null, endpointName?: EndpointName): Promise<void> {
+    await this.page.evaluate(args => porticoTestHooks?.api.setFault(...args), [
+      fault,
+      endpointName,
+    ] as const);
+  }
+
+  /** Saves `screenshots/<project>/<name>.png`, and fails on a serious accessibility violation. */
+  async captureScreen(name: string, expectedElement: Locator): Promise<void> {
+    await expect(expectedElement).toBeVisible();
+    await this.page.waitForFunction(() =>
+      [...document.images].every(image => image.complete || image.loading === 'lazy'),
+    );
+    const directory = test.info().project.name.replace('-', '/');
+    await this.page.screenshot({path: `${directory}/${name}.png`, animations: 'disabled'});
+
+    const {violations} = await new AxeBuilder({page: this.page}).setLegacyMode().analyze();
+    const seriousViolations = violations
+      .filter(({impact}) => impact === 'serious' || impact === 'critical')
+      .flatMap(({id, nodes}) => nodes.map(node => `${id}: ${node.failureSummary} ${node.html}`));
+    expect.soft(seriousViolations, `accessibility of ${name}`).toEqual([]);
+  }
+}
