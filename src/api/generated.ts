@@ -861,6 +861,8 @@ export type EditorVenue = {
   /** Covers the details and the hours. */
   version: number;
   verified: boolean;
+  /** The users who have saved the venue. */
+  followerCount: number;
   /** Null until an owner or a moderator has entered hours. */
   openingRules: OpeningRules | null;
   photos: EditorPhoto[];

@@ -1,6 +1,3 @@
-# Ruff cannot see the path parameters that an imported dependency reads.
-# ruff: noqa: FAST003
-
 from http import HTTPStatus
 
 from fastapi import APIRouter
