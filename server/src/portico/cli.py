@@ -5,12 +5,15 @@ from contextlib import contextmanager
 from typing import Annotated
 
 import typer
+from pydantic import TypeAdapter, ValidationError
 from rich.console import Console
 from rich.progress import BarColumn, Progress, TaskProgressColumn, TimeElapsedColumn
 from sqlmodel import Session
 
+from portico.accounts.users import get_or_create_user
 from portico.core.database import create_database_engine, open_session
 from portico.core.errors import ConfigurationError
+from portico.core.schemas import EmailAddress
 from portico.core.settings import Settings
 from portico.core.startup_checks import check_database, check_schema
 from portico.importers.context import DatasetError, ImportContext
@@ -63,3 +66,16 @@ def import_datasets(
         context = ImportContext(session, settings.dataset_directory, progress, allow_shrink)
         results = import_all_datasets(context)
     Console().print(build_summary_table(results))
+
+
+@app.command()
+def grant_moderator(email: str) -> None:
+    """Make the account of EMAIL a moderator, and create it if there is none."""
+    try:
+        address = TypeAdapter(EmailAddress).validate_python(email.strip())
+    except ValidationError as error:
+        raise typer.BadParameter(f"{email!r} is not an e-mail address") from error
+    with open_command_session(Settings()) as session:
+        get_or_create_user(session, email=address).is_moderator = True
+        session.commit()
+    typer.echo(f"{address} is a moderator.")
