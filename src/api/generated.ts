@@ -725,7 +725,8 @@ export type VenueSummary = {
   /** From the searched point, to one decimal. Null outside a search. */
   distanceMiles: number | null;
   verified: boolean;
-  isMajor: boolean;
+  /** By annual visits: 0 ordinary, 1 large, 2 huge. */
+  prominence: number;
   isShop: boolean;
   admission: Admission;
   thumbnailUrl: string | null;
@@ -970,7 +971,8 @@ export type VenueResponse = {
   /** From the searched point, to one decimal. Null outside a search. */
   distanceMiles: number | null;
   verified: boolean;
-  isMajor: boolean;
+  /** By annual visits: 0 ordinary, 1 large, 2 huge. */
+  prominence: number;
   isShop: boolean;
   admission: Admission;
   thumbnailUrl: string | null;

@@ -19,7 +19,7 @@ type StoredField =
   | 'town'
   | 'postcode'
   | 'website'
-  | 'isMajor'
+  | 'prominence'
   | 'admission'
   | 'priceNote'
   | 'stepFree'
@@ -72,9 +72,9 @@ export function buildVenueSummary(
   venue: VenueRecord,
   startDate = getUkDateTime(Date.now()).date,
 ): VenueSummary {
-  const {id, name, type, subject, town, lat, lng, isMajor, isShop, admission} = venue;
+  const {id, name, type, subject, town, lat, lng, prominence, isShop, admission} = venue;
   return {
-    ...{id, name, type, subject, town, lat, lng, isMajor, isShop, admission},
+    ...{id, name, type, subject, town, lat, lng, prominence, isShop, admission},
     distanceMiles: null,
     verified: venue.ownerEmails.length > 0,
     thumbnailUrl: venue.photos[0] ?? null,

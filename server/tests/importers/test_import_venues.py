@@ -19,7 +19,7 @@ def test_import_stores_only_the_open_uk_museum(run_import, session):
         "description": "A maritime museum near York, run by a university. It opened in 1984.",
         "type": "museum",
         "subject": "maritime",
-        "is_major": True,
+        "prominence": 1,
         "address": "1 Quay Street",
         "town": "York",
         "postcode": "YO1 7HH",

@@ -18,7 +18,7 @@ MINOR_NAMES = ["Tate Hut", "Estate Museum", "European Castle Museum", "Royal Alb
 @pytest.fixture
 def directory(session):
     for name in MAJOR_NAMES + MINOR_NAMES:
-        create_venue(session, name, is_major=name in MAJOR_NAMES)
+        create_venue(session, name, prominence=int(name in MAJOR_NAMES))
 
 
 def suggest_names(client, text):

@@ -9,13 +9,22 @@ import {useAppNavigation} from '../../navigation/routes';
 
 const MAX_HIGHLIGHT_COUNT = 12;
 
+function compareHighlights(first: VenueSummary, second: VenueSummary): number {
+  return (
+    second.prominence - first.prominence || (first.distanceMiles ?? 0) - (second.distanceMiles ?? 0)
+  );
+}
+
 export function HighlightsSection({
   venues,
 }: {
   venues: readonly VenueSummary[];
 }): ReactElement | null {
   const navigation = useAppNavigation();
-  const highlights = venues.filter(venue => venue.isMajor).slice(0, MAX_HIGHLIGHT_COUNT);
+  const highlights = venues
+    .filter(venue => venue.prominence > 0)
+    .sort(compareHighlights)
+    .slice(0, MAX_HIGHLIGHT_COUNT);
   if (highlights.length === 0) {
     return null;
   }

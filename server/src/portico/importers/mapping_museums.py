@@ -17,7 +17,7 @@ from portico.places.regions import NATION_NAMES
 
 FILE_NAME = "mapping_museums.csv"
 STILL_OPEN = "9999:9999"
-MAJOR_SIZES = {"large", "huge"}
+SIZE_PROMINENCES = {"large": 1, "huge": 2}
 TERRITORY_NATIONS: dict[str, Nation | None] = {
     **{name.lower(): nation for nation, name in NATION_NAMES.items()},
     "channel islands": None,
@@ -123,7 +123,7 @@ def build_venue_record(museum: Museum, nation: Nation) -> VenueRecord:
         type=classification.type,
         subject=classification.subject,
         description=compose_description(museum),
-        is_major=museum.size.lower() in MAJOR_SIZES,
+        prominence=SIZE_PROMINENCES.get(museum.size.lower(), 0),
         lat=museum.lat,
         lng=museum.lng,
         address=", ".join(filter(None, [museum.address_line_1, museum.address_line_2])),

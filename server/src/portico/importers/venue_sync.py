@@ -28,7 +28,7 @@ class VenueRecord(BaseModel):
     type: VenueType
     subject: Subject
     description: str
-    is_major: bool
+    prominence: int
     lat: float
     lng: float
     address: str

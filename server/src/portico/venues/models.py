@@ -33,7 +33,8 @@ class Venue(Entity, table=True):
     subject: Subject = Field(sa_type=create_enum_type(Subject))
     description: str = ""
     website: str | None = None
-    is_major: bool = False
+    # By annual visits: 0 ordinary, 1 large, 2 huge.
+    prominence: int = 0
     # A gallery that exists to sell art, or that no source shows to be anything more.
     is_shop: bool = False
 

@@ -50,7 +50,8 @@ class VenueSummary(ApiModel):
     distance_miles: float | None
     """From the searched point, to one decimal. Null outside a search."""
     verified: bool
-    is_major: bool
+    prominence: int
+    """By annual visits: 0 ordinary, 1 large, 2 huge."""
     is_shop: bool
     admission: Admission
     thumbnail_url: str | None

@@ -70,7 +70,7 @@ def select_prefix_matches(prefix_count: int) -> SelectOfScalar[UUID]:
     return VISIBLE_VENUE_IDS.where(is_full_name | has_every_prefix).order_by(
         is_full_name.desc(),
         has_word_prefix(text).desc(),
-        col(Venue.is_major).desc(),
+        col(Venue.prominence).desc(),
         (SEARCH_NAME.startswith(text) | SEARCH_NAME.startswith("the " + text)).desc(),
         *TIE_BREAKERS,
     )
@@ -81,7 +81,7 @@ def select_similar_names() -> SelectOfScalar[UUID]:
     distinctive_text = bindparam("distinctive_text", type_=Text)
     return VISIBLE_VENUE_IDS.where(SEARCH_NAME.bool_op("%>")(distinctive_text)).order_by(
         func.word_similarity(distinctive_text, SEARCH_NAME).desc(),
-        col(Venue.is_major).desc(),
+        col(Venue.prominence).desc(),
         func.similarity(bindparam("text", type_=Text), SEARCH_NAME).desc(),
         *TIE_BREAKERS,
     )

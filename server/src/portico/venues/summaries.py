@@ -57,7 +57,7 @@ def select_venue_summaries(
             col(Venue.lat),
             col(Venue.lng),
             col(Venue.admission),
-            col(Venue.is_major).label("isMajor"),
+            col(Venue.prominence),
             col(Venue.is_shop).label("isShop"),
             func.round(cast(distance_miles, Numeric), 1).label("distanceMiles"),
             col(Venue.id).in_(select(col(VenueOwner.venue_id))).label("verified"),
