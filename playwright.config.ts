@@ -4,6 +4,14 @@ import which from 'which';
 import {API_BASE_URL, API_PORT, PREVIEW_PORT, PREVIEW_URL} from './e2e/support/addresses';
 import type {BackendOption} from './e2e/support/fixtures';
 
+export const PREVIEW_SERVER = {
+  command: `npx expo export --platform web --no-minify && npx sirv dist --single --quiet --port ${PREVIEW_PORT}`,
+  cwd: 'dev',
+  env: {EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1'},
+  url: PREVIEW_URL,
+  timeout: 600_000,
+};
+
 export default defineConfig<BackendOption>({
   fullyParallel: true,
   forbidOnly: true,
@@ -24,13 +32,6 @@ export default defineConfig<BackendOption>({
     {name: 'contract-server', testDir: 'e2e/contract', use: {backend: 'server'}},
     {name: 'contract-in-memory', testDir: 'e2e/contract', use: {backend: 'inMemory'}},
     {name: 'journeys', testDir: 'e2e/journeys', use: {backend: 'server'}},
-    {name: 'screenshots-light', testDir: 'e2e/screenshots', use: {colorScheme: 'light'}},
-    {name: 'screenshots-dark', testDir: 'e2e/screenshots', use: {colorScheme: 'dark'}},
-    {
-      name: 'screenshots-narrow',
-      testDir: 'e2e/screenshots',
-      use: {colorScheme: 'dark', viewport: {width: 320, height: 640}},
-    },
   ],
   webServer: [
     {
@@ -41,12 +42,6 @@ export default defineConfig<BackendOption>({
       gracefulShutdown: {signal: 'SIGINT', timeout: 20_000},
       timeout: 120_000,
     },
-    {
-      command: `npx expo export --platform web --no-minify && npx sirv dist --single --quiet --port ${PREVIEW_PORT}`,
-      cwd: 'dev',
-      env: {EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1'},
-      url: PREVIEW_URL,
-      timeout: 600_000,
-    },
+    PREVIEW_SERVER,
   ],
 });

@@ -1,7 +1,8 @@
+import {createEventTables, type EventTables} from './records/events';
 import {createVenueRecords, type VenueRecord} from './records/venues';
 
 /** The mutable state of one in-memory API, which starts as the demo data. */
-export interface Database {
+export interface Database extends EventTables {
   venues: VenueRecord[];
 }
 
@@ -10,5 +11,6 @@ export type ImageUriResolver = (fileName: string) => string;
 export function createDatabase(getImageUri: ImageUriResolver): Database {
   return {
     venues: createVenueRecords(getImageUri),
+    ...createEventTables(getImageUri),
   };
 }

@@ -68,7 +68,7 @@ export class AppDriver {
     await this.page.waitForFunction(() =>
       [...document.images].every(image => image.complete || image.loading === 'lazy'),
     );
-    const directory = test.info().project.name.replace('-', '/');
+    const directory = `screenshots/${test.info().project.name}`;
     await this.page.screenshot({path: `${directory}/${name}.png`, animations: 'disabled'});
 
     const {violations} = await new AxeBuilder({page: this.page}).setLegacyMode().analyze();

@@ -4,6 +4,8 @@ import {type ReactElement, useMemo} from 'react';
 import {StatusBar} from 'react-native';
 
 import {AreaPickerScreen} from '../screens/area/AreaPickerScreen';
+import {EventScreen} from '../screens/event/EventScreen';
+import {WhatsOnScreen} from '../screens/event/WhatsOnScreen';
 import {AboutScreen} from '../screens/settings/AboutScreen';
 import {ToastHost} from '../screens/shell/ToastHost';
 import {VenueScreen} from '../screens/venue/VenueScreen';
@@ -43,7 +45,9 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="AreaPicker" component={AreaPickerScreen} />
+        <Stack.Screen name="Event" component={EventScreen} />
         <Stack.Screen name="Venue" component={VenueScreen} />
+        <Stack.Screen name="WhatsOn" component={WhatsOnScreen} />
       </Stack.Navigator>
       <ToastHost />
     </NavigationContainer>

@@ -66,5 +66,5 @@ export function TabNavigator(): ReactElement {
 
 const useStyles = createThemedStyles(colors => ({
   bar: {paddingTop: 2, borderTopColor: colors.border, backgroundColor: colors.page},
-  label: {fontSize: 11, fontWeight: '700'},
+  label: {fontFamily: 'System', fontSize: 11, fontWeight: '700'},
 }));

@@ -13,6 +13,7 @@ export function createLinkingOptions({httpClient, links}: Services): LinkingOpti
       initialRouteName: 'Tabs',
       screens: {
         Tabs: {screens: {Discover: '', Search: 'search', Settings: 'settings'}},
+        Event: 'e/:eventId',
         Venue: 'v/:venueId',
       },
     },

@@ -16,7 +16,9 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   About: undefined;
   AreaPicker: {locationProblem: LocationProblem} | undefined;
+  Event: {eventId: string};
   Venue: {venueId: string};
+  WhatsOn: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

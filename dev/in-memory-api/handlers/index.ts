@@ -1,10 +1,12 @@
 import type {Handlers} from '../types';
+import {eventHandlers} from './events';
 import {placeHandlers} from './places';
 import {venuePageHandlers} from './venuePages';
 import {venueSearchHandlers} from './venueSearch';
 
 export const handlers: Partial<Handlers> = {
   getHealth: () => ({status: 'ok'}),
+  ...eventHandlers,
   ...placeHandlers,
   ...venuePageHandlers,
   ...venueSearchHandlers,

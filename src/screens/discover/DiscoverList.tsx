@@ -17,6 +17,7 @@ import {DiscoverEmptyState} from './DiscoverEmptyState';
 import {DiscoverSkeleton} from './DiscoverSkeleton';
 import {HighlightsSection} from './HighlightsSection';
 import {SomewhereDifferentCard} from './SomewhereDifferentCard';
+import {SubjectsSection} from './SubjectsSection';
 
 export function DiscoverList({area}: {area: ActiveArea}): ReactElement {
   const navigation = useAppNavigation();
@@ -40,6 +41,7 @@ export function DiscoverList({area}: {area: ActiveArea}): ReactElement {
             <>
               <SomewhereDifferentCard venues={venues} />
               <HighlightsSection venues={venues} />
+              <SubjectsSection venues={venues} />
               <SectionHeader
                 title="Nearby"
                 onSeeAll={() => navigation.navigate('Tabs', {screen: 'Search'})}

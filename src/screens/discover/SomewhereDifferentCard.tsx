@@ -86,7 +86,13 @@ export function SomewhereDifferentCard({
 }
 
 const styles = StyleSheet.create({
-  card: {overflow: 'hidden', borderRadius: RADII.chip, backgroundColor: COLORS.dark.sheet},
+  card: {
+    overflow: 'hidden',
+    borderRadius: RADII.chip,
+    borderWidth: 1,
+    borderColor: COLORS.dark.cardBorder,
+    backgroundColor: COLORS.dark.sheet,
+  },
   caption: {paddingHorizontal: SPACING.lg, paddingVertical: 13},
   overlaidCaption: {
     position: 'absolute',

@@ -1,0 +1,9 @@
+import type {ImageUriResolver} from '../database';
+
+export interface EventTables {
+  events: unknown[];
+}
+
+export function createEventTables(_getImageUri: ImageUriResolver): EventTables {
+  return {events: []};
+}

@@ -1,0 +1,5 @@
+import type {VenueSummary} from '../../api/generated';
+
+export function SubjectsSection(_props: {venues: readonly VenueSummary[]}): null {
+  return null;
+}

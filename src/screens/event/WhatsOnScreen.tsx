@@ -1,0 +1,3 @@
+export function WhatsOnScreen(): null {
+  return null;
+}
