@@ -1,15 +1,19 @@
 import type {VenueResponse} from '../../../src/api/generated';
+import type {Database} from '../database';
 import {findByIdOrThrow} from '../HttpError';
+import {listEventSummaries, listVisibleFeatures} from '../records/events';
 import {buildVenueSummary, listVisibleVenues, type VenueRecord} from '../records/venues';
 import type {Handlers} from '../types';
 
-export function buildVenuePage(venue: VenueRecord): VenueResponse {
+export function buildVenuePage(database: Database, venue: VenueRecord): VenueResponse {
   const {openingRules, updatedAt} = venue;
+  const summary = buildVenueSummary(venue);
+  const isAtVenue = ({venueId}: {venueId: string | null}) => venueId === venue.id;
   return {
     ...venue,
-    ...buildVenueSummary(venue),
-    upcomingEvents: [],
-    features: [],
+    ...summary,
+    upcomingEvents: listEventSummaries(database).filter(isAtVenue),
+    features: summary.verified ? listVisibleFeatures(database).filter(isAtVenue) : [],
     hoursDetails: openingRules && {
       source: venue.ownerEmails.length > 0 ? 'owner' : 'moderator',
       updatedAt,
@@ -21,5 +25,5 @@ export function buildVenuePage(venue: VenueRecord): VenueResponse {
 
 export const venuePageHandlers = {
   getVenue: ({venueId}, {database}) =>
-    buildVenuePage(findByIdOrThrow(listVisibleVenues(database), venueId)),
+    buildVenuePage(database, findByIdOrThrow(listVisibleVenues(database), venueId)),
 } satisfies Partial<Handlers>;
