@@ -80,6 +80,69 @@ const injectedRtkApi = api.injectEndpoints({
         method: "DELETE",
       }),
     }),
+    listMyClaims: build.query<ListMyClaimsApiResponse, ListMyClaimsApiArg>({
+      query: () => ({ url: `/claims` }),
+    }),
+    createClaim: build.mutation<CreateClaimApiResponse, CreateClaimApiArg>({
+      query: (queryArg) => ({
+        url: `/claims`,
+        method: "POST",
+        body: queryArg.claimCreate,
+      }),
+    }),
+    listPendingClaims: build.query<
+      ListPendingClaimsApiResponse,
+      ListPendingClaimsApiArg
+    >({
+      query: () => ({ url: `/moderation/claims` }),
+    }),
+    approveClaim: build.mutation<ApproveClaimApiResponse, ApproveClaimApiArg>({
+      query: (queryArg) => ({
+        url: `/moderation/claims/${encodeURIComponent(String(queryArg.claimId))}/approve`,
+        method: "POST",
+      }),
+    }),
+    rejectClaim: build.mutation<RejectClaimApiResponse, RejectClaimApiArg>({
+      query: (queryArg) => ({
+        url: `/moderation/claims/${encodeURIComponent(String(queryArg.claimId))}/reject`,
+        method: "POST",
+        body: queryArg.claimRejection,
+      }),
+    }),
+    createCorrection: build.mutation<
+      CreateCorrectionApiResponse,
+      CreateCorrectionApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/corrections`,
+        method: "POST",
+        body: queryArg.correctionCreate,
+      }),
+    }),
+    listPendingCorrections: build.query<
+      ListPendingCorrectionsApiResponse,
+      ListPendingCorrectionsApiArg
+    >({
+      query: () => ({ url: `/moderation/corrections` }),
+    }),
+    applyCorrection: build.mutation<
+      ApplyCorrectionApiResponse,
+      ApplyCorrectionApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/moderation/corrections/${encodeURIComponent(String(queryArg.correctionId))}/apply`,
+        method: "POST",
+      }),
+    }),
+    dismissCorrection: build.mutation<
+      DismissCorrectionApiResponse,
+      DismissCorrectionApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/moderation/corrections/${encodeURIComponent(String(queryArg.correctionId))}/dismiss`,
+        method: "POST",
+      }),
+    }),
     listOwnedVenues: build.query<
       ListOwnedVenuesApiResponse,
       ListOwnedVenuesApiArg
@@ -252,8 +315,71 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.feedbackCreate,
       }),
     }),
+    listFeedback: build.query<ListFeedbackApiResponse, ListFeedbackApiArg>({
+      query: (queryArg) => ({
+        url: `/moderation/feedback`,
+        params: {
+          resolved: queryArg.resolved,
+        },
+      }),
+    }),
+    resolveFeedback: build.mutation<
+      ResolveFeedbackApiResponse,
+      ResolveFeedbackApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/moderation/feedback/${encodeURIComponent(String(queryArg.feedbackId))}/resolve`,
+        method: "POST",
+      }),
+    }),
     getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
       query: () => ({ url: `/health` }),
+    }),
+    getModerationCounts: build.query<
+      GetModerationCountsApiResponse,
+      GetModerationCountsApiArg
+    >({
+      query: () => ({ url: `/moderation/counts` }),
+    }),
+    listHiddenContent: build.query<
+      ListHiddenContentApiResponse,
+      ListHiddenContentApiArg
+    >({
+      query: () => ({ url: `/moderation/hidden` }),
+    }),
+    hideContent: build.mutation<HideContentApiResponse, HideContentApiArg>({
+      query: (queryArg) => ({
+        url: `/moderation/hide`,
+        method: "POST",
+        body: queryArg.contentTarget,
+      }),
+    }),
+    restoreContent: build.mutation<
+      RestoreContentApiResponse,
+      RestoreContentApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/moderation/restore`,
+        method: "POST",
+        body: queryArg.contentTarget,
+      }),
+    }),
+    listVenueOwners: build.query<
+      ListVenueOwnersApiResponse,
+      ListVenueOwnersApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/moderation/venues/${encodeURIComponent(String(queryArg.venueId))}/owners`,
+      }),
+    }),
+    removeVenueOwner: build.mutation<
+      RemoveVenueOwnerApiResponse,
+      RemoveVenueOwnerApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/moderation/venues/${encodeURIComponent(String(queryArg.venueId))}/owners/${encodeURIComponent(String(queryArg.userId))}`,
+        method: "DELETE",
+      }),
     }),
     listOrganiserEvents: build.query<
       ListOrganiserEventsApiResponse,
@@ -430,6 +556,45 @@ export type DeleteAreaApiResponse = unknown;
 export type DeleteAreaApiArg = {
   areaId: string;
 };
+export type ListMyClaimsApiResponse =
+  /** status 200 Successful Response */ ClaimList;
+export type ListMyClaimsApiArg = void;
+export type CreateClaimApiResponse =
+  /** status 201 Successful Response */ ClaimResponse;
+export type CreateClaimApiArg = {
+  claimCreate: ClaimCreate;
+};
+export type ListPendingClaimsApiResponse =
+  /** status 200 Successful Response */ PendingClaimList;
+export type ListPendingClaimsApiArg = void;
+export type ApproveClaimApiResponse =
+  /** status 200 Successful Response */ ClaimResponse;
+export type ApproveClaimApiArg = {
+  claimId: string;
+};
+export type RejectClaimApiResponse =
+  /** status 200 Successful Response */ ClaimResponse;
+export type RejectClaimApiArg = {
+  claimId: string;
+  claimRejection: ClaimRejection;
+};
+export type CreateCorrectionApiResponse =
+  /** status 201 Successful Response */ CorrectionReceipt;
+export type CreateCorrectionApiArg = {
+  correctionCreate: CorrectionCreate;
+};
+export type ListPendingCorrectionsApiResponse =
+  /** status 200 Successful Response */ PendingCorrectionList;
+export type ListPendingCorrectionsApiArg = void;
+export type ApplyCorrectionApiResponse =
+  /** status 200 Successful Response */ AppliedCorrection;
+export type ApplyCorrectionApiArg = {
+  correctionId: string;
+};
+export type DismissCorrectionApiResponse = unknown;
+export type DismissCorrectionApiArg = {
+  correctionId: string;
+};
 export type ListOwnedVenuesApiResponse =
   /** status 200 Successful Response */ VenueSummaryList;
 export type ListOwnedVenuesApiArg = void;
@@ -549,9 +714,42 @@ export type CreateFeedbackApiResponse =
 export type CreateFeedbackApiArg = {
   feedbackCreate: FeedbackCreate;
 };
+export type ListFeedbackApiResponse =
+  /** status 200 Successful Response */ FeedbackList;
+export type ListFeedbackApiArg = {
+  resolved?: boolean;
+};
+export type ResolveFeedbackApiResponse = unknown;
+export type ResolveFeedbackApiArg = {
+  feedbackId: string;
+};
 export type GetHealthApiResponse =
   /** status 200 Successful Response */ HealthResponse;
 export type GetHealthApiArg = void;
+export type GetModerationCountsApiResponse =
+  /** status 200 Successful Response */ ModerationCounts;
+export type GetModerationCountsApiArg = void;
+export type ListHiddenContentApiResponse =
+  /** status 200 Successful Response */ ContentList;
+export type ListHiddenContentApiArg = void;
+export type HideContentApiResponse = unknown;
+export type HideContentApiArg = {
+  contentTarget: ContentTarget;
+};
+export type RestoreContentApiResponse = unknown;
+export type RestoreContentApiArg = {
+  contentTarget: ContentTarget;
+};
+export type ListVenueOwnersApiResponse =
+  /** status 200 Successful Response */ OwnerList;
+export type ListVenueOwnersApiArg = {
+  venueId: string;
+};
+export type RemoveVenueOwnerApiResponse = unknown;
+export type RemoveVenueOwnerApiArg = {
+  venueId: string;
+  userId: string;
+};
 export type ListOrganiserEventsApiResponse =
   /** status 200 Successful Response */ EventSummaryList;
 export type ListOrganiserEventsApiArg = {
@@ -689,6 +887,29 @@ export type AreaCreate = {
   label: string;
   radiusMiles: number;
 };
+export type ClaimState = "pending" | "approved" | "rejected";
+export type ClaimResponse = {
+  id: string;
+  venueId: string;
+  role: string;
+  workEmail: string;
+  phone: string;
+  note: string;
+  state: ClaimState;
+  reason: string | null;
+  createdAt: string;
+  decidedAt: string | null;
+};
+export type ClaimList = {
+  items: ClaimResponse[];
+};
+export type ClaimCreate = {
+  venueId: string;
+  role: string;
+  workEmail: string;
+  phone?: string;
+  note?: string;
+};
 export type VenueType = "museum" | "gallery" | "historicHouse" | "other";
 export type Subject =
   | "archaeology"
@@ -740,11 +961,68 @@ export type VenueSummary = {
   nextOpening: OpeningIntervalResponse | null;
   isClosedForSeason: boolean;
 };
-export type VenueSummaryList = {
-  items: VenueSummary[];
+export type OwnerResponse = {
+  userId: string;
+  email: string;
 };
-export type Availability = "yes" | "no" | "unknown";
-export type Visibility = "active" | "hidden";
+export type PendingClaim = {
+  id: string;
+  venueId: string;
+  role: string;
+  workEmail: string;
+  phone: string;
+  note: string;
+  state: ClaimState;
+  reason: string | null;
+  createdAt: string;
+  decidedAt: string | null;
+  venue: VenueSummary;
+  venueWebsite: string | null;
+  owners: OwnerResponse[];
+  /** The sign-in address, which a link has confirmed. `workEmail` is not confirmed. */
+  claimantEmail: string;
+  /** Compares the domain of `claimantEmail` with that of `venueWebsite`. */
+  emailMatchesWebsite: boolean;
+};
+export type PendingClaimList = {
+  items: PendingClaim[];
+  /** The length of the whole queue. `items` holds its first 200. */
+  totalCount: number;
+};
+export type ClaimRejection = {
+  /** Shown and e-mailed to the claimant. */
+  reason: string;
+};
+export type CorrectionReceipt = {
+  /** The id in the moderators' queue, which differs from the request's. */
+  id: string;
+};
+export type ClosedCorrection = {
+  /** Generated by the client, so that a retry creates no duplicate. */
+  id: string;
+  /** A note for the moderator. */
+  text?: string;
+  venueId: string;
+  kind: "closed";
+};
+export type DuplicateCorrection = {
+  /** Generated by the client, so that a retry creates no duplicate. */
+  id: string;
+  /** A note for the moderator. */
+  text?: string;
+  venueId: string;
+  kind: "duplicate";
+  /** The venue that remains after the merge. */
+  duplicateOfVenueId: string;
+};
+export type EventReport = {
+  /** Generated by the client, so that a retry creates no duplicate. */
+  id: string;
+  /** A note for the moderator. */
+  text?: string;
+  kind: "eventReport";
+  eventId: string;
+};
 export type OpeningHours = {
   /** 0 is Monday. */
   weekday: number;
@@ -782,6 +1060,209 @@ export type OpeningRules = {
   /** Minutes before closing. */
   lastEntryMinutes?: number | null;
 };
+export type HoursCorrection = {
+  /** Generated by the client, so that a retry creates no duplicate. */
+  id: string;
+  /** A note for the moderator. */
+  text?: string;
+  venueId: string;
+  kind: "hours";
+  openingRules: OpeningRules;
+};
+export type MessageReport = {
+  /** Generated by the client, so that a retry creates no duplicate. */
+  id: string;
+  /** A note for the moderator. */
+  text?: string;
+  kind: "messageReport";
+  messageId: string;
+};
+export type MissingVenueCorrection = {
+  /** Generated by the client, so that a retry creates no duplicate. */
+  id: string;
+  /** A note for the moderator. */
+  text?: string;
+  kind: "missingVenue";
+  name: string;
+  type: VenueType;
+  subject?: Subject;
+  address?: string;
+  town: string;
+  postcode?: string;
+  lat: number;
+  lng: number;
+  website?: string | null;
+};
+export type OtherCorrection = {
+  /** Generated by the client, so that a retry creates no duplicate. */
+  id: string;
+  text: string;
+  venueId: string;
+  kind: "other";
+};
+export type PhotoReport = {
+  /** Generated by the client, so that a retry creates no duplicate. */
+  id: string;
+  /** A note for the moderator. */
+  text?: string;
+  kind: "photoReport";
+  /** An item of the venue's `photos`. */
+  photoUrl: string;
+};
+export type WebsiteCorrection = {
+  /** Generated by the client, so that a retry creates no duplicate. */
+  id: string;
+  /** A note for the moderator. */
+  text?: string;
+  venueId: string;
+  kind: "website";
+  website: string;
+};
+export type CorrectionCreate =
+  | ({
+      kind: "closed";
+    } & ClosedCorrection)
+  | ({
+      kind: "duplicate";
+    } & DuplicateCorrection)
+  | ({
+      kind: "eventReport";
+    } & EventReport)
+  | ({
+      kind: "hours";
+    } & HoursCorrection)
+  | ({
+      kind: "messageReport";
+    } & MessageReport)
+  | ({
+      kind: "missingVenue";
+    } & MissingVenueCorrection)
+  | ({
+      kind: "other";
+    } & OtherCorrection)
+  | ({
+      kind: "photoReport";
+    } & PhotoReport)
+  | ({
+      kind: "website";
+    } & WebsiteCorrection);
+export type PendingClosure = {
+  id: string;
+  text: string;
+  createdAt: string;
+  kind: "closed";
+  venue: VenueSummary;
+};
+export type PendingDuplicate = {
+  id: string;
+  text: string;
+  createdAt: string;
+  kind: "duplicate";
+  venue: VenueSummary;
+  /** The venue that remains after the merge. */
+  duplicateOf: VenueSummary;
+};
+export type PendingHours = {
+  id: string;
+  text: string;
+  createdAt: string;
+  kind: "hours";
+  venue: VenueSummary;
+  /** Null for unknown and for imported hours. `venue.openingIntervals` shows the latter. */
+  before: OpeningRules | null;
+  after: OpeningRules;
+};
+export type SuggestedVenue = {
+  name: string;
+  type: VenueType;
+  subject: Subject;
+  address: string;
+  town: string;
+  postcode: string;
+  lat: number;
+  lng: number;
+  website: string | null;
+};
+export type PendingMissingVenue = {
+  id: string;
+  text: string;
+  createdAt: string;
+  kind: "missingVenue";
+  after: SuggestedVenue;
+};
+export type PendingOther = {
+  id: string;
+  text: string;
+  createdAt: string;
+  kind: "other";
+  venue: VenueSummary;
+};
+export type ContentType = "venue" | "event" | "photo" | "feature" | "message";
+export type ContentSummary = {
+  targetType: ContentType;
+  targetId: string;
+  venueId: string;
+  venueName: string;
+  venueTown: string;
+  /** Null for a photo and a message. */
+  title: string | null;
+  /** A message, or the start of a description. Null for a photo. */
+  text: string | null;
+  /** Signed, so that it serves a hidden image too, until the end of the next day. */
+  imageUrl: string | null;
+};
+export type PendingReport = {
+  id: string;
+  text: string;
+  createdAt: string;
+  kind: "report";
+  target: ContentSummary;
+};
+export type PendingWebsite = {
+  id: string;
+  text: string;
+  createdAt: string;
+  kind: "website";
+  venue: VenueSummary;
+  before: string | null;
+  after: string;
+};
+export type PendingCorrection =
+  | ({
+      kind: "closed";
+    } & PendingClosure)
+  | ({
+      kind: "duplicate";
+    } & PendingDuplicate)
+  | ({
+      kind: "hours";
+    } & PendingHours)
+  | ({
+      kind: "missingVenue";
+    } & PendingMissingVenue)
+  | ({
+      kind: "other";
+    } & PendingOther)
+  | ({
+      kind: "report";
+    } & PendingReport)
+  | ({
+      kind: "website";
+    } & PendingWebsite);
+export type PendingCorrectionList = {
+  items: PendingCorrection[];
+  /** The length of the whole queue. `items` holds its first 200. */
+  totalCount: number;
+};
+export type AppliedCorrection = {
+  /** The venue that was corrected or added, or that remains after a merge. */
+  venueId: string;
+};
+export type VenueSummaryList = {
+  items: VenueSummary[];
+};
+export type Availability = "yes" | "no" | "unknown";
+export type Visibility = "active" | "hidden";
 export type EditorPhoto = {
   id: string;
   url: string;
@@ -1126,8 +1607,39 @@ export type FeedbackCreate = {
   /** Stored only for a signed-out sender who sets `contactOk`. */
   email?: string | null;
 };
+export type FeedbackResponse = {
+  id: string;
+  text: string;
+  contactOk: boolean;
+  /** Null without the sender's consent, and after the sender's account is deleted. */
+  email: string | null;
+  createdAt: string;
+  resolvedAt: string | null;
+};
+export type FeedbackList = {
+  items: FeedbackResponse[];
+  /** The length of the whole queue. `items` holds its first 200. */
+  totalCount: number;
+};
 export type HealthResponse = {
   status: "ok";
+};
+export type ModerationCounts = {
+  claimCount: number;
+  /** Includes reports. */
+  correctionCount: number;
+  feedbackCount: number;
+  hiddenCount: number;
+};
+export type ContentList = {
+  items: ContentSummary[];
+};
+export type ContentTarget = {
+  targetType: ContentType;
+  targetId: string;
+};
+export type OwnerList = {
+  items: OwnerResponse[];
 };
 export type OrganiserCreate = {
   id: string;

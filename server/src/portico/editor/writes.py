@@ -24,6 +24,11 @@ VersionedRowT = TypeVar("VersionedRowT", Venue, Event, Feature, Organiser)
 VenueItemT = TypeVar("VenueItemT", bound=VenueItem)
 
 
+def acquire_advisory_lock(session: Session, key: str) -> None:
+    """Block other callers with the same `key` until the transaction ends."""
+    session.exec(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))
+
+
 def lock_row(session: Session, row: Entity) -> None:
     """Block other writers of `row` until the transaction ends, and reload it."""
     model = type(row)
@@ -75,7 +80,7 @@ def find_retried_row(
     `scope` holds the column values that identify the caller. A row with others is a conflict.
     """
     # A row that does not exist yet cannot be locked, so concurrent attempts queue on its id.
-    session.exec(select(func.pg_advisory_xact_lock(func.hashtextextended(str(row_id), 0))))
+    acquire_advisory_lock(session, str(row_id))
     row = session.get(model, row_id)
     if row is None:
         return None

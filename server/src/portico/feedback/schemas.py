@@ -1,3 +1,4 @@
+from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
@@ -5,6 +6,7 @@ from pydantic import BeforeValidator, Field
 
 from portico.core.schemas import ApiModel, EmailAddress, RequestModel, convert_blank_to_none
 from portico.feedback.models import MAX_FEEDBACK_LENGTH
+from portico.moderation.schemas import QueueList
 
 
 class FeedbackCreate(RequestModel):
@@ -16,3 +18,17 @@ class FeedbackCreate(RequestModel):
 
 class FeedbackReceipt(ApiModel):
     id: UUID
+
+
+class FeedbackResponse(ApiModel):
+    id: UUID
+    text: str
+    contact_ok: bool
+    email: str | None
+    """Null without the sender's consent, and after the sender's account is deleted."""
+    created_at: datetime
+    resolved_at: datetime | None
+
+
+class FeedbackList(QueueList[FeedbackResponse]):
+    pass

@@ -1,3 +1,4 @@
+import re
 import shutil
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -8,9 +9,19 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, Text, cast, literal
 
+from portico.core.errors import NotFoundError
 from portico.media.renditions import Rendition, create_rendition, decode_image
 
 JPEG_QUALITY = 82
+IMAGE_URL_PATTERN = re.compile(r"/media/([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})/")
+
+
+def parse_image_id(url: str) -> UUID:
+    """Invert `MediaStore.get_url`."""
+    match = IMAGE_URL_PATTERN.search(url)
+    if match is None:
+        raise NotFoundError("url does not name a stored image")
+    return UUID(match[1])
 
 
 @dataclass(frozen=True)

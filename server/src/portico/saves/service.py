@@ -13,6 +13,7 @@ from portico.events.summaries import list_event_summaries
 from portico.media.store import MediaStore
 from portico.saves.models import Save
 from portico.saves.schemas import SaveResponse, SaveTarget, SaveTargetType
+from portico.venues.access import lock_venue_id
 from portico.venues.models import Venue
 from portico.venues.pages import list_venue_pages
 from portico.venues.schemas import VenueResponse, VenueSummary
@@ -70,6 +71,13 @@ def list_saved_venue_pages(
     return list_venue_pages(session, media, venue_ids)
 
 
+def resolve_target(session: Session, target: SaveTarget) -> SaveTarget:
+    """A phone can still hold the id of a venue that has been merged into another."""
+    if target.target_type != SaveTargetType.VENUE:
+        return target
+    return target.model_copy(update={"target_id": lock_venue_id(session, target.target_id)})
+
+
 def is_save_of(user: User, target: SaveTarget) -> ColumnElement[bool]:
     column = Save.venue_id if target.target_type == SaveTargetType.VENUE else Save.event_id
     return and_(col(Save.user_id) == user.id, col(column) == target.target_id)
@@ -86,6 +94,7 @@ def create_save(
     session: Session, media: MediaStore, *, user: User, target: SaveTarget
 ) -> SaveResponse:
     lock_user(session, user)
+    target = resolve_target(session, target)
     save = session.exec(select(Save).where(is_save_of(user, target))).first()
     if save is None:
         check_save_count(session, media, user)
@@ -105,5 +114,5 @@ def create_save(
 def delete_save(session: Session, *, user: User, target: SaveTarget) -> None:
     # The lock orders this after a save that is still in progress when its request has timed out.
     lock_user(session, user)
-    session.exec(delete(Save).where(is_save_of(user, target)))
+    session.exec(delete(Save).where(is_save_of(user, resolve_target(session, target))))
     session.commit()

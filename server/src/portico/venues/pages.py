@@ -14,6 +14,7 @@ from portico.features.service import get_current_features
 from portico.hours.service import get_hours_details
 from portico.media.renditions import Rendition
 from portico.media.store import MediaStore
+from portico.venues.access import resolve_venue_id
 from portico.venues.models import Venue, VenuePhoto
 from portico.venues.schemas import VenueResponse
 from portico.venues.summaries import select_venue_summaries
@@ -72,7 +73,7 @@ def list_venue_pages(
 
 
 def get_venue_page(session: Session, media: MediaStore, venue_id: UUID) -> VenueResponse:
-    pages = list_venue_pages(session, media, [venue_id])
+    pages = list_venue_pages(session, media, [resolve_venue_id(session, venue_id)])
     if not pages:
         raise NotFoundError(f"venue {venue_id} does not exist")
     return pages[0]

@@ -4,7 +4,7 @@
   <meta charset="utf-8">
   <meta name="viewport" content="width=device-width, initial-scale=1">
   <title>{% block title %}{% endblock %} · Portico</title>
-  <style nonce="{{ style_nonce }}">{% include "base.css" %}</style>
+  <style nonce="{{ style_nonce }}">{% include "base.css" %}{% block style %}{% endblock %}</style>
   {% block metadata %}<meta name="robots" content="noindex">{% endblock %}
 </head>
 <body>
@@ -26,10 +26,11 @@
     </svg>
     {% endblock %}
     <div class="content">
+      {% block eyebrow %}{% endblock %}
       <h1>{{ self.title() }}</h1>
       {% block content %}{% endblock %}
     </div>
   </main>
-  <footer>Museums and galleries across the UK</footer>
+  <footer>{% block footer %}Museums and galleries across the UK{% endblock %}</footer>
 </body>
 </html>

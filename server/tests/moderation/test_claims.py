@@ -1,0 +1,140 @@
+import json
+from datetime import timedelta
+
+import pytest
+
+from tests.support.clients import get_error, send_concurrently
+from tests.support.factories import create_owner, create_user
+from tests.support.moderation import create_claim, list_items
+
+
+@pytest.fixture
+def claimant(session, client, sign_in):
+    user = create_user(session, email="curator@museum.example")
+    client.headers.update(sign_in(user))
+    return user
+
+
+@pytest.fixture
+def claim_path(session, venue, claimant):
+    return f"/moderation/claims/{create_claim(session, venue, claimant).id}"
+
+
+def post_claim(client, venue, **overrides):
+    body = {"venueId": str(venue.id), "role": "Curator", "workEmail": "info@museum.example"}
+    return client.post("/claims", json=body | overrides)
+
+
+def list_claim_states(client):
+    return [claim["state"] for claim in list_items(client, "/claims")]
+
+
+def test_new_claim_is_pending(client, venue, claimant):
+    post_claim(client, venue, phone="+44 (0)1632 960123 ext. 4")
+
+    assert list_claim_states(client) == ["pending"]
+
+
+def test_concurrent_claims_store_one(client, venue, claimant):
+    assert send_concurrently(lambda: post_claim(client, venue), 3) == [201, 409, 409]
+
+
+def test_owner_cannot_claim_the_venue(client, session, sign_in, venue):
+    client.headers.update(sign_in(create_owner(session, venue)))
+
+    assert get_error(post_claim(client, venue)) == (409, "already_owner")
+
+
+def test_invalid_claim_gets_field_errors(client, venue, claimant):
+    response = post_claim(client, venue, role=" ", workEmail="info", phone="none")
+
+    assert set(response.json()["fieldErrors"]) == {"role", "workEmail", "phone"}
+
+
+def test_claims_are_rate_limited(client, venue, claimant):
+    assert [post_claim(client, venue).status_code for _ in range(21)][-2:] == [409, 429]
+
+
+def test_queue_compares_the_sign_in_address_oldest_first(
+    moderator_client, session, clock, venue, claim_path
+):
+    clock.shift(timedelta(minutes=1))
+    create_claim(session, venue, create_user(session, email="other@example.com"))
+
+    claims = list_items(moderator_client, "/moderation/claims")
+
+    assert [(claim["claimantEmail"], claim["emailMatchesWebsite"]) for claim in claims] == [
+        ("curator@museum.example", True),
+        ("other@example.com", False),
+    ]
+
+
+def test_queue_lists_the_current_owners(moderator_client, session, venue, claim_path):
+    owner = create_owner(session, venue, email="director@museum.example")
+
+    [claim] = list_items(moderator_client, "/moderation/claims")
+
+    assert claim["owners"] == [{"userId": str(owner.id), "email": "director@museum.example"}]
+
+
+def test_approval_makes_the_claimant_an_owner(client, moderator_client, venue, claim_path):
+    moderator_client.post(f"{claim_path}/approve")
+
+    assert list_claim_states(client) == ["approved"]
+    assert client.get(f"/venues/{venue.id}/editor").json()["verified"] is True
+
+
+def test_rejection_mails_the_reason_as_text(moderator_client, deliveries, claim_path):
+    moderator_client.post(f"{claim_path}/reject", json={"reason": "No <b>reply</b>"})
+
+    [email] = deliveries.list_deliveries("emails")
+    assert email["to"] == "curator@museum.example"
+    assert "No <b>reply</b>" in email["text"]
+    assert "No &lt;b&gt;reply&lt;/b&gt;" in email["html"]
+
+
+def test_decision_publishes_a_live_update(moderator_client, context, claimant, claim_path):
+    with context.redis.pubsub() as subscription:
+        subscription.subscribe(f"{context.settings.redis_namespace}:live")
+        subscription.get_message(timeout=5)
+
+        moderator_client.post(f"{claim_path}/approve")
+
+        update = json.loads(subscription.get_message(timeout=5)["data"])
+    assert (update["userIds"], update["topics"]) == ([str(claimant.id)], ["claim"])
+
+
+def test_concurrent_decisions_produce_one(moderator_client, deliveries, claim_path):
+    paths = [f"{claim_path}/approve", f"{claim_path}/reject"] * 2
+
+    status_codes = send_concurrently(
+        lambda: moderator_client.post(paths.pop(), json={"reason": "No reply"}), 4
+    )
+
+    assert status_codes == [200, 409, 409, 409]
+    assert len(deliveries.list_deliveries("emails")) == 1
+
+
+def test_new_claim_supersedes_a_rejected_one(client, moderator_client, venue, claim_path):
+    moderator_client.post(f"{claim_path}/reject", json={"reason": "No reply"})
+
+    post_claim(client, venue)
+
+    assert list_claim_states(client) == ["pending"]
+
+
+def test_removed_owner_has_no_approved_claim(client, moderator_client, venue, claimant, claim_path):
+    moderator_client.post(f"{claim_path}/approve")
+
+    moderator_client.delete(f"/moderation/venues/{venue.id}/owners/{claimant.id}")
+
+    assert list_claim_states(client) == []
+
+
+def test_removing_the_last_owner_clears_verified(client, moderator_client, session, venue):
+    create_owner(session, venue)
+    [owner] = list_items(moderator_client, f"/moderation/venues/{venue.id}/owners")
+
+    moderator_client.delete(f"/moderation/venues/{venue.id}/owners/{owner['userId']}")
+
+    assert client.get(f"/venues/{venue.id}").json()["verified"] is False
