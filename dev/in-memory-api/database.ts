@@ -1,8 +1,9 @@
+import {type AccountTables, createAccountTables} from './records/accounts';
 import {createEventTables, type EventTables} from './records/events';
 import {createVenueRecords, type VenueRecord} from './records/venues';
 
 /** The mutable state of one in-memory API, which starts as the demo data. */
-export interface Database extends EventTables {
+export interface Database extends AccountTables, EventTables {
   venues: VenueRecord[];
 }
 
@@ -11,6 +12,7 @@ export type ImageUriResolver = (fileName: string) => string;
 export function createDatabase(getImageUri: ImageUriResolver): Database {
   return {
     venues: createVenueRecords(getImageUri),
+    ...createAccountTables(),
     ...createEventTables(getImageUri),
   };
 }

@@ -3,6 +3,11 @@ import {act, render, screen, userEvent} from '@testing-library/react-native';
 import {createHttpClient} from '../../src/api/httpClient';
 import {App} from '../../src/App';
 import {type ActiveArea, persistedArea} from '../../src/features/area/areaSlice';
+import {
+  persistedSession,
+  sessionSlice,
+  startSession,
+} from '../../src/features/session/sessionSlice';
 import {writeSliceState} from '../../src/store/persistence';
 import {createFakeServices, type FakeServices} from '../fakes/createFakeServices';
 import {YORK_COORDINATES} from '../fakes/fakeLocation';
@@ -11,6 +16,7 @@ import {
   IN_MEMORY_BASE_URL,
   type InMemoryApi,
 } from '../in-memory-api/createInMemoryApi';
+import {createSession} from '../in-memory-api/records/accounts';
 
 export const YORK_AREA: ActiveArea = {label: 'York', ...YORK_COORDINATES, radiusMiles: 5};
 
@@ -32,7 +38,20 @@ export async function advanceTime(durationMs: number): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
+/** Stores a session for `email` on the phone, as an earlier sign-in would have. */
+export async function storeSession({api, services}: TestEnvironment, email: string): Promise<void> {
+  const {token, user} = createSession(api.database, email);
+  await services.tokenStore.setToken(token);
+  await writeSliceState(
+    services.storage,
+    persistedSession,
+    sessionSlice.reducer(undefined, startSession(user)),
+  );
+}
+
 interface LaunchOptions {
+  /** The e-mail address of a demo account or of a new user. */
+  signedInAs?: string;
   /** Null for a first run. */
   area?: ActiveArea | null;
   /** Runs before the app starts. */
@@ -42,6 +61,7 @@ interface LaunchOptions {
 /** Renders the whole app, with its real store and navigator, on the in-memory API. */
 export async function launchApp({
   area = YORK_AREA,
+  signedInAs,
   arrange,
 }: LaunchOptions = {}): Promise<TestEnvironment> {
   const environment = createTestEnvironment();
@@ -49,6 +69,9 @@ export async function launchApp({
     activeArea: area,
     followsDevice: false,
   });
+  if (signedInAs !== undefined) {
+    await storeSession(environment, signedInAs);
+  }
   await arrange?.(environment);
   await render(<App services={environment.services} />);
   return environment;
@@ -77,7 +100,10 @@ export function listVenueNames(): unknown[] {
 }
 
 /** Starts the app from a deep link, such as `v/<id>`. */
-export function launchAppAtPath(path: string, {arrange, ...options}: LaunchOptions = {}): Promise<TestEnvironment> {
+export function launchAppAtPath(
+  path: string,
+  {arrange, ...options}: LaunchOptions = {},
+): Promise<TestEnvironment> {
   return launchApp({
     ...options,
     arrange(environment) {

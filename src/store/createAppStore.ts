@@ -1,4 +1,4 @@
-import {configureStore, type Store} from '@reduxjs/toolkit';
+import {configureStore, createListenerMiddleware, type Store} from '@reduxjs/toolkit';
 
 import {baseApi} from '../api/baseApi';
 import type {Services} from '../services/services';
@@ -30,6 +30,7 @@ function persistChanges(store: AppStore, {storage, crashReporter}: Services): vo
 
 /** Resolves once the persisted slices are restored. */
 export async function createAppStore(services: Services): Promise<AppStore> {
+  const listeners = createListenerMiddleware({onError: services.crashReporter.captureError});
   const store = configureStore({
     reducer: rootReducer,
     preloadedState: await readPersistedState(services),
@@ -39,7 +40,9 @@ export async function createAppStore(services: Services): Promise<AppStore> {
         // Both checks walk every cached search result on each action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(baseApi.middleware),
+      })
+        .prepend(listeners.middleware)
+        .concat(baseApi.middleware),
   });
   persistChanges(store, services);
   return store;

@@ -3,8 +3,12 @@ import {combineSlices} from '@reduxjs/toolkit';
 import {baseApi} from '../api/baseApi';
 import {areaSlice, persistedArea} from '../features/area/areaSlice';
 import {cacheIndexSlice, persistedCacheIndex} from '../features/offline/cacheIndexSlice';
+import {confirmedSavesSlice, persistedConfirmedSaves} from '../features/saves/confirmedSavesSlice';
+import {persistedSaveQueue, saveQueueSlice} from '../features/saves/saveQueueSlice';
 import {persistedRecentSearches, recentSearchesSlice} from '../features/search/recentSearchesSlice';
 import {searchSlice} from '../features/search/searchSlice';
+import {persistedSession, sessionSlice} from '../features/session/sessionSlice';
+import {signInPromptSlice} from '../features/session/signInPromptSlice';
 import {toastSlice} from '../features/toasts/toastSlice';
 import {persistedViewedVenues, viewedVenuesSlice} from '../features/venues/viewedVenuesSlice';
 import type {PersistedSlice} from './persistence';
@@ -13,8 +17,12 @@ export const rootReducer = combineSlices(
   areaSlice,
   baseApi,
   cacheIndexSlice,
+  confirmedSavesSlice,
   recentSearchesSlice,
+  saveQueueSlice,
   searchSlice,
+  sessionSlice,
+  signInPromptSlice,
   toastSlice,
   viewedVenuesSlice,
 );
@@ -22,6 +30,9 @@ export const rootReducer = combineSlices(
 export const PERSISTED_SLICES: readonly PersistedSlice[] = [
   persistedArea,
   persistedCacheIndex,
+  persistedConfirmedSaves,
   persistedRecentSearches,
+  persistedSaveQueue,
+  persistedSession,
   persistedViewedVenues,
 ];

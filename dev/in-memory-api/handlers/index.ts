@@ -1,4 +1,5 @@
 import type {Handlers} from '../types';
+import {accountHandlers} from './accounts';
 import {eventHandlers} from './events';
 import {placeHandlers} from './places';
 import {venuePageHandlers} from './venuePages';
@@ -6,6 +7,7 @@ import {venueSearchHandlers} from './venueSearch';
 
 export const handlers: Partial<Handlers> = {
   getHealth: () => ({status: 'ok'}),
+  ...accountHandlers,
   ...eventHandlers,
   ...placeHandlers,
   ...venuePageHandlers,

@@ -4,18 +4,23 @@ import type {VenueSummary} from '../../api/generated';
 import {getOpenStatus, getStatusOnDate} from '../../features/hours/openStatus';
 import {useUkNow} from '../../features/time/useUkNow';
 import {useAppNavigation} from '../../navigation/routes';
-import {VenueRow} from './VenueRow';
+import {HeartButton} from '../saved/HeartButton';
+import {VenueRow, type VenueRowProps} from './VenueRow';
 
-interface VenueListItemProps {
+interface VenueListItemProps extends Pick<
+  VenueRowProps,
+  'accessibilityActions' | 'onAccessibilityAction'
+> {
   venue: VenueSummary;
   /** Shows the hours of this date in place of the current status. */
   visitDate?: string | null;
 }
 
-/** A `VenueRow` that keeps its status current and opens the Venue page. */
+/** A `VenueRow` with a heart, which keeps its status current and opens the Venue page. */
 export const VenueListItem = memo(function VenueListItem({
   venue,
   visitDate,
+  ...accessibilityProps
 }: VenueListItemProps): ReactElement {
   const navigation = useAppNavigation();
   const now = useUkNow();
@@ -24,6 +29,8 @@ export const VenueListItem = memo(function VenueListItem({
       venue={venue}
       status={visitDate ? getStatusOnDate(venue, visitDate) : getOpenStatus(venue, now)}
       onPress={() => navigation.navigate('Venue', {venueId: venue.id})}
+      trailing={<HeartButton venue={venue} />}
+      {...accessibilityProps}
     />
   );
 });

@@ -1,0 +1,38 @@
+import {createSlice, type PayloadAction, type UnknownAction} from '@reduxjs/toolkit';
+
+import {waitForAction} from '../../store/listeners';
+import type {AppThunk} from '../../store/types';
+
+export interface SignInPrompt {
+  /** The screen's heading, such as "Sign in to save Aldwark House". */
+  reason: string;
+  /** Dispatched after sign-in. It must be serialisable, because it survives a restart. */
+  pendingAction?: UnknownAction;
+}
+
+const initialState: {current: SignInPrompt | null} = {current: null};
+
+/** The navigator opens Sign in when a prompt is set, and that screen clears it as it closes. */
+export const signInPromptSlice = createSlice({
+  name: 'signInPrompt',
+  initialState,
+  reducers: {
+    openSignInPrompt(state, {payload: prompt}: PayloadAction<SignInPrompt>) {
+      state.current ??= prompt;
+    },
+    closeSignInPrompt: (_state, _action: PayloadAction<{hasSignedIn: boolean}>) => initialState,
+  },
+  selectors: {selectSignInPrompt: state => state.current},
+});
+
+export const {closeSignInPrompt, openSignInPrompt} = signInPromptSlice.actions;
+export const {selectSignInPrompt} = signInPromptSlice.selectors;
+
+/** Opens Sign in. Resolves when it closes, to whether a user signed in. */
+export function requestSignIn(reason: string): AppThunk<Promise<boolean>> {
+  return async dispatch => {
+    dispatch(openSignInPrompt({reason}));
+    const {payload} = await dispatch(waitForAction(closeSignInPrompt.match));
+    return payload.hasSignedIn;
+  };
+}
