@@ -6,6 +6,7 @@ import {DEMO_IMAGE_URIS} from './demo/imageUris';
 import {createFakeServices} from './fakes/createFakeServices';
 import {createFakeTokenStore} from './fakes/fakeTokenStore';
 import {createInMemoryApi, IN_MEMORY_BASE_URL} from './in-memory-api/createInMemoryApi';
+import {createPreviewAdapter} from './in-memory-api/createPreviewAdapter';
 
 /** Fakes on persistent storage. Without an API address, the in-memory API answers. */
 export function createDevServices(): Services {
@@ -18,7 +19,10 @@ export function createDevServices(): Services {
     ...createFakeServices({
       httpClient: apiBaseUrl
         ? createHttpClient(apiBaseUrl)
-        : createHttpClient(IN_MEMORY_BASE_URL, api.adapter),
+        : createHttpClient(
+            IN_MEMORY_BASE_URL,
+            createPreviewAdapter(api, createDeviceStorage('portico-dev-api')),
+          ),
       photoUris: [...DEMO_IMAGE_URIS.values()],
     }),
     storage: createDeviceStorage('portico-dev'),

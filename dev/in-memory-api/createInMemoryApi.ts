@@ -14,7 +14,8 @@ import type {EndpointName, RequestContext} from './types';
 export const IN_MEMORY_BASE_URL = 'https://portico.example';
 
 /** `lostResponse` applies the request before it fails; `pending` never answers. */
-export type Fault = 'unreachable' | 'lostResponse' | 'pending' | {status: number; code: string};
+export type Fault =
+  'unreachable' | 'lostResponse' | 'pending' | 'timeout' | {status: number; code: string};
 
 export interface InMemoryApi {
   adapter: AxiosAdapter;
@@ -52,6 +53,14 @@ export function createInMemoryApi(
     requests.push(request);
     if (fault === 'pending') {
       return new Promise(() => {});
+    }
+    if (fault === 'timeout') {
+      await new Promise<void>(resolve => setTimeout(resolve, config.timeout));
+      throw new AxiosError(
+        `timeout of ${config.timeout} ms exceeded`,
+        AxiosError.ECONNABORTED,
+        config,
+      );
     }
     if (fault === 'unreachable') {
       throw createNetworkError(config);

@@ -4,16 +4,37 @@ import routes from '../../dev/in-memory-api/generatedRoutes.json';
 import {convertToCamelCase} from '../../dev/in-memory-api/naming';
 import type {EndpointArg, EndpointName, EndpointResult} from '../../dev/in-memory-api/types';
 import {validateResponse} from './responseSchemas';
+import {findDemoPassword, generateEmail} from './signIn';
 
 /** Calls an endpoint by its generated name, and validates every response against its schema. */
 export class ApiClient {
   constructor(
     private readonly httpClient: AxiosInstance,
+    private readonly readLinkToken: (email: string) => Promise<string>,
     readonly sessionToken: string | null = null,
   ) {}
 
   withSessionToken(sessionToken: string): ApiClient {
-    return new ApiClient(this.httpClient, sessionToken);
+    return new ApiClient(this.httpClient, this.readLinkToken, sessionToken);
+  }
+
+  async requestLinkToken(email: string): Promise<string> {
+    await this.callEndpoint('requestMagicLink', {magicLinkRequest: {email}});
+    return this.readLinkToken(email);
+  }
+
+  /** Returns a client that is signed in as a demo account or, by default, as a new user. */
+  async signIn(email = generateEmail()): Promise<ApiClient> {
+    const password = findDemoPassword(email);
+    const {status, body} = password
+      ? await this.callEndpoint('signInWithPassword', {passwordCredentials: {email, password}})
+      : await this.callEndpoint('verifyMagicLink', {
+          magicLinkToken: {token: await this.requestLinkToken(email)},
+        });
+    if (status !== 200) {
+      throw new Error(`sign-in as ${email} returned status ${status}`);
+    }
+    return this.withSessionToken(body.token);
   }
 
   async callEndpoint<Name extends EndpointName>(

@@ -4,6 +4,7 @@ import {expect, type Locator, type Page, test} from '@playwright/test';
 import type {Fault} from '../../dev/in-memory-api/createInMemoryApi';
 import type {EndpointName} from '../../dev/in-memory-api/types';
 import type {LocationResult} from '../../src/services/location';
+import {findDemoPassword, generateEmail, readDeliveredLinkToken} from './signIn';
 
 type Role = Parameters<Page['getByRole']>[0];
 
@@ -41,6 +42,34 @@ export class AppDriver {
 
   async enterText(label: string, text: string): Promise<void> {
     await this.page.getByLabel(label, {exact: true}).filter({visible: true}).fill(text);
+  }
+
+  /** Signs in from the Settings tab, and stays there. The default is a new user. */
+  async signIn(email = generateEmail()): Promise<void> {
+    await this.openTab('Settings');
+    await this.pressControl('Sign in');
+    await this.completeSignIn(email);
+  }
+
+  /** Completes an open Sign in screen: by password for a demo account, and otherwise by link. */
+  async completeSignIn(email = generateEmail()): Promise<void> {
+    const password = findDemoPassword(email);
+    await this.enterText('E-mail', email);
+    if (password) {
+      await this.pressControl('Use a password instead');
+      await this.enterText('Password', password);
+      await this.pressControl('Sign in');
+    } else {
+      await this.pressControl('E-mail me a link');
+      await this.getText('Check your e-mail').waitFor();
+      await this.openPath(`/sign-in?token=${await this.readLinkToken(email)}`);
+    }
+    await this.getText(`Signed in as ${email}`).waitFor();
+  }
+
+  async readLinkToken(email: string): Promise<string> {
+    const links = await this.page.evaluate(() => porticoTestHooks?.api.database.magicLinks);
+    return links?.findLast(link => link.email === email)?.token ?? readDeliveredLinkToken(email);
   }
 
   async setLocationResult(result: LocationResult): Promise<void> {

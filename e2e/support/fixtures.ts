@@ -5,6 +5,7 @@ import {createHttpClient} from '../../src/api/httpClient';
 import {API_BASE_URL} from './addresses';
 import {ApiClient} from './ApiClient';
 import {AppDriver} from './AppDriver';
+import {readDeliveredLinkToken} from './signIn';
 
 const IN_MEMORY_NOW = new Date('2027-01-16T10:30:00Z');
 const NOTCHED_PHONE_INSETS = {top: 47, bottom: 34};
@@ -19,11 +20,14 @@ export const test = baseTest.extend<BackendOption & {api: ApiClient; app: AppDri
   backend: ['inMemory', {option: true}],
 
   async api({backend}, provide) {
-    const httpClient =
-      backend === 'server'
-        ? createHttpClient(API_BASE_URL)
-        : createHttpClient(IN_MEMORY_BASE_URL, createInMemoryApi().adapter);
-    await provide(new ApiClient(httpClient));
+    if (backend === 'server') {
+      await provide(new ApiClient(createHttpClient(API_BASE_URL), readDeliveredLinkToken));
+      return;
+    }
+    const {adapter, database} = createInMemoryApi();
+    const readLinkToken = async (email: string) =>
+      database.magicLinks.findLast(link => link.email === email)?.token ?? '';
+    await provide(new ApiClient(createHttpClient(IN_MEMORY_BASE_URL, adapter), readLinkToken));
   },
 
   async app({backend, context, page, viewport}, provide) {

@@ -23,9 +23,25 @@ const USER_MESSAGES_BY_CODE: Record<string, string> = {
   unauthenticated: 'Sign in to continue.',
   outside_uk: 'Only UK places are covered.',
   rate_limited: 'That’s too many tries for now. Wait a while and try again.',
+  invalid_credentials: 'That e-mail and password don’t match. Try again, or use an e-mail link.',
+  link_expired:
+    'Links last only a short while, to keep your account safe. We can send you another.',
+  link_invalid: 'Part of it may be missing. We can send you another.',
+  link_used: 'Each link signs you in once. We can send you another.',
+  area_limit_reached: 'You’ve saved as many areas as you can. Remove one first.',
+  save_limit_reached: 'Your Saved list is full. Remove something first.',
+  recent_sign_in_required: 'Sign in again to make this change.',
   too_large: 'That’s too large to send.',
 };
 const DEFAULT_USER_MESSAGE = 'Something went wrong on our side. Try again in a moment.';
+
+const UNEXPECTED_ERROR: ApiError = {
+  status: null,
+  code: 'unexpected',
+  message: 'request was aborted or threw an exception',
+  fieldErrors: {},
+  isTransient: true,
+};
 
 export function convertToApiError(error: unknown): ApiError {
   if (!isAxiosError(error)) {
@@ -48,6 +64,10 @@ export function convertToApiError(error: unknown): ApiError {
 
 export function isApiError(error: unknown): error is ApiError {
   return typeof error === 'object' && error !== null && 'isTransient' in error;
+}
+
+export function normalizeError(error: unknown): ApiError {
+  return isApiError(error) ? error : UNEXPECTED_ERROR;
 }
 
 /** Returns the text that the user sees for a failed request. */

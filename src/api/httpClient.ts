@@ -14,3 +14,7 @@ export function createHttpClient(baseUrl: string, adapter?: AxiosAdapter): Axios
     paramsSerializer: {indexes: null},
   });
 }
+
+export function buildAuthorizationHeaders(token: string | null): Record<string, string> {
+  return token === null ? {} : {Authorization: `Bearer ${token}`};
+}

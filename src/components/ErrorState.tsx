@@ -1,3 +1,4 @@
+import {CommonActions, useNavigation} from '@react-navigation/native';
 import {type ReactElement, useTransition} from 'react';
 
 import {type ApiError, getErrorMessage} from '../api/apiError';
@@ -9,6 +10,7 @@ const HEADINGS_BY_CODE: Record<string, {icon: IconName; title: string}> = {
   unreachable: {icon: 'cloud-off-outline', title: 'No connection'},
   not_found: {icon: 'map-marker-question-outline', title: 'No longer listed'},
   forbidden: {icon: 'lock-outline', title: 'No access'},
+  unauthenticated: {icon: 'account-outline', title: 'You’re signed out'},
   outside_uk: {icon: 'earth-off', title: 'Outside the UK'},
 };
 const DEFAULT_HEADING = {icon: 'alert-circle-outline', title: 'That didn’t load'} as const;
@@ -19,6 +21,7 @@ interface ErrorStateProps {
 }
 
 export function ErrorState({error, onRetry}: ErrorStateProps): ReactElement {
+  const navigation = useNavigation();
   const [isRetrying, startTransition] = useTransition();
   const {icon, title} = HEADINGS_BY_CODE[error.code] ?? DEFAULT_HEADING;
 
@@ -32,6 +35,12 @@ export function ErrorState({error, onRetry}: ErrorStateProps): ReactElement {
     <EmptyState icon={icon} title={title} message={getErrorMessage(error)}>
       {error.isTransient && (
         <Button label="Try again" icon="refresh" isBusy={isRetrying} onPress={retryRequest} />
+      )}
+      {error.code === 'unauthenticated' && (
+        <Button
+          label="Sign in"
+          onPress={() => navigation.dispatch(CommonActions.navigate('SignIn'))}
+        />
       )}
     </EmptyState>
   );

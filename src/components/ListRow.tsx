@@ -6,9 +6,12 @@ import {SPACING} from '../theme/tokens';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 import {IconTile} from './IconTile';
-import {Touchable, type TouchableProps} from './Touchable';
+import {type AccessibilityActionProps, Touchable, type TouchableProps} from './Touchable';
 
-interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'aria-expanded'> {
+interface ListRowProps
+  extends
+    AccessibilityActionProps,
+    Pick<TouchableProps, 'role' | 'aria-checked' | 'aria-expanded'> {
   title: ReactNode;
   /** The text of `title` for a screen reader, where `title` is not a string. */
   spokenTitle?: string;

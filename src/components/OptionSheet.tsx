@@ -22,7 +22,7 @@ interface OptionSheetProps<Value> {
 }
 
 /** Chooses one of several options, and closes. */
-export function OptionSheet<Value extends string>({
+export function OptionSheet<Value extends string | number>({
   options,
   selectedValue,
   onSelect,

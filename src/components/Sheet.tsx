@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
 import {KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import Animated, {css, useReducedMotion} from 'react-native-reanimated';
@@ -21,6 +22,8 @@ export function Sheet({title, isVisible, onClose, children}: SheetProps): ReactE
   const contentStyle = useScrollContentStyle();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  // A modal would cover a screen that opens above its own, such as Sign in after a 401.
+  const isFocused = useIsFocused();
   return (
     <Modal
       transparent
@@ -28,7 +31,7 @@ export function Sheet({title, isVisible, onClose, children}: SheetProps): ReactE
       navigationBarTranslucent
       animationType={isMotionReduced ? 'none' : 'fade'}
       aria-label={title}
-      visible={isVisible}
+      visible={isVisible && isFocused}
       onRequestClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"

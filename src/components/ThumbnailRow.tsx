@@ -4,12 +4,9 @@ import {StyleSheet, View} from 'react-native';
 import {SPACING} from '../theme/tokens';
 import {Card} from './Card';
 import {type CoverSource, Thumbnail} from './CoverImage';
-import {Touchable, type TouchableProps} from './Touchable';
+import {type AccessibilityActionProps, Touchable} from './Touchable';
 
-export interface ThumbnailRowProps extends Pick<
-  TouchableProps,
-  'accessibilityActions' | 'onAccessibilityAction'
-> {
+export interface ThumbnailRowProps extends AccessibilityActionProps {
   cover: CoverSource;
   accessibilityLabel: string;
   onPress: () => void;

@@ -9,6 +9,12 @@ import {
 
 export type TouchableProps = Omit<PressableProps, 'style'> & {style?: StyleProp<ViewStyle>};
 
+/** The screen reader's alternative to a gesture on a row. */
+export type AccessibilityActionProps = Pick<
+  PressableProps,
+  'accessibilityActions' | 'onAccessibilityAction'
+>;
+
 /** A button with press feedback: the base of every control. */
 export function Touchable({style, ...props}: TouchableProps): ReactElement {
   return (

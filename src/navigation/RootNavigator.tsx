@@ -1,12 +1,20 @@
-import {DefaultTheme, NavigationContainer, type Theme} from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type Theme,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {type ReactElement, useMemo} from 'react';
+import {type ReactElement, useMemo, useState} from 'react';
 import {StatusBar} from 'react-native';
 
+import {PasswordScreen} from '../screens/account/PasswordScreen';
+import {SignInScreen} from '../screens/account/SignInScreen';
 import {AreaPickerScreen} from '../screens/area/AreaPickerScreen';
 import {EventScreen} from '../screens/event/EventScreen';
 import {WhatsOnScreen} from '../screens/event/WhatsOnScreen';
 import {AboutScreen} from '../screens/settings/AboutScreen';
+import {FeedbackScreen} from '../screens/settings/FeedbackScreen';
 import {ToastHost} from '../screens/shell/ToastHost';
 import {VenueScreen} from '../screens/venue/VenueScreen';
 import {useServices} from '../services/ServicesProvider';
@@ -14,6 +22,7 @@ import {useTheme} from '../theme/useTheme';
 import {createLinkingOptions} from './linking';
 import type {StackRoutes} from './routes';
 import {TabNavigator} from './TabNavigator';
+import {useSignInNavigation} from './useSignInNavigation';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
@@ -38,14 +47,29 @@ export function RootNavigator(): ReactElement {
   const services = useServices();
   const linking = useMemo(() => createLinkingOptions(services), [services]);
   const theme = useNavigationTheme();
+  const navigationRef = useNavigationContainerRef<StackRoutes>();
+  const [isReady, setIsReady] = useState(false);
+  useSignInNavigation(navigationRef, isReady);
   return (
-    <NavigationContainer linking={linking} theme={theme}>
+    <NavigationContainer
+      linking={linking}
+      theme={theme}
+      ref={navigationRef}
+      onReady={() => setIsReady(true)}>
       <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
       <Stack.Navigator screenOptions={{headerShown: false}}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="AreaPicker" component={AreaPickerScreen} />
         <Stack.Screen name="Event" component={EventScreen} />
+        <Stack.Screen name="Feedback" component={FeedbackScreen} />
+        <Stack.Screen name="Password" component={PasswordScreen} />
+        <Stack.Screen
+          name="SignIn"
+          component={SignInScreen}
+          getId={() => 'singleton'}
+          options={{animation: 'slide_from_bottom'}}
+        />
         <Stack.Screen name="Venue" component={VenueScreen} />
         <Stack.Screen name="WhatsOn" component={WhatsOnScreen} />
       </Stack.Navigator>

@@ -7,6 +7,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Icon, type IconName} from '../components/Icon';
 import {DiscoverScreen} from '../screens/discover/DiscoverScreen';
+import {SavedScreen} from '../screens/saved/SavedScreen';
 import {SearchScreen} from '../screens/search/SearchScreen';
 import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {SIZES} from '../theme/tokens';
@@ -54,6 +55,11 @@ export function TabNavigator(): ReactElement {
         name="Search"
         component={SearchScreen}
         options={createIconOptions('magnify', 'magnify')}
+      />
+      <Tab.Screen
+        name="Saved"
+        component={SavedScreen}
+        options={createIconOptions('heart', 'heart-outline')}
       />
       <Tab.Screen
         name="Settings"

@@ -12,8 +12,9 @@ export function createLinkingOptions({httpClient, links}: Services): LinkingOpti
       // Puts the tabs under a screen that a link opens, so that Back has a destination.
       initialRouteName: 'Tabs',
       screens: {
-        Tabs: {screens: {Discover: '', Search: 'search', Settings: 'settings'}},
+        Tabs: {screens: {Discover: '', Search: 'search', Saved: 'saved', Settings: 'settings'}},
         Event: 'e/:eventId',
+        SignIn: 'sign-in',
         Venue: 'v/:venueId',
       },
     },

@@ -9,6 +9,7 @@ import type {LocationProblem} from '../features/area/locateDevice';
 export type TabRoutes = {
   Discover: undefined;
   Search: undefined;
+  Saved: undefined;
   Settings: undefined;
 };
 
@@ -17,6 +18,9 @@ export type StackRoutes = {
   About: undefined;
   AreaPicker: {locationProblem: LocationProblem} | undefined;
   Event: {eventId: string};
+  Feedback: undefined;
+  Password: undefined;
+  SignIn: {token?: string} | undefined;
   Venue: {venueId: string};
   WhatsOn: undefined;
 };

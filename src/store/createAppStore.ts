@@ -1,6 +1,8 @@
 import {configureStore, createListenerMiddleware, type Store} from '@reduxjs/toolkit';
 
 import {baseApi} from '../api/baseApi';
+import type {BaseQueryExtra} from '../api/baseQuery';
+import {readCredentials, renewSession} from '../features/session/renewSession';
 import type {Services} from '../services/services';
 import {readSliceState, writeSliceState} from './persistence';
 import {PERSISTED_SLICES, rootReducer} from './rootReducer';
@@ -30,13 +32,14 @@ function persistChanges(store: AppStore, {storage, crashReporter}: Services): vo
 
 /** Resolves once the persisted slices are restored. */
 export async function createAppStore(services: Services): Promise<AppStore> {
+  const extraArgument: BaseQueryExtra = {...services, readCredentials, renewSession};
   const listeners = createListenerMiddleware({onError: services.crashReporter.captureError});
   const store = configureStore({
     reducer: rootReducer,
     preloadedState: await readPersistedState(services),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
-        thunk: {extraArgument: services},
+        thunk: {extraArgument},
         // Both checks walk every cached search result on each action.
         immutableCheck: false,
         serializableCheck: false,

@@ -5,6 +5,7 @@ import {areaSlice, persistedArea} from '../features/area/areaSlice';
 import {cacheIndexSlice, persistedCacheIndex} from '../features/offline/cacheIndexSlice';
 import {confirmedSavesSlice, persistedConfirmedSaves} from '../features/saves/confirmedSavesSlice';
 import {persistedSaveQueue, saveQueueSlice} from '../features/saves/saveQueueSlice';
+import {saveSyncSlice} from '../features/saves/saveSyncSlice';
 import {persistedRecentSearches, recentSearchesSlice} from '../features/search/recentSearchesSlice';
 import {searchSlice} from '../features/search/searchSlice';
 import {persistedSession, sessionSlice} from '../features/session/sessionSlice';
@@ -20,6 +21,7 @@ export const rootReducer = combineSlices(
   confirmedSavesSlice,
   recentSearchesSlice,
   saveQueueSlice,
+  saveSyncSlice,
   searchSlice,
   sessionSlice,
   signInPromptSlice,

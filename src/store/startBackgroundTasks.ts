@@ -4,6 +4,7 @@ import {refreshDeviceArea} from '../features/area/locateDevice';
 import {removeOrphanedResponses} from '../features/offline/responseCache';
 import {watchDeviceState} from '../features/offline/watchDeviceState';
 import type {AppThunk} from './types';
+import {runUserServices} from './userServices';
 
 /** Starts what runs for as long as the app does. Returns the function that stops it. */
 export function startBackgroundTasks(): AppThunk<() => void> {
@@ -11,12 +12,14 @@ export function startBackgroundTasks(): AppThunk<() => void> {
     dispatch(removeOrphanedResponses());
     dispatch(refreshDeviceArea());
     const stopWatchingDeviceState = dispatch(watchDeviceState());
+    const stopUserServices = dispatch(runUserServices());
     const appStateSubscription = AppState.addEventListener('change', appState => {
       if (appState === 'active') {
         dispatch(refreshDeviceArea());
       }
     });
     return () => {
+      stopUserServices();
       stopWatchingDeviceState();
       appStateSubscription.remove();
     };

@@ -2,6 +2,7 @@ import type {Handlers} from '../types';
 import {accountHandlers} from './accounts';
 import {eventHandlers} from './events';
 import {placeHandlers} from './places';
+import {saveHandlers} from './saves';
 import {venuePageHandlers} from './venuePages';
 import {venueSearchHandlers} from './venueSearch';
 
@@ -10,6 +11,7 @@ export const handlers: Partial<Handlers> = {
   ...accountHandlers,
   ...eventHandlers,
   ...placeHandlers,
+  ...saveHandlers,
   ...venuePageHandlers,
   ...venueSearchHandlers,
 };

@@ -126,3 +126,8 @@ export function createSession(database: Database, email: string): SessionRespons
   database.sessions.push({token, userId: user.id, createdAt: Date.now()});
   return {token, user: buildUserResponse(database, user)};
 }
+
+/** The path of the most recently mailed sign-in link, without a leading slash. */
+export function getLatestLinkPath({magicLinks}: Database): string {
+  return `sign-in?token=${magicLinks.at(-1)?.token}`;
+}

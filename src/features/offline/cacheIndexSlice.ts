@@ -2,10 +2,11 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {z} from 'zod';
 
 import type {PersistedSlice} from '../../store/persistence';
+import {isSessionEnd} from '../session/sessionSlice';
 
 export const MAX_ENTRY_COUNT = 150;
-// AsyncStorage on Android holds 6 MB in all, and reads 2 MB at a time.
-export const MAX_TOTAL_LENGTH = 4_500_000;
+// AsyncStorage on Android holds 6 MB in all, and reads 2 MB at a time. Saves take up to 2 MB.
+export const MAX_TOTAL_LENGTH = 3_500_000;
 export const MAX_ENTRY_LENGTH = 1_800_000;
 
 const entrySchema = z.object({key: z.string(), length: z.number(), userId: z.string().nullable()});
@@ -36,6 +37,8 @@ export const cacheIndexSlice = createSlice({
       entries.filter(entry => entry.key !== key),
     clearCacheEntries: () => initialState,
   },
+  extraReducers: builder =>
+    builder.addMatcher(isSessionEnd, entries => entries.filter(entry => entry.userId === null)),
 });
 
 export const {addCacheEntry, clearCacheEntries, removeCacheEntry} = cacheIndexSlice.actions;

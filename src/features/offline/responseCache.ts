@@ -1,4 +1,5 @@
 import type {AppThunk} from '../../store/types';
+import {selectCurrentUserId} from '../session/sessionSlice';
 import {addCacheEntry, MAX_ENTRY_LENGTH, removeCacheEntry} from './cacheIndexSlice';
 
 const KEY_PREFIX = 'response:';
@@ -39,7 +40,11 @@ export function writeCachedResponse(
   response: unknown,
   userId: string | null,
 ): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, {storage, crashReporter}) => {
+  return async (dispatch, getState, {storage, crashReporter}) => {
+    if (userId !== null && userId !== selectCurrentUserId(getState())) {
+      // The response arrived after its user's session ended.
+      return;
+    }
     const json = JSON.stringify(response);
     if (json.length > MAX_ENTRY_LENGTH) {
       return dispatch(removeCachedResponse(key));

@@ -1,20 +1,12 @@
 import type {SerializedError} from '@reduxjs/toolkit';
-import {useEffect} from 'react';
+import {useEffect, useState} from 'react';
 
-import {type ApiError, isApiError} from '../../api/apiError';
+import {type ApiError, normalizeError} from '../../api/apiError';
 import type {QueryState} from '../../api/queryState';
 import {useAppSelector} from '../../store/hooks';
 import {selectIsConnected} from './watchDeviceState';
 
 const RETRY_INTERVAL_MS = 20_000;
-
-const UNEXPECTED_ERROR: ApiError = {
-  status: null,
-  code: 'unexpected',
-  message: 'query threw an exception',
-  fieldErrors: {},
-  isTransient: true,
-};
 
 /** The part of an RTK Query hook's result that `useQueryState` reads. */
 export interface QueryHookResult<Data> {
@@ -31,7 +23,14 @@ export interface QueryHookResult<Data> {
 export function useQueryState<Data>(result: QueryHookResult<Data>): QueryState<Data> {
   const {currentData, isUninitialized, refetch} = result;
   const isConnected = useAppSelector(selectIsConnected);
-  const error = result.error && (isApiError(result.error) ? result.error : UNEXPECTED_ERROR);
+  const error = result.error && normalizeError(result.error);
+
+  // RTK Query keeps data after a refusal, and a later transient error must not bring it back.
+  const [wasRefused, setWasRefused] = useState(false);
+  const isRefused = error !== undefined && (wasRefused || !error.isTransient);
+  if (isRefused !== wasRefused) {
+    setWasRefused(isRefused);
+  }
 
   useEffect(() => {
     if (error?.isTransient && isConnected && !isUninitialized) {
@@ -41,7 +40,7 @@ export function useQueryState<Data>(result: QueryHookResult<Data>): QueryState<D
   }, [error, isConnected, isUninitialized, refetch]);
 
   return {
-    data: error?.isTransient === false ? undefined : currentData,
+    data: isRefused ? undefined : currentData,
     error,
     isOffline: !isConnected || error?.isTransient === true,
     refetch,

@@ -1,8 +1,8 @@
-import {createSlice, isAnyOf, original, type PayloadAction} from '@reduxjs/toolkit';
+import {createSlice, original, type PayloadAction} from '@reduxjs/toolkit';
 import {z} from 'zod';
 
 import type {PersistedSlice} from '../../store/persistence';
-import {endSession, expireSession} from '../session/sessionSlice';
+import {isSessionEnd} from '../session/sessionSlice';
 import {applyChanges, type SavedItem, savedItemSchema} from './savedItem';
 import {confirmChange} from './saveQueueSlice';
 
@@ -29,7 +29,7 @@ export const confirmedSavesSlice = createSlice({
         // Reading the draft would create a proxy for every item.
         state.items = applyChanges((original(state) ?? state).items, [change]);
       })
-      .addMatcher(isAnyOf(endSession, expireSession), () => initialState),
+      .addMatcher(isSessionEnd, () => initialState),
 });
 
 export const {clearConfirmedSaves, setConfirmedSaves} = confirmedSavesSlice.actions;

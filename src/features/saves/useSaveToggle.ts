@@ -17,8 +17,11 @@ interface SaveToggle {
 export function useSaveToggle(target: HeartTarget): SaveToggle {
   const dispatch = useAppDispatch();
   const {haptics} = useServices();
+  // A distance applies only to the search that returned it.
   const saveable: Saveable =
-    'venue' in target ? {kind: 'venue', value: target.venue} : {kind: 'event', value: target.event};
+    'venue' in target
+      ? {kind: 'venue', value: {...target.venue, distanceMiles: null}}
+      : {kind: 'event', value: target.event};
   const isSaved = useAppSelector(state => selectIsSaved(state, saveable));
 
   function toggleSave(): void {

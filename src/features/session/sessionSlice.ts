@@ -1,4 +1,4 @@
-import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {createSlice, isAnyOf, type PayloadAction} from '@reduxjs/toolkit';
 import {z} from 'zod';
 
 import type {UserResponse} from '../../api/generated';
@@ -59,6 +59,7 @@ export const sessionSlice = createSlice({
   },
   selectors: {
     selectCurrentUser: state => state.user,
+    selectKnownEmail: state => state.linkRequest?.email ?? state.user?.email ?? '',
     selectCurrentUserId: state => state.user?.id ?? null,
   },
 });
@@ -71,7 +72,10 @@ export const {
   startSession,
   updateCurrentUser,
 } = sessionSlice.actions;
-export const {selectCurrentUser, selectCurrentUserId} = sessionSlice.selectors;
+export const {selectCurrentUser, selectCurrentUserId, selectKnownEmail} = sessionSlice.selectors;
+
+/** A slice that holds a user's data resets on these actions. */
+export const isSessionEnd = isAnyOf(endSession, expireSession);
 
 export const persistedSession: PersistedSlice<SessionState> = {
   name: sessionSlice.name,

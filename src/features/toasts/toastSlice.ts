@@ -1,5 +1,7 @@
 import {createSlice, type PayloadAction, type UnknownAction} from '@reduxjs/toolkit';
 
+import {isSessionEnd} from '../session/sessionSlice';
+
 export interface Toast {
   message: string;
   /** Dispatched when the user presses Undo. */
@@ -17,6 +19,8 @@ export const toastSlice = createSlice({
     },
     dismissToast: () => initialState,
   },
+  // Undo must not apply one user's change to the next user's account.
+  extraReducers: builder => builder.addMatcher(isSessionEnd, () => initialState),
   selectors: {selectToast: state => state.current},
 });
 

@@ -8,6 +8,7 @@ import {
 } from '../../api/generated';
 import type {QueryState} from '../../api/queryState';
 import {useCachedQueryState} from '../offline/useCachedQueryState';
+import {useSavedVenuePage} from '../saves/useSavedVenuePage';
 
 export const venuesApi = generatedApi.enhanceEndpoints({
   endpoints: {
@@ -28,5 +29,9 @@ export function useVenueSearch(
 
 export function useVenue(venueId: string): QueryState<VenueResponse> {
   const arg = {venueId};
-  return useCachedQueryState(venuesApi.useGetVenueQuery(arg), {endpointName: 'getVenue', arg});
+  const query = useCachedQueryState(venuesApi.useGetVenueQuery(arg), {
+    endpointName: 'getVenue',
+    arg,
+  });
+  return useSavedVenuePage(venueId, query);
 }

@@ -6,20 +6,24 @@ import {Screen} from '../../components/Screen';
 import {ScrollBody} from '../../components/ScrollBody';
 import {SearchField} from '../../components/SearchField';
 import {StackHeader} from '../../components/StackHeader';
-import {type AreaSelection, setActiveArea} from '../../features/area/areaSlice';
+import {type AreaSelection, selectActiveArea, setActiveArea} from '../../features/area/areaSlice';
+import {findBestPlace} from '../../features/area/findBestPlace';
 import {useDeviceLocator} from '../../features/area/useDeviceLocator';
 import {MAJOR_CITIES} from '../../features/places/majorCities';
 import {usePlaceSearch} from '../../features/places/usePlaceSearch';
 import type {ScreenProps} from '../../navigation/routes';
-import {useAppDispatch} from '../../store/hooks';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {SPACING} from '../../theme/tokens';
+import {CurrentAreaSection} from './CurrentAreaSection';
 import {LocationProblemNotice} from './LocationProblemNotice';
 import {PlaceList} from './PlaceList';
 import {PlaceResults} from './PlaceResults';
+import {SavedAreasSection} from './SavedAreasSection';
 
 export function AreaPickerScreen({navigation, route}: ScreenProps<'AreaPicker'>): ReactElement {
   const dispatch = useAppDispatch();
   const {isLocating, moveAreaToDevice} = useDeviceLocator();
+  const activeArea = useAppSelector(selectActiveArea);
   const [text, setText] = useState('');
   const placeQuery = usePlaceSearch(text);
   const [locationProblem, setLocationProblem] = useState(route.params?.locationProblem ?? null);
@@ -27,6 +31,13 @@ export function AreaPickerScreen({navigation, route}: ScreenProps<'AreaPicker'>)
   function selectArea(area: AreaSelection): void {
     dispatch(setActiveArea(area));
     navigation.goBack();
+  }
+
+  async function selectBestMatch(): Promise<void> {
+    const place = await dispatch(findBestPlace(text));
+    if (place !== undefined && navigation.isFocused()) {
+      selectArea(place);
+    }
   }
 
   async function selectDeviceArea(): Promise<void> {
@@ -37,6 +48,7 @@ export function AreaPickerScreen({navigation, route}: ScreenProps<'AreaPicker'>)
     }
   }
 
+  const currentAreaSection = activeArea && <CurrentAreaSection area={activeArea} />;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.container}>
       <Screen>
@@ -48,6 +60,7 @@ export function AreaPickerScreen({navigation, route}: ScreenProps<'AreaPicker'>)
             placeholder="Town, city or postcode"
             value={text}
             onChangeText={setText}
+            onSubmitEditing={selectBestMatch}
           />
           <Button
             label="Use my location"
@@ -59,10 +72,12 @@ export function AreaPickerScreen({navigation, route}: ScreenProps<'AreaPicker'>)
         </View>
         {text.trim() === '' ? (
           <ScrollBody>
+            {currentAreaSection}
+            <SavedAreasSection onSelect={selectArea} />
             <PlaceList title="Popular cities" places={MAJOR_CITIES} onSelect={selectArea} />
           </ScrollBody>
         ) : (
-          <PlaceResults query={placeQuery} onSelect={selectArea} />
+          <PlaceResults query={placeQuery} footer={currentAreaSection} onSelect={selectArea} />
         )}
       </Screen>
     </KeyboardAvoidingView>

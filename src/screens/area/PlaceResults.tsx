@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 
 import type {PlaceResponse, PlaceSearchResponse} from '../../api/generated';
@@ -13,10 +13,11 @@ import {PlaceList} from './PlaceList';
 
 interface PlaceResultsProps {
   query: QueryState<PlaceSearchResponse>;
+  footer?: ReactNode;
   onSelect: (place: PlaceResponse) => void;
 }
 
-export function PlaceResults({query, onSelect}: PlaceResultsProps): ReactElement {
+export function PlaceResults({query, footer, onSelect}: PlaceResultsProps): ReactElement {
   return (
     <QueryView
       query={query}
@@ -40,6 +41,7 @@ export function PlaceResults({query, onSelect}: PlaceResultsProps): ReactElement
         <ScrollBody>
           {outsideUk && <OutsideUkNotice />}
           <PlaceList title="Places" places={items} onSelect={onSelect} />
+          {footer}
         </ScrollBody>
       )}
     </QueryView>

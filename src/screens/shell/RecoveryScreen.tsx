@@ -5,6 +5,8 @@ import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
 import {clearCacheEntries} from '../../features/offline/cacheIndexSlice';
+import {clearConfirmedSaves} from '../../features/saves/confirmedSavesSlice';
+import {requestSaveRefresh} from '../../features/saves/saveSyncSlice';
 import {useAppDispatch} from '../../store/hooks';
 
 export function RecoveryScreen({onRestart}: {onRestart: () => void}): ReactElement {
@@ -14,6 +16,8 @@ export function RecoveryScreen({onRestart}: {onRestart: () => void}): ReactEleme
   function restartWithoutCache(): void {
     dispatch(clearCacheEntries());
     dispatch(baseApi.util.resetApiState());
+    dispatch(clearConfirmedSaves());
+    dispatch(requestSaveRefresh());
     onRestart();
   }
 

@@ -1,16 +1,14 @@
 import {memo, type ReactElement} from 'react';
 
 import type {VenueSummary} from '../../api/generated';
+import type {AccessibilityActionProps} from '../../components/Touchable';
 import {getOpenStatus, getStatusOnDate} from '../../features/hours/openStatus';
 import {useUkNow} from '../../features/time/useUkNow';
 import {useAppNavigation} from '../../navigation/routes';
 import {HeartButton} from '../saved/HeartButton';
-import {VenueRow, type VenueRowProps} from './VenueRow';
+import {VenueRow} from './VenueRow';
 
-interface VenueListItemProps extends Pick<
-  VenueRowProps,
-  'accessibilityActions' | 'onAccessibilityAction'
-> {
+interface VenueListItemProps extends AccessibilityActionProps {
   venue: VenueSummary;
   /** Shows the hours of this date in place of the current status. */
   visitDate?: string | null;

@@ -1,0 +1,109 @@
+import {isAnyOf} from '@reduxjs/toolkit';
+
+import {type ApiError, getErrorMessage, normalizeError} from '../../api/apiError';
+import {baseApi} from '../../api/baseApi';
+import {subscribeToActions} from '../../store/listeners';
+import type {AppThunk} from '../../store/types';
+import {showToast} from '../toasts/toastSlice';
+import {setConfirmedSaves} from './confirmedSavesSlice';
+import {getItemName} from './savedItem';
+import {
+  confirmChange,
+  enqueueChange,
+  type QueuedChange,
+  rejectChange,
+  requestSaveChange,
+} from './saveQueueSlice';
+import {fetchSavedItems, sendChange} from './saveRequests';
+import {finishSaveSync, requestSaveRefresh} from './saveSyncSlice';
+import {selectQueuedChanges} from './selectors';
+
+const INITIAL_RETRY_DELAY_MS = 2000;
+const MAX_RETRY_DELAY_MS = 60_000;
+
+const {onFocus, onOnline} = baseApi.internalActions;
+const isRefreshTrigger = isAnyOf(onFocus, onOnline, requestSaveRefresh);
+
+function rollBackChange(change: QueuedChange, refusal: ApiError): AppThunk {
+  return dispatch => {
+    const failure = `Couldn’t ${change.isSaved ? 'save' : 'remove'} ${getItemName(change.item)}.`;
+    dispatch(rejectChange(change));
+    dispatch(showToast({message: `${failure} ${getErrorMessage(refusal)}`}));
+  };
+}
+
+/**
+ * Queues the changes of `userId`, replays them in order, and refreshes the confirmed saves. The
+ * steps run one at a time, so a list never overwrites a newer change. Returns the stop function.
+ */
+export function startSaveSync(userId: string): AppThunk<() => void> {
+  return (dispatch, getState, {generateUuid}) => {
+    let isRunning = false;
+    let isStopped = false;
+    let needsRefresh = true;
+    let retryDelayMs = INITIAL_RETRY_DELAY_MS;
+    let retryTimeout: ReturnType<typeof setTimeout> | undefined;
+
+    async function runNextStep(): Promise<void> {
+      const [change] = selectQueuedChanges(getState());
+      if (change === undefined) {
+        const items = await dispatch(fetchSavedItems());
+        needsRefresh = false;
+        if (!isStopped) {
+          dispatch(setConfirmedSaves(items));
+        }
+        return;
+      }
+      const refusal = await dispatch(sendChange(change));
+      if (isStopped) {
+        return;
+      }
+      if (refusal === null) {
+        dispatch(confirmChange(change));
+      } else {
+        dispatch(rollBackChange(change, refusal));
+      }
+    }
+
+    async function synchronize(): Promise<void> {
+      if (isRunning) {
+        return;
+      }
+      isRunning = true;
+      clearTimeout(retryTimeout);
+      let error: ApiError | undefined;
+      while (!isStopped && !error && (needsRefresh || selectQueuedChanges(getState()).length > 0)) {
+        error = await runNextStep().then(() => undefined, normalizeError);
+      }
+      isRunning = false;
+      if (isStopped) {
+        return;
+      }
+      retryTimeout = error && setTimeout(synchronize, retryDelayMs);
+      retryDelayMs = error
+        ? Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS)
+        : INITIAL_RETRY_DELAY_MS;
+      dispatch(finishSaveSync(error));
+    }
+
+    const unsubscribe = dispatch(
+      subscribeToActions(action => {
+        if (requestSaveChange.match(action)) {
+          dispatch(enqueueChange({...action.payload, id: generateUuid(), userId}));
+          synchronize();
+        } else if (isRefreshTrigger(action)) {
+          needsRefresh = true;
+          retryDelayMs = INITIAL_RETRY_DELAY_MS;
+          synchronize();
+        }
+      }),
+    );
+    synchronize();
+
+    return () => {
+      isStopped = true;
+      clearTimeout(retryTimeout);
+      unsubscribe();
+    };
+  };
+}

@@ -1,0 +1,23 @@
+import {useMemo} from 'react';
+
+import type {QueryState} from '../../api/queryState';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {selectIsConnected} from '../offline/watchDeviceState';
+import type {SavedItem} from './savedItem';
+import {refreshSaves} from './saveSyncSlice';
+import {selectSavedItems} from './selectors';
+
+export function useSavedItems(kind: SavedItem['kind']): QueryState<SavedItem[]> {
+  const dispatch = useAppDispatch();
+  const allItems = useAppSelector(selectSavedItems);
+  const isLoaded = useAppSelector(state => state.confirmedSaves.isLoaded);
+  const error = useAppSelector(state => state.saveSync.error);
+  const isConnected = useAppSelector(selectIsConnected);
+  const items = useMemo(() => allItems.filter(item => item.kind === kind), [allItems, kind]);
+  return {
+    data: isLoaded || items.length > 0 ? items : undefined,
+    error,
+    isOffline: !isConnected || error?.isTransient === true,
+    refetch: () => dispatch(refreshSaves()),
+  };
+}
