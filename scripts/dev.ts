@@ -51,6 +51,7 @@ if (process.argv.includes('--standalone')) {
   startProcesses([
     {name: 'api', command: `${SERVER_COMMAND} start-api --reload`},
     {name: 'worker', command: `${SERVER_COMMAND} start-worker`},
+    {name: 'import', command: `${SERVER_COMMAND} import-directory`},
     createMetroCommand('phone', '.', METRO_PORT, API_BASE_URL),
     createMetroCommand('preview', 'dev', PREVIEW_PORT, API_BASE_URL),
   ]);

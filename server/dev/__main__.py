@@ -8,9 +8,11 @@ import typer
 import uvicorn
 
 from dev.database import create_database_if_missing, migrate_database
+from dev.directory_import import import_directory_once
 from dev.entry import create_dev_context
 from dev.seed.run import seed_demo_data
 from dev.settings import DevSettings
+from portico.cli import open_command_session
 from portico.core.database import open_session
 from portico.core.errors import ConfigurationError
 from portico.core.startup_checks import check_redis
@@ -30,6 +32,14 @@ def prepare_database() -> None:
     migrate_database(settings.database_url)
     with open_session(context.engine) as session:
         seed_demo_data(session, context.media, settings)
+
+
+@app.command()
+def import_directory() -> None:
+    """Import the real directory once, from DATASET_DIRECTORY or else from its publishers."""
+    settings = DevSettings()
+    with open_command_session(settings) as session:
+        typer.echo(import_directory_once(session, settings))
 
 
 @app.command()

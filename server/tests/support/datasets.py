@@ -32,6 +32,7 @@ MUSEUMS = [
     MUSEUM | {"museum_id": "mm.2", "Year_closed": "2007:2017"},
     MUSEUM | {"museum_id": "mm.3", "Admin_area": "/Channel Islands", "Latitude": "99.9"},
 ]
+WIKIDATA_HEADER = b"name,lat,lng,website,wikipedia_url\n"
 CODE_POINT_CSV = '"YO1 7HH",10,460300,452200,"","","","","",""\r\n"YO1 9ZZ",90,0,0,,,,,,\r\n'
 
 
@@ -47,6 +48,19 @@ def write_museums(directory, **overrides):
     """Write `MUSEUMS`, with `overrides` applied to the open UK one."""
     text = format_museums([MUSEUM | overrides, *MUSEUMS[1:]])
     (directory / "mapping_museums.csv").write_bytes(text.encode())
+
+
+def build_element(name, metres=0, *, node_id=1, **tags):
+    """Return an Overpass node that is `metres` north of `MUSEUM`."""
+    point = {"lat": 53.961 + metres / 111_195, "lon": -1.081}
+    tags = {"tourism": "museum", "name": name} | tags
+    return {"type": "node", "id": node_id, **point, "tags": tags}
+
+
+def write_map_objects(directory, *elements):
+    """Write `elements`, and an unnamed way that keeps the file from being empty."""
+    way = {"type": "way", "id": 1, "center": {"lat": 52, "lon": -1}, "tags": {"tourism": "museum"}}
+    (directory / "osm_venues.json").write_text(json.dumps({"elements": [way, *elements]}))
 
 
 def format_geoname(geoname_id, name, feature, area="GB.ENG.Q5", population=0, alternate_names=""):
@@ -82,6 +96,7 @@ def write_datasets(directory):
         format_geoname(7, "Cornwall", "P.PPL", "CA..", 47_000),
     ]
     contents = {
+        "wikidata_museums.csv": WIKIDATA_HEADER + b"Unlisted Museum,52,-1,https://example.org,\n",
         "uk_boundary.json.gz": build_boundary(),
         "geonames_gb.zip": build_archive("GB.txt", "".join(places)),
         "geonames_cities15000.zip": build_archive("cities15000.txt", "".join(cities)),
@@ -94,6 +109,7 @@ def write_datasets(directory):
     for file_name, content in contents.items():
         (directory / file_name).write_bytes(content)
     write_museums(directory)
+    write_map_objects(directory)
 
 
 def invoke_import(database_url, dataset_directory, *arguments):

@@ -29,6 +29,8 @@ class VenueHours(SQLModel, table=True):
     source: HoursSource = Field(sa_type=create_enum_type(HoursSource))
     # A serialized `OpeningRules`.
     rules: dict[str, Any] | None = Field(default=None, sa_type=JSONB(none_as_null=True))
+    # An OpenStreetMap `opening_hours` value, in place of `rules`.
+    expression: str | None = None
     note: str | None = None
     updated_at: dt.datetime = Field(default_factory=get_utc_now)
 

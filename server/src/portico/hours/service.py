@@ -9,6 +9,7 @@ from sqlmodel import Session, col, delete, select
 from portico.core.bulk import copy_rows
 from portico.core.clock import get_uk_today
 from portico.core.geography import Nation
+from portico.hours.expressions import resolve_opening_expression
 from portico.hours.models import HoursSource, OpeningInterval, VenueHours
 from portico.hours.resolution import ResolvedHours, resolve_opening_rules
 from portico.hours.rules import OpeningRules
@@ -25,6 +26,8 @@ def resolve_venue_hours(
     hours: VenueHours, nation: Nation, dates: Sequence[date]
 ) -> ResolvedHours | None:
     """Return None when the hours are unknown."""
+    if hours.expression is not None:
+        return resolve_opening_expression(hours.expression, nation, dates)
     if hours.rules is None:
         return None
     return resolve_opening_rules(OpeningRules.model_validate(hours.rules), nation, dates)
@@ -55,12 +58,14 @@ def refresh_opening_intervals(session: Session, venue_ids: Sequence[UUID]) -> No
     copy_rows(session, "opening_intervals", ("venue_id", "date", "open", "close"), interval_rows)
 
 
+def split_into_batches(venue_ids: Sequence[UUID]) -> list[Sequence[UUID]]:
+    start_indexes = range(0, len(venue_ids), REFRESH_BATCH_SIZE)
+    return [venue_ids[index : index + REFRESH_BATCH_SIZE] for index in start_indexes]
+
+
 def refresh_all_opening_intervals(session: Session) -> None:
-    venue_ids = session.exec(select(VenueHours.venue_id)).all()
-    for start_index in range(0, len(venue_ids), REFRESH_BATCH_SIZE):
-        refresh_opening_intervals(
-            session, venue_ids[start_index : start_index + REFRESH_BATCH_SIZE]
-        )
+    for batch in split_into_batches(session.exec(select(VenueHours.venue_id)).all()):
+        refresh_opening_intervals(session, batch)
         session.commit()
 
 

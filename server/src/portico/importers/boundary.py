@@ -1,7 +1,7 @@
 """The Office for National Statistics' outline of the UK."""
 
 import gzip
-from typing import Annotated, Literal
+from typing import Annotated, BinaryIO, Literal
 
 from pydantic import BaseModel, Field
 from sqlmodel import select
@@ -32,12 +32,16 @@ class Feature(BaseModel):
     geometry: MultiPolygon
 
 
+def read_outline(file: BinaryIO) -> MultiPolygon:
+    return Feature.model_validate_json(gzip.decompress(file.read())).geometry
+
+
 def import_boundary(context: ImportContext) -> list[ImportResult]:
     if context.is_file_unchanged(FILE_NAME):
         return [ImportResult(LABEL, RowCounts(unchanged=1))]
 
     with context.open_file(FILE_NAME) as file:
-        geometry = Feature.model_validate_json(gzip.decompress(file.read())).geometry
+        geometry = read_outline(file)
         replace_boundary(context.session, geometry.model_dump_json())
         for name, point in CAPITALS.items():
             if not context.session.exec(select(is_inside_uk(point))).one():

@@ -35,6 +35,8 @@ class ImportResult:
     row_counts: RowCounts
     skip_counts: Counter[str] = field(default_factory=Counter)
     """The number of skipped records, by reason."""
+    conflicts: list[str] = field(default_factory=list)
+    """One line for each disagreement between sources, for a moderator to settle."""
 
 
 def describe_validation_error(error: ValidationError) -> str:
@@ -45,6 +47,34 @@ def describe_validation_error(error: ValidationError) -> str:
     location = ".".join(map(str, detail["loc"]))
     value = f" is {detail['input'][:60]!r}" if isinstance(detail["input"], str) else ""
     return f"{location}{value}: {message}"
+
+
+@contextmanager
+def convert_read_errors(location: Path | str) -> Iterator[None]:
+    """Convert a failure to read the file or URL `location` into a `DatasetError`."""
+    try:
+        yield
+    except (BadZipFile, EOFError, zlib.error) as error:
+        raise DatasetError(f"{location}: truncated or not an archive ({error})") from error
+    except OSError as error:
+        raise DatasetError(f"{location}: {error.strerror or error}") from error
+    except UnicodeDecodeError as error:
+        raise DatasetError(f"{location}: the encoding is not UTF-8; save it as UTF-8") from error
+    except ValidationError as error:
+        raise DatasetError(f"{location}: {describe_validation_error(error)}") from error
+    except (FormatError, csv.Error) as error:
+        raise DatasetError(f"{location}: {error}") from error
+
+
+def check_record_count(location: Path | str, record_count: int, previous_count: int) -> None:
+    """A file cut at a line end is detectable only by its shrinkage."""
+    if record_count == 0:
+        raise DatasetError(f"{location}: holds no usable record")
+    if record_count < previous_count * (1 - MAX_SHRINK_RATIO):
+        raise DatasetError(
+            f"{location}: has {record_count:,} records, but had {previous_count:,} before;"
+            " if it is not truncated, pass --allow-shrink"
+        )
 
 
 @dataclass
@@ -60,18 +90,8 @@ class ImportContext:
         path = self.directory / file_name
         task_id = self.progress.add_task(f"  {file_name}")
         try:
-            with self.progress.open(path, "rb", task_id=task_id) as file:
+            with convert_read_errors(path), self.progress.open(path, "rb", task_id=task_id) as file:
                 yield file
-        except (BadZipFile, EOFError, zlib.error) as error:
-            raise DatasetError(f"{path}: truncated or not an archive ({error})") from error
-        except OSError as error:
-            raise DatasetError(f"{path}: {error.strerror or error}") from error
-        except UnicodeDecodeError as error:
-            raise DatasetError(f"{path}: the encoding is not UTF-8; save it as UTF-8") from error
-        except ValidationError as error:
-            raise DatasetError(f"{path}: {describe_validation_error(error)}") from error
-        except (FormatError, csv.Error) as error:
-            raise DatasetError(f"{path}: {error}") from error
         finally:
             self.progress.remove_task(task_id)
 
@@ -84,16 +104,9 @@ class ImportContext:
         return previous is not None and previous.sha256 == self.compute_sha256(file_name)
 
     def register_file(self, file_name: str, record_count: int) -> None:
-        """Record the file's size. A file cut at a line end is detectable only by its shrinkage."""
-        path = self.directory / file_name
-        if record_count == 0:
-            raise DatasetError(f"{path}: holds no usable record")
         previous = None if self.allow_shrink else self.session.get(ImportedFile, file_name)
-        if previous and record_count < previous.record_count * (1 - MAX_SHRINK_RATIO):
-            raise DatasetError(
-                f"{path}: has {record_count:,} records, but had {previous.record_count:,} at the"
-                " last import; if it is not truncated, pass --allow-shrink"
-            )
+        previous_count = previous.record_count if previous else 0
+        check_record_count(self.directory / file_name, record_count, previous_count)
         sha256 = self.compute_sha256(file_name)
         self.session.merge(
             ImportedFile(file_name=file_name, record_count=record_count, sha256=sha256)

@@ -5,13 +5,14 @@ from typing import Annotated, BinaryIO, Self
 
 from pydantic import AfterValidator, Field, model_validator
 
-from portico.core.geography import Nation
+from portico.core.geography import Nation, Point
 from portico.importers.context import FormatError
 from portico.importers.csv_records import Coordinate, CsvRecord, read_csv_records
-from portico.importers.models import Source
+from portico.importers.models import Source, SourceKey
 from portico.importers.museum_subjects import classify_subject_matter
+from portico.importers.spatial_grid import is_in_uk_bounds
 from portico.importers.spelling import parse_town, tidy_name
-from portico.importers.venue_sync import SourceKey, VenueRecord
+from portico.importers.venue_record import VenueRecord
 from portico.places.postcode_format import normalize_postcode
 from portico.places.regions import NATION_NAMES
 
@@ -75,9 +76,13 @@ class Museum(CsvRecord):
 
     @model_validator(mode="after")
     def validate_point(self) -> Self:
-        if self.is_open and self.nation and not (49 < self.lat < 61 and -9 < self.lng < 2):
+        if self.is_open and self.nation and not is_in_uk_bounds(self.point):
             raise ValueError(f"Latitude {self.lat} and Longitude {self.lng} are outside the UK")
         return self
+
+    @property
+    def point(self) -> Point:
+        return Point(self.lat, self.lng)
 
     @property
     def nation(self) -> Nation | None:

@@ -1,0 +1,83 @@
+"""Combines the source records of a cluster into one `VenueRecord`."""
+
+from sqlmodel import Session
+
+from portico.core.geography import Point
+from portico.importers import map_tags, mapping_museums
+from portico.importers.clusters import Cluster
+from portico.importers.context import DatasetError
+from portico.importers.names import parse_name
+from portico.importers.spatial_grid import measure_distance_metres
+from portico.importers.venue_record import VenueRecord
+from portico.importers.websites import normalize_website
+from portico.places.models import Place
+from portico.places.nearest import find_settlement
+from portico.places.postcode_format import normalize_postcode
+
+MIN_SETTLEMENT_RADIUS_METRES = 800
+
+
+def require_settlement(session: Session, point: Point) -> Place:
+    place = find_settlement(session, point)
+    if place is None:
+        raise DatasetError("The gazetteer has no settlement to name a venue's town after.")
+    return place
+
+
+def choose_spelling(museum_name: str, cluster: Cluster) -> str:
+    """Take another source's form of the same name, unless it is shorter."""
+    spellings = [item.name for item in cluster.objects]
+    if cluster.wikidata_item:
+        spellings.append(cluster.wikidata_item.name)
+    original = parse_name(museum_name)
+    for spelling in spellings:
+        name = parse_name(spelling)
+        is_same_name = name.core_text == original.core_text or name.words == original.words
+        is_capitalized = spelling[0].isupper() and not spelling.split()[-1].islower()
+        if is_same_name and is_capitalized and len(name.words) >= len(original.words):
+            return spelling
+    return museum_name
+
+
+def build_added_record(session: Session, cluster: Cluster) -> VenueRecord:
+    """Describe a venue that Mapping Museums does not list."""
+    map_object, tags = cluster.objects[0], cluster.tags
+    classification = map_tags.classify_tags(tags)
+    place = require_settlement(session, cluster.point)
+    metres = measure_distance_metres(cluster.point, Point(place.lat, place.lng))
+    is_inside = metres <= max(place.radius_metres or 0, MIN_SETTLEMENT_RADIUS_METRES)
+    is_public = cluster.wikidata_item is not None or map_tags.is_public_gallery(tags)
+    return VenueRecord(
+        source_keys=cluster.source_keys,
+        name=map_object.name,
+        type=classification.type,
+        subject=classification.subject,
+        description=f"{classification.noun_phrase} {'in' if is_inside else 'near'} {place.name}.",
+        is_shop=map_object.is_gallery and ("shop" in tags or not is_public),
+        lat=cluster.point.lat,
+        lng=cluster.point.lng,
+        address="",
+        town=place.name,
+        postcode="",
+        nation=place.nation,
+    )
+
+
+def build_cluster_record(session: Session, cluster: Cluster) -> VenueRecord:
+    if cluster.museum and cluster.museum.nation:
+        record = mapping_museums.build_venue_record(cluster.museum, cluster.museum.nation)
+        record.source_keys = cluster.source_keys
+        record.name = choose_spelling(record.name, cluster)
+        record.lat, record.lng = cluster.point
+        record.town = record.town or require_settlement(session, cluster.point).name
+    else:
+        record = build_added_record(session, cluster)
+
+    tags = cluster.tags
+    record.address = record.address or map_tags.format_address(tags)
+    record.postcode = record.postcode or normalize_postcode(tags.get("addr:postcode", "")) or ""
+    record.hours = map_tags.get_hours(tags)
+    record.details = map_tags.build_visitor_details(tags)
+    if cluster.wikidata_item and not record.details.website:
+        record.details.website = normalize_website(cluster.wikidata_item.website)
+    return record
