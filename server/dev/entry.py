@@ -12,12 +12,15 @@ from portico.core.context import Context, create_context
 from portico.core.errors import ForbiddenError
 from portico.core.settings import Settings
 from portico.main import create_app
+from portico.push.live_sender import LivePushSender
 
 
 def create_dev_context(settings: Settings) -> Context:
     log = DeliveryLog(settings)
     return create_context(
-        settings, mail_sender=FakeMailSender(log), push_sender=FakePushSender(log)
+        settings,
+        mail_sender=FakeMailSender(log),
+        push_sender=FakePushSender(log, LivePushSender(settings)),
     )
 
 

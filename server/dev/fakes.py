@@ -8,7 +8,7 @@ from typing import Any, Literal
 from portico.core.context import create_redis_client
 from portico.core.settings import Settings
 from portico.mail.sender import MailMessage
-from portico.push.sender import PushPayload
+from portico.push.sender import PushPayload, PushSender
 
 MAX_RECORDED_DELIVERY_COUNT = 1000
 
@@ -41,8 +41,12 @@ class FakeMailSender:
 
 @dataclass(frozen=True)
 class FakePushSender:
+    """Records each push, then forwards it to `live_sender`, so that an open app shows it."""
+
     log: DeliveryLog
+    live_sender: PushSender
 
     def send(self, tokens: Sequence[str], payload: PushPayload) -> None:
         delivery = {"tokens": list(tokens), "payload": payload.model_dump(mode="json")}
         self.log.record_delivery("pushes", delivery)
+        self.live_sender.send(tokens, payload)

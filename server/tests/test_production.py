@@ -8,8 +8,8 @@ from fastapi.testclient import TestClient
 from sqlalchemy import text
 
 from portico.core.development_mark import DEVELOPMENT_MARK
+from portico.live.channels import Channel, get_channel_name
 from portico.production import create_production_app, create_production_worker
-from portico.push.live_sender import get_push_channel
 from portico.push.sender import PushPayload
 from tests.support.clients import reserve_port
 
@@ -83,7 +83,7 @@ def test_push_is_published_on_the_namespaced_channel():
     context = create_production_app().state.context
     payload = PushPayload(title="Title", body="Body", venue_id=uuid4(), event_id=None, link=None)
     with context.redis.pubsub() as subscription:
-        subscription.subscribe(get_push_channel(context.settings))
+        subscription.subscribe(get_channel_name(context.settings, Channel.PUSH))
         subscription.get_message(timeout=5)
 
         context.push_sender.send(["device"], payload)

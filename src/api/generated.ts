@@ -305,6 +305,21 @@ const injectedRtkApi = api.injectEndpoints({
         method: "DELETE",
       }),
     }),
+    listFeed: build.query<ListFeedApiResponse, ListFeedApiArg>({
+      query: (queryArg) => ({
+        url: `/feed`,
+        params: {
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
+    markFeedRead: build.mutation<MarkFeedReadApiResponse, MarkFeedReadApiArg>({
+      query: (queryArg) => ({
+        url: `/feed/read`,
+        method: "POST",
+        body: queryArg.feedReadRequest,
+      }),
+    }),
     createFeedback: build.mutation<
       CreateFeedbackApiResponse,
       CreateFeedbackApiArg
@@ -334,6 +349,30 @@ const injectedRtkApi = api.injectEndpoints({
     }),
     getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
       query: () => ({ url: `/health` }),
+    }),
+    declareLiveFrames: build.query<
+      DeclareLiveFramesApiResponse,
+      DeclareLiveFramesApiArg
+    >({
+      query: () => ({ url: `/live` }),
+    }),
+    createMessage: build.mutation<
+      CreateMessageApiResponse,
+      CreateMessageApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/venues/${encodeURIComponent(String(queryArg.venueId))}/messages`,
+        method: "POST",
+        body: queryArg.messageCreate,
+      }),
+    }),
+    listVenueMessages: build.query<
+      ListVenueMessagesApiResponse,
+      ListVenueMessagesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/venues/${encodeURIComponent(String(queryArg.venueId))}/messages`,
+      }),
     }),
     getModerationCounts: build.query<
       GetModerationCountsApiResponse,
@@ -469,6 +508,22 @@ const injectedRtkApi = api.injectEndpoints({
           lng: queryArg.lng,
         },
       }),
+    }),
+    registerPushToken: build.mutation<
+      RegisterPushTokenApiResponse,
+      RegisterPushTokenApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/me/push-tokens`,
+        method: "POST",
+        body: queryArg.pushTokenCreate,
+      }),
+    }),
+    unregisterPushToken: build.mutation<
+      UnregisterPushTokenApiResponse,
+      UnregisterPushTokenApiArg
+    >({
+      query: () => ({ url: `/me/push-tokens`, method: "DELETE" }),
     }),
     listSaves: build.query<ListSavesApiResponse, ListSavesApiArg>({
       query: () => ({ url: `/saves` }),
@@ -709,6 +764,17 @@ export type DeleteFeatureApiArg = {
   featureId: string;
   venueId: string;
 };
+export type ListFeedApiResponse =
+  /** status 200 Successful Response */ FeedPage;
+export type ListFeedApiArg = {
+  /** The `nextCursor` of the previous page. */
+  cursor?: string | null;
+};
+export type MarkFeedReadApiResponse =
+  /** status 200 Successful Response */ FeedReadResponse;
+export type MarkFeedReadApiArg = {
+  feedReadRequest: FeedReadRequest;
+};
 export type CreateFeedbackApiResponse =
   /** status 201 Successful Response */ FeedbackReceipt;
 export type CreateFeedbackApiArg = {
@@ -726,6 +792,19 @@ export type ResolveFeedbackApiArg = {
 export type GetHealthApiResponse =
   /** status 200 Successful Response */ HealthResponse;
 export type GetHealthApiArg = void;
+export type DeclareLiveFramesApiResponse = unknown;
+export type DeclareLiveFramesApiArg = void;
+export type CreateMessageApiResponse =
+  /** status 201 Successful Response */ MessageResponse;
+export type CreateMessageApiArg = {
+  venueId: string;
+  messageCreate: MessageCreate;
+};
+export type ListVenueMessagesApiResponse =
+  /** status 200 Successful Response */ VenueMessageList;
+export type ListVenueMessagesApiArg = {
+  venueId: string;
+};
 export type GetModerationCountsApiResponse =
   /** status 200 Successful Response */ ModerationCounts;
 export type GetModerationCountsApiArg = void;
@@ -802,6 +881,12 @@ export type GetNearestPlaceApiArg = {
   lat: number;
   lng: number;
 };
+export type RegisterPushTokenApiResponse = unknown;
+export type RegisterPushTokenApiArg = {
+  pushTokenCreate: PushTokenCreate;
+};
+export type UnregisterPushTokenApiResponse = unknown;
+export type UnregisterPushTokenApiArg = void;
 export type ListSavesApiResponse =
   /** status 200 Successful Response */ SaveList;
 export type ListSavesApiArg = void;
@@ -1598,6 +1683,44 @@ export type FeatureUpdate = {
   startDate?: string | null;
   endDate?: string | null;
 };
+export type FeedItemKind = "newEvent" | "eventCancelled" | "message";
+export type FeedReason = "savedVenue" | "savedArea" | "savedEvent";
+export type FeedMessage = {
+  text: string;
+  link: string | null;
+};
+export type FeedItemResponse = {
+  id: string;
+  kind: FeedItemKind;
+  /** The id of the event or of the message. */
+  refId: string;
+  /** The posting venue. */
+  venueId: string;
+  read: boolean;
+  createdAt: string;
+  reason: FeedReason;
+  /** Set if `reason` is `savedArea`. */
+  areaLabel: string | null;
+  venueName: string;
+  venueSubject: Subject;
+  venueThumbnailUrl: string | null;
+  /** Set unless `kind` is `message`. */
+  event: EventSummary | null;
+  message: FeedMessage | null;
+};
+export type FeedPage = {
+  items: FeedItemResponse[];
+  nextCursor: string | null;
+  /** In the whole feed. */
+  unreadCount: number;
+};
+export type FeedReadResponse = {
+  unreadCount: number;
+};
+export type FeedReadRequest = {
+  /** Omitted or null: every item. */
+  ids?: string[] | null;
+};
 export type FeedbackReceipt = {
   id: string;
 };
@@ -1623,6 +1746,58 @@ export type FeedbackList = {
 };
 export type HealthResponse = {
   status: "ok";
+};
+export type LiveAuthFrame = {
+  token: string;
+  pushToken?: string | null;
+};
+export type LiveReadyFrame = {
+  type: "ready";
+  heartbeatIntervalSeconds: number;
+};
+export type LiveTopic = "feed" | "claim";
+export type LiveUpdateFrame = {
+  type: "update";
+  topics: LiveTopic[];
+};
+export type PushPayload = {
+  title: string;
+  body: string;
+  venueId: string;
+  eventId: string | null;
+  link: string | null;
+};
+export type LivePushFrame = {
+  type: "push";
+  payload: PushPayload;
+};
+export type LiveHeartbeatFrame = {
+  type: "heartbeat";
+};
+export type LiveFrames = {
+  client: LiveAuthFrame;
+  server: LiveReadyFrame | LiveUpdateFrame | LivePushFrame | LiveHeartbeatFrame;
+};
+export type MessageResponse = {
+  id: string;
+  venueId: string;
+  text: string;
+  link: string | null;
+  visibility: Visibility;
+  createdAt: string;
+};
+export type MessageCreate = {
+  id: string;
+  /** Its length is counted in code points, without leading and trailing white space. */
+  text: string;
+  link?: string | null;
+};
+export type VenueMessageList = {
+  items: MessageResponse[];
+  followerCount: number;
+  /** Messages per venue per calendar day in Europe/London. */
+  dailyLimit: number;
+  remainingCount: number;
 };
 export type ModerationCounts = {
   claimCount: number;
@@ -1676,6 +1851,9 @@ export type PlaceSearchResponse = {
   items: PlaceResponse[];
   /** The text names a place outside the UK. */
   outsideUk: boolean;
+};
+export type PushTokenCreate = {
+  token: string;
 };
 export type SaveTargetType = "venue" | "event";
 export type SaveResponse = {

@@ -5,6 +5,7 @@ from dev.database import quote_database_name
 from dev.seed.accounts import seed_accounts
 from dev.seed.demo_files import DemoImages
 from dev.seed.events import refresh_demo_dates, seed_events
+from dev.seed.feed import refresh_demo_feed_dates, seed_feed
 from dev.seed.gazetteer import seed_gazetteer
 from dev.seed.venues import seed_venues
 from dev.settings import DevSettings
@@ -35,6 +36,8 @@ def seed_demo_data(session: Session, media: MediaStore, settings: DevSettings) -
         users = seed_accounts(session)
         seed_venues(session, images, users)
         seed_events(session, media, images)
+        seed_feed(session, users)
         session.commit()
     refresh_demo_dates(session)
+    refresh_demo_feed_dates(session)
     refresh_all_opening_intervals(session)

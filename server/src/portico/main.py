@@ -1,3 +1,5 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from importlib.metadata import version
 
 from anyio import Semaphore
@@ -10,6 +12,8 @@ from portico.core.body_limit import BodyLimitMiddleware
 from portico.core.context import Context
 from portico.core.error_handlers import register_error_handlers
 from portico.core.schemas import ErrorResponse
+from portico.live.hub import LiveHub
+from portico.live.subscription import run_live_hub
 from portico.routers import ROUTERS
 
 
@@ -18,10 +22,17 @@ def get_operation_id(route: APIRoute) -> str:
     return to_camel(route.name)
 
 
+@asynccontextmanager
+async def run_lifespan(app: FastAPI) -> AsyncIterator[dict[str, LiveHub]]:
+    async with run_live_hub(app.state.context) as live_hub:
+        yield {"live_hub": live_hub}
+
+
 def create_app(context: Context) -> FastAPI:
     app = FastAPI(
         title="Portico",
         version=version("portico"),
+        lifespan=run_lifespan,
         generate_unique_id_function=get_operation_id,
         separate_input_output_schemas=False,
         responses={"4XX": {"model": ErrorResponse}, 503: {"model": ErrorResponse}},

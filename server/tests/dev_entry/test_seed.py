@@ -1,8 +1,9 @@
 import pytest
+from fastapi.testclient import TestClient
 from sqlmodel import func, select
 
 from dev.database import create_temporary_database
-from dev.entry import create_dev_context
+from dev.entry import create_dev_app
 from dev.seed.accounts import seed_accounts
 from dev.seed.run import seed_demo_data
 from dev.settings import DevSettings
@@ -13,15 +14,23 @@ from tests.support.accounts import post_password
 from tests.support.factories import create_user
 
 
-def test_second_seed_adds_no_venue(tmp_path):
+@pytest.fixture(scope="module")
+def demo_app(tmp_path_factory):
     with create_temporary_database("portico_test") as database_url:
-        settings = DevSettings(database_url=database_url, media_directory=tmp_path)
-        context = create_dev_context(settings)
-        with open_session(context.engine) as session:
-            seed_demo_data(session, context.media, settings)
-            seed_demo_data(session, context.media, settings)
+        media_directory = tmp_path_factory.mktemp("media")
+        settings = DevSettings(database_url=database_url, media_directory=media_directory)
+        app = create_dev_app(settings)
+        with open_session(app.state.context.engine) as session:
+            seed_demo_data(session, app.state.context.media, settings)
+        yield app
 
-            assert session.exec(select(func.count(Venue.id))).one() == 40
+
+def test_second_seed_adds_no_venue(demo_app):
+    context = demo_app.state.context
+    with open_session(context.engine) as session:
+        seed_demo_data(session, context.media, context.settings)
+
+        assert session.exec(select(func.count(Venue.id))).one() == 40
 
 
 def test_seed_refuses_unmarked_database_with_users(context, session, settings):
@@ -38,3 +47,19 @@ def test_demo_account_signs_in_with_its_password(client, session):
     response = post_password(client, "moderator@example.com", "demo-moderator-password")
 
     assert response.json()["user"]["role"] == "moderator"
+
+
+def test_demo_visitor_has_a_feed_with_every_kind_and_reason(demo_app):
+    client = TestClient(demo_app)
+    token = post_password(client, "visitor@example.com", "demo-visitor-password").json()["token"]
+
+    page = client.get("/feed", headers={"Authorization": f"Bearer {token}"}).json()
+
+    assert {(item["kind"], item["reason"], item["read"]) for item in page["items"]} == {
+        ("newEvent", "savedVenue", False),
+        ("newEvent", "savedVenue", True),
+        ("newEvent", "savedArea", True),
+        ("message", "savedVenue", False),
+        ("message", "savedVenue", True),
+        ("eventCancelled", "savedEvent", False),
+    }

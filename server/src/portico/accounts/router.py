@@ -21,6 +21,7 @@ from portico.accounts.schemas import (
 from portico.core.client_address import ClientAddress
 from portico.core.dependencies import AppContext, DatabaseSession
 from portico.core.settings import Settings
+from portico.live.publisher import publish_revocation
 from portico.mail.sender import send_mail_or_log_failure
 
 router = APIRouter(tags=["accounts"])
@@ -77,8 +78,11 @@ def sign_in_with_password(
 
 
 @router.post("/auth/sign-out", status_code=HTTPStatus.NO_CONTENT)
-def sign_out(session: DatabaseSession, principal: AuthenticatedPrincipal) -> None:
+def sign_out(
+    session: DatabaseSession, context: AppContext, principal: AuthenticatedPrincipal
+) -> None:
     sessions.revoke_session(session, user_session=principal.user_session)
+    publish_revocation(context, user_id=principal.user.id)
 
 
 @router.get("/me")
@@ -93,13 +97,18 @@ def update_me(session: DatabaseSession, user: AuthenticatedUser, body: UserUpdat
 
 
 @router.delete("/me", status_code=HTTPStatus.NO_CONTENT)
-def delete_me(session: DatabaseSession, user: AuthenticatedUser) -> None:
+def delete_me(session: DatabaseSession, context: AppContext, user: AuthenticatedUser) -> None:
     users.delete_user(session, user=user)
+    publish_revocation(context, user_id=user.id)
 
 
 @router.put("/me/password", status_code=HTTPStatus.NO_CONTENT)
 def set_password(
-    session: DatabaseSession, principal: AuthenticatedPrincipal, body: PasswordUpdate
+    session: DatabaseSession,
+    context: AppContext,
+    principal: AuthenticatedPrincipal,
+    body: PasswordUpdate,
 ) -> None:
     """Revokes the other sessions. An old session gets 403 and `recent_sign_in_required`."""
     passwords.set_password(session, principal=principal, password=body.password)
+    publish_revocation(context, user_id=principal.user.id)

@@ -1,8 +1,10 @@
+from collections.abc import Sequence
 from datetime import timedelta
 from typing import NamedTuple
 from uuid import UUID
 
 import jwt
+from sqlalchemy import ARRAY, Uuid, any_, literal
 from sqlmodel import Session, col, delete, select
 
 from portico.accounts.models import User, UserSession
@@ -47,6 +49,22 @@ def authenticate_token(session: Session, settings: Settings, *, token: str) -> P
     if row is None:
         raise UnauthenticatedError("session is revoked")
     return Principal(*row)
+
+
+def find_active_session_ids(session: Session, session_ids: Sequence[UUID]) -> set[UUID]:
+    # One array parameter, because a statement can have at most 65,535 parameters.
+    statement = select(UserSession.id).where(
+        col(UserSession.id) == any_(literal(session_ids, ARRAY(Uuid))),
+        UserSession.expires_at > get_utc_now(),
+    )
+    return set(session.exec(statement))
+
+
+def lock_user_session(session: Session, user_session: UserSession) -> None:
+    """Block the revocation of `user_session`, and other lockers, until the transaction ends."""
+    statement = select(UserSession.id).where(UserSession.id == user_session.id)
+    if session.exec(statement.with_for_update(key_share=True)).first() is None:
+        raise UnauthenticatedError("session is revoked")
 
 
 def revoke_session(session: Session, *, user_session: UserSession) -> None:

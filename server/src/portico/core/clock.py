@@ -1,4 +1,4 @@
-from datetime import UTC, date, datetime
+from datetime import UTC, date, datetime, time
 from zoneinfo import ZoneInfo
 
 UK_TIME_ZONE = ZoneInfo("Europe/London")
@@ -14,3 +14,7 @@ def get_uk_now() -> datetime:
 
 def get_uk_today() -> date:
     return get_uk_now().date()
+
+
+def get_uk_day_start(day: date) -> datetime:
+    return datetime.combine(day, time.min, UK_TIME_ZONE)

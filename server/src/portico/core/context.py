@@ -1,5 +1,6 @@
 from dataclasses import dataclass
 
+from celery import Celery
 from redis import Redis
 from redis.backoff import NoBackoff
 from redis.retry import Retry
@@ -8,6 +9,7 @@ from sqlalchemy import Engine
 from portico.core.database import create_database_engine
 from portico.core.rate_limits import RateLimiter
 from portico.core.settings import Settings
+from portico.core.task_queue import create_task_queue
 from portico.mail.sender import MailSender
 from portico.media.store import MediaStore
 from portico.push.sender import PushSender
@@ -22,6 +24,7 @@ class Context:
     settings: Settings
     engine: Engine
     redis: Redis
+    task_queue: Celery
     rate_limiter: RateLimiter
     media: MediaStore
     mail_sender: MailSender
@@ -46,6 +49,7 @@ def create_context(
         settings=settings,
         engine=create_database_engine(settings.database_url, settings.database_pool_size),
         redis=redis,
+        task_queue=create_task_queue(settings),
         rate_limiter=RateLimiter(settings, redis),
         media=MediaStore(settings.media_directory, settings.public_base_url),
         mail_sender=mail_sender,

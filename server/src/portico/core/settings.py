@@ -1,7 +1,7 @@
 from pathlib import Path
 from typing import Annotated, Literal
 
-from pydantic import Field, IPvAnyNetwork, SecretStr, field_validator
+from pydantic import Field, IPvAnyNetwork, PositiveFloat, SecretStr, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 from sqlalchemy import make_url
 
@@ -19,6 +19,10 @@ class Settings(BaseSettings):
     dataset_directory: Path | None = None
     session_secret: SecretStr = SecretStr("")
     trusted_proxies: Annotated[list[IPvAnyNetwork], NoDecode] = []
+
+    outbox_sweep_interval_seconds: PositiveFloat = 10
+    live_heartbeat_interval_seconds: PositiveFloat = 25
+    live_authentication_timeout_seconds: PositiveFloat = 10
 
     smtp_host: str = "localhost"
     smtp_port: int | None = None

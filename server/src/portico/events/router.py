@@ -67,9 +67,12 @@ def update_event(
 
 
 @router.post("/events/{event_id}/cancel")
-def cancel_event(session: DatabaseSession, media: Media, event: EditableEvent) -> EditorEvent:
-    service.cancel_event(session, event=event)
-    return details.get_editor_event(session, media, event.id)
+def cancel_event(
+    session: DatabaseSession, context: AppContext, event: EditableEvent
+) -> EditorEvent:
+    """Users who saved the event get one feed item, however often this is called."""
+    service.cancel_event(session, context, event=event)
+    return details.get_editor_event(session, context.media, event.id)
 
 
 @router.post("/events/{event_id}/image")

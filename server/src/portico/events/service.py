@@ -12,6 +12,8 @@ from portico.editor.writes import lock_row, update_row, upsert_row
 from portico.events.models import Event, EventStatus
 from portico.events.schemas import EventCreate, EventFields, EventUpdate
 from portico.events.validation import resolve_event_values
+from portico.feed.models import FeedItemKind
+from portico.feed.outbox import add_outbox_entry, enqueue_fan_out
 from portico.media.store import MediaStore
 from portico.venues.models import Venue
 
@@ -41,15 +43,19 @@ def create_event(
     source_image_id = get_source_image_id(session, venue, body.image_source_event_id)
     scope = {"posted_by_venue_id": venue.id, "created_by_user_id": user.id}
     event, is_new = upsert_row(session, Event, body.id, scope=scope, values=values)
+    entry = None
     if is_new:
         # Runs once per event, in its transaction, and never for a retry.
         context.rate_limiter.record_attempt(EVENT_CREATION_LIMIT, str(user.id))
+        entry = add_outbox_entry(session, FeedItemKind.NEW_EVENT, event.id, venue_id=venue.id)
 
     with ExitStack() as stack:
         if source_image_id and event.image_id is None:
             event.image_id = context.media.copy_image(source_image_id)
             stack.enter_context(context.media.delete_on_error(event.image_id))
         session.commit()
+    if entry:
+        enqueue_fan_out(context, entry.id)
 
 
 def update_event(session: Session, *, event: Event, body: EventUpdate) -> None:
@@ -61,10 +67,15 @@ def update_event(session: Session, *, event: Event, body: EventUpdate) -> None:
     session.commit()
 
 
-def cancel_event(session: Session, *, event: Event) -> None:
+def cancel_event(session: Session, context: Context, *, event: Event) -> None:
     lock_row(session, event)
-    update_row(event, {"status": EventStatus.CANCELLED})
+    if not update_row(event, {"status": EventStatus.CANCELLED}):
+        return
+    entry = add_outbox_entry(
+        session, FeedItemKind.EVENT_CANCELLED, event.id, venue_id=event.posted_by_venue_id
+    )
     session.commit()
+    enqueue_fan_out(context, entry.id)
 
 
 def replace_event_image(

@@ -1,0 +1,87 @@
+"""The worker's side of the fan-out.
+
+Each step commits together with its progress in the locked outbox entry. A repeated or concurrent
+task therefore continues the work, and never repeats it.
+"""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import Text
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlmodel import Session, col, func, select
+
+from portico.accounts.models import User, UserSession
+from portico.core.clock import get_utc_now
+from portico.core.context import Context
+from portico.core.database import open_session
+from portico.feed.models import FeedItem, OutboxEntry
+from portico.feed.payloads import build_push_payload
+from portico.feed.recipients import build_feed_item_insert
+from portico.live.publisher import publish_update
+from portico.live.schemas import LiveTopic
+from portico.push.models import PushToken
+from portico.push.service import send_push_or_log_failure
+
+RECIPIENT_BATCH_SIZE = 2000
+PUSH_BATCH_SIZE = 500
+
+
+def get_next_recipients(session: Session, entry: OutboxEntry) -> dict[UUID, Sequence[str]]:
+    """Return the push tokens of the next batch of recipients, by ascending user id."""
+    tokens = (
+        select(PushToken.token)
+        .join(UserSession)
+        .join(User)
+        .where(
+            UserSession.user_id == FeedItem.user_id,
+            UserSession.expires_at > get_utc_now(),
+            User.notifications_on,
+        )
+    )
+    statement = (
+        select(FeedItem.user_id, func.array(tokens.scalar_subquery(), type_=ARRAY(Text)))
+        .where(FeedItem.ref_id == entry.ref_id, FeedItem.kind == entry.kind)
+        .order_by(col(FeedItem.user_id))
+        .limit(RECIPIENT_BATCH_SIZE)
+    )
+    if entry.last_notified_user_id is not None:
+        statement = statement.where(FeedItem.user_id > entry.last_notified_user_id)
+    return dict(session.exec(statement).all())
+
+
+def notify_next_recipients(session: Session, context: Context, entry: OutboxEntry) -> None:
+    tokens_by_user_id = get_next_recipients(session, entry)
+    if not tokens_by_user_id:
+        session.delete(entry)
+        session.commit()
+        return
+    user_ids = list(tokens_by_user_id)
+    payload = build_push_payload(session, entry)
+    # A repeated update is harmless, and a repeated push is not: one precedes the commit, and the
+    # other follows it.
+    publish_update(context, user_ids=user_ids, topics=[LiveTopic.FEED])
+    entry.last_notified_user_id = user_ids[-1]
+    session.commit()
+    if payload is None:
+        return
+    tokens = [token for user_tokens in tokens_by_user_id.values() for token in user_tokens]
+    for start_index in range(0, len(tokens), PUSH_BATCH_SIZE):
+        batch = tokens[start_index : start_index + PUSH_BATCH_SIZE]
+        send_push_or_log_failure(context.push_sender, batch, payload)
+
+
+def process_outbox_entry(context: Context, entry_id: UUID) -> None:
+    """Return when the entry is complete, or when another task holds its lock."""
+    statement = select(OutboxEntry).where(OutboxEntry.id == entry_id)
+    while True:
+        with open_session(context.engine) as session:
+            entry = session.exec(statement.with_for_update(skip_locked=True)).first()
+            if entry is None:
+                return
+            if entry.has_feed_items:
+                notify_next_recipients(session, context, entry)
+            else:
+                session.exec(build_feed_item_insert(session, entry))
+                entry.has_feed_items = True
+                session.commit()

@@ -1,0 +1,33 @@
+"""The Redis channels on which the API processes listen for their sockets, and their messages."""
+
+from enum import StrEnum
+from uuid import UUID
+
+from portico.core.schemas import ApiModel
+from portico.core.settings import Settings
+from portico.live.schemas import LiveTopic
+from portico.push.sender import PushPayload
+
+
+class Channel(StrEnum):
+    UPDATE = "update"
+    PUSH = "push"
+    REVOCATION = "revocation"
+
+
+class UpdateBroadcast(ApiModel):
+    user_ids: list[UUID]
+    topics: list[LiveTopic]
+
+
+class PushBroadcast(ApiModel):
+    tokens: list[str]
+    payload: PushPayload
+
+
+class RevocationBroadcast(ApiModel):
+    user_id: UUID
+
+
+def get_channel_name(settings: Settings, channel: Channel) -> str:
+    return f"{settings.redis_namespace}:{channel}"

@@ -1,0 +1,97 @@
+"""Faults of real Redis, worker and API processes."""
+
+import pytest
+from sqlalchemy import text
+from sqlmodel import select
+
+from dev.processes import create_cluster, kill_process, wait_for_frame, wait_until
+from portico.accounts.sessions import create_session_token
+from portico.feed.models import FeedItem, OutboxEntry
+
+BLOCKED_INSERT_QUERY = text(
+    "SELECT count(*) FROM pg_locks"
+    " WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+)
+
+
+@pytest.fixture
+def clock():
+    """Keep the real time, against which the other processes check session tokens."""
+
+
+@pytest.fixture
+def cluster(context):
+    settings = context.settings.model_copy(update={"outbox_sweep_interval_seconds": 0.5})
+    with create_cluster(settings) as cluster:
+        yield cluster
+
+
+@pytest.fixture
+def redis_process(cluster):
+    return cluster.start_redis()
+
+
+@pytest.fixture
+def worker_process(cluster, redis_process):
+    return cluster.start_worker()
+
+
+@pytest.fixture
+def client(cluster, worker_process):
+    return cluster.start_api()
+
+
+@pytest.fixture
+def follower_token(session, settings, follower):
+    return create_session_token(session, settings, user=follower)
+
+
+def wait_for_recipient_ids(session):
+    wait_until(lambda: not session.exec(select(OutboxEntry.id)).all())
+    return session.exec(select(FeedItem.user_id)).all()
+
+
+def test_posts_during_a_redis_outage_are_delivered_after_it(
+    cluster, redis_process, client, session, follower, follower_token, post_event, post_message
+):
+    socket = cluster.connect_socket(client, follower_token)
+    post_message()
+    wait_for_frame(socket, "update")
+    kill_process(redis_process)
+
+    status_codes = [post_event().status_code, post_message().status_code]
+    cluster.start_redis()
+
+    assert status_codes == [201, 201]
+    assert wait_for_recipient_ids(session) == [follower.id] * 3
+    # Only the catch-up frame that follows the new subscription has this topic.
+    wait_until(lambda: "claim" in wait_for_frame(socket, "update")["topics"])
+
+
+def test_worker_killed_during_the_insert_loses_and_duplicates_no_item(
+    cluster, worker_process, context, session, follower, post_event
+):
+    with context.engine.begin() as connection:
+        connection.execute(text("LOCK TABLE feed_items IN SHARE MODE"))
+        post_event()
+        wait_until(lambda: connection.scalar(BLOCKED_INSERT_QUERY))
+        kill_process(worker_process)
+
+    # Each worker's sweep enqueues the entry, so the task can be delivered to both.
+    cluster.start_worker()
+    cluster.start_worker()
+
+    assert wait_for_recipient_ids(session) == [follower.id]
+
+
+def test_client_of_one_api_process_receives_an_event_posted_to_another(
+    cluster, follower_token, post_event
+):
+    other_api = cluster.start_api()
+    socket = cluster.connect_socket(other_api, follower_token)
+
+    event_id = post_event().json()["id"]
+
+    assert wait_for_frame(socket, "update")["topics"] == ["feed"]
+    page = other_api.get("/feed", headers={"Authorization": f"Bearer {follower_token}"}).json()
+    assert [item["refId"] for item in page["items"]] == [event_id]
