@@ -7,6 +7,7 @@ from dev.seed.demo_files import DemoImages
 from dev.seed.events import refresh_demo_dates, seed_events
 from dev.seed.feed import refresh_demo_feed_dates, seed_feed
 from dev.seed.gazetteer import seed_gazetteer
+from dev.seed.moderation import seed_moderation
 from dev.seed.venues import seed_venues
 from dev.settings import DevSettings
 from portico.accounts.models import User
@@ -37,6 +38,7 @@ def seed_demo_data(session: Session, media: MediaStore, settings: DevSettings) -
         seed_venues(session, images, users)
         seed_events(session, media, images)
         seed_feed(session, users)
+        seed_moderation(session)
         session.commit()
     refresh_demo_dates(session)
     refresh_demo_feed_dates(session)
