@@ -30,7 +30,7 @@ class MapObject(BaseModel):
     def point(self) -> Point:
         return Point(self.lat, self.lng)
 
-    @cached_property
+    @property
     def source_key(self) -> SourceKey:
         return SourceKey(Source.OPEN_STREET_MAP, f"{self.type}/{self.id}")
 
