@@ -1,3 +1,37 @@
-import {createSlice} from '@reduxjs/toolkit';
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
-export const searchSlice = createSlice({name: 'search', initialState: {}, reducers: {}});
+import {updateCriteria} from './recentSearchesSlice';
+
+export type ViewMode = 'list' | 'map';
+
+const initialState: {viewMode: ViewMode; isTyping: boolean} = {viewMode: 'list', isTyping: false};
+
+/** The Search tab's view state, which a restart resets. */
+export const searchSlice = createSlice({
+  name: 'search',
+  initialState,
+  reducers: {
+    setViewMode: (_state, {payload: viewMode}: PayloadAction<ViewMode>) => ({
+      viewMode,
+      isTyping: false,
+    }),
+    finishTyping(state) {
+      state.isTyping = false;
+    },
+  },
+  extraReducers(builder) {
+    builder.addCase(updateCriteria, (state, {payload: {text}}) => {
+      if (text !== undefined) {
+        state.isTyping = text.trim() !== '';
+      }
+    });
+  },
+  selectors: {
+    selectIsTyping: state => state.isTyping,
+    // The list holds the suggestions, so it replaces the map during typing.
+    selectViewMode: (state): ViewMode => (state.isTyping ? 'list' : state.viewMode),
+  },
+});
+
+export const {finishTyping, setViewMode} = searchSlice.actions;
+export const {selectIsTyping, selectViewMode} = searchSlice.selectors;

@@ -1,12 +1,33 @@
 import type {ReactElement} from 'react';
 
 import {Screen} from '../../components/Screen';
-import {TabHeader} from '../../components/TabHeader';
+import {type ActiveArea, selectActiveArea} from '../../features/area/areaSlice';
+import {selectViewMode} from '../../features/search/searchSlice';
+import {useSearchCriteria} from '../../features/search/useSearchCriteria';
+import {useSearchResults} from '../../features/search/useSearchResults';
+import {useAppSelector} from '../../store/hooks';
+import {ResultList} from './list/ResultList';
+import {ResultMap} from './map/ResultMap';
+import {SearchLayout} from './SearchLayout';
+import {SearchWithoutArea} from './SearchWithoutArea';
+
+function AreaSearch({area}: {area: ActiveArea}): ReactElement {
+  const viewMode = useAppSelector(selectViewMode);
+  const query = useSearchResults(area, useSearchCriteria());
+  return (
+    <SearchLayout hasResults={Boolean(query.data?.venues.length)}>
+      {focusField =>
+        viewMode === 'map' ? (
+          <ResultMap area={area} query={query} />
+        ) : (
+          <ResultList area={area} query={query} onFocusField={focusField} />
+        )
+      }
+    </SearchLayout>
+  );
+}
 
 export function SearchScreen(): ReactElement {
-  return (
-    <Screen>
-      <TabHeader title="Search" />
-    </Screen>
-  );
+  const area = useAppSelector(selectActiveArea);
+  return <Screen>{area === null ? <SearchWithoutArea /> : <AreaSearch area={area} />}</Screen>;
 }

@@ -1,0 +1,70 @@
+import {generatedApi, type Subject, type VenueSummary} from '../../api/generated';
+import type {AppThunk} from '../../store/types';
+import {type AreaSelection, setActiveArea} from '../area/areaSlice';
+import {DEFAULT_FILTERS} from './criteria';
+import {addRecentSearch, selectCriteria, updateCriteria} from './recentSearchesSlice';
+import {resolveSubmission} from './resolveSubmission';
+import {finishTyping, setViewMode} from './searchSlice';
+import {findNamedSubject} from './subjects';
+
+export function searchAroundPlace({label, lat, lng}: AreaSelection): AppThunk {
+  return dispatch => {
+    dispatch(setActiveArea({label, lat, lng}));
+    dispatch(updateCriteria({text: ''}));
+    dispatch(addRecentSearch({kind: 'place', label, lat, lng}));
+  };
+}
+
+export function filterBySubject(subject: Subject): AppThunk {
+  return dispatch => {
+    dispatch(updateCriteria({text: '', subjects: [subject]}));
+  };
+}
+
+/** Lists every venue of `subject` in range, whatever the previous search was. */
+export function browseSubject(subject: Subject): AppThunk {
+  return dispatch => {
+    dispatch(updateCriteria(DEFAULT_FILTERS));
+    dispatch(filterBySubject(subject));
+    dispatch(setViewMode('list'));
+  };
+}
+
+/** Handles the return key. Resolves to the venue to open, when the text identifies one. */
+export function submitSearchText(hasResults: boolean): AppThunk<Promise<VenueSummary | undefined>> {
+  return async (dispatch, getState) => {
+    const getText = (): string => selectCriteria(getState()).text.trim();
+    const q = getText();
+    if (q === '') {
+      return;
+    }
+    const subject = findNamedSubject(q);
+    if (subject !== undefined) {
+      dispatch(filterBySubject(subject));
+      return;
+    }
+
+    const {searchPlaces, suggestVenues} = generatedApi.endpoints;
+    const [placeResult, venueResult] = await Promise.all([
+      dispatch(searchPlaces.initiate({q}, {subscribe: false})),
+      dispatch(suggestVenues.initiate({q}, {subscribe: false})),
+    ]);
+    if (getText() !== q || placeResult.data?.outsideUk) {
+      return;
+    }
+
+    const {place, venue} = resolveSubmission({
+      text: q,
+      hasResults,
+      places: placeResult.data?.items ?? [],
+      venues: venueResult.data?.items ?? [],
+    });
+    if (place !== undefined) {
+      dispatch(searchAroundPlace(place));
+    } else if (hasResults) {
+      dispatch(addRecentSearch({kind: 'text', label: q}));
+      dispatch(finishTyping());
+    }
+    return venue;
+  };
+}

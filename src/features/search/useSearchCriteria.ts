@@ -1,0 +1,17 @@
+import {useMemo} from 'react';
+
+import {useAppSelector} from '../../store/hooks';
+import {useUkNow} from '../time/useUkNow';
+import type {SearchCriteria} from './criteria';
+import {selectCriteria} from './recentSearchesSlice';
+
+/** The stored criteria, without a `visitDate` that has passed. */
+export function useSearchCriteria(): SearchCriteria {
+  const criteria = useAppSelector(selectCriteria);
+  const today = useUkNow().date;
+  const isExpired = criteria.visitDate !== null && criteria.visitDate < today;
+  return useMemo(
+    () => (isExpired ? {...criteria, visitDate: null} : criteria),
+    [criteria, isExpired],
+  );
+}

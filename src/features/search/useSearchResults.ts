@@ -1,0 +1,81 @@
+import {skipToken} from '@reduxjs/toolkit/query';
+import {useMemo} from 'react';
+
+import type {VenueSearchResponse} from '../../api/generated';
+import type {QueryState} from '../../api/queryState';
+import {type ActiveArea, getRangeParameters} from '../area/areaSlice';
+import {listCoveredDates} from '../hours/weekHours';
+import {useDebouncedValue} from '../time/useDebouncedValue';
+import {useUkNow} from '../time/useUkNow';
+import type {RangeSearch} from '../venues/useWiderRange';
+import {useVenueSearch} from '../venues/venuesApi';
+import {buildAttributeSearch, type SearchCriteria} from './criteria';
+import {matchVenues, type VenueMatches} from './matchVenues';
+
+export interface Truncation {
+  returnedCount: number;
+  totalCount: number;
+}
+
+export interface SearchResults extends VenueMatches {
+  /** Set when the server returned only the nearest venues. */
+  truncation: Truncation | null;
+}
+
+function isTruncated(response: VenueSearchResponse | undefined): boolean {
+  return response !== undefined && response.totalCount > response.items.length;
+}
+
+function lacksHoursOn(response: VenueSearchResponse | undefined, date: string): boolean {
+  const venue = response?.items[0];
+  return venue !== undefined && !listCoveredDates(venue).includes(date);
+}
+
+/** The server's parameters for every filter but the hours, with the text debounced. */
+function useAttributeSearch(area: ActiveArea, criteria: SearchCriteria): RangeSearch {
+  return buildAttributeSearch(area, {...criteria, text: useDebouncedValue(criteria.text)});
+}
+
+/**
+ * Filters the response that Discover also uses, so that most filters apply at once, work offline
+ * and follow the clock. The server filters only what that response cannot answer: step-free access,
+ * a date beyond its week of hours, or a range with more venues than one response holds.
+ */
+export function useSearchResults(
+  area: ActiveArea,
+  criteria: SearchCriteria,
+): QueryState<SearchResults> {
+  const now = useUkNow();
+  const {visitDate} = criteria;
+  const attributeSearch = useAttributeSearch(area, criteria);
+  const rangeSearch = {...getRangeParameters(area), stepFree: attributeSearch.stepFree};
+
+  const rangeQuery = useVenueSearch(rangeSearch);
+  const isRangeTruncated = isTruncated(rangeQuery.data);
+  const attributeQuery = useVenueSearch(isRangeTruncated ? attributeSearch : skipToken);
+  const undatedSearch = isRangeTruncated ? attributeSearch : rangeSearch;
+  const undatedQuery = isRangeTruncated ? attributeQuery : rangeQuery;
+
+  const needsDate = visitDate !== null && lacksHoursOn(undatedQuery.data, visitDate);
+  const datedQuery = useVenueSearch(
+    needsDate ? {...undatedSearch, openDate: visitDate} : skipToken,
+  );
+  const query = needsDate ? datedQuery : undatedQuery;
+
+  const data = useMemo(() => {
+    if (query.data === undefined || undatedQuery.data === undefined) {
+      return undefined;
+    }
+    const {items, totalCount} = query.data;
+    // A response for an `openDate` omits the venues whose hours are not known.
+    const omittedVenues = needsDate
+      ? undatedQuery.data.items.filter(venue => !venue.hasOpeningHours)
+      : [];
+    return {
+      ...matchVenues([...items, ...omittedVenues], criteria, now),
+      truncation: isTruncated(query.data) ? {returnedCount: items.length, totalCount} : null,
+    };
+  }, [criteria, needsDate, now, query.data, undatedQuery.data]);
+
+  return {...query, data};
+}

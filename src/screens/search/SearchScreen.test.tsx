@@ -1,0 +1,142 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+
+import {launchApp, openTab, pressControl, restartApp} from '../../../dev/testing/launchApp';
+import {
+  changeRangeBy,
+  chooseWhen,
+  flushDebounce,
+  launchSearch,
+  listRequestArguments,
+  listResultNames,
+  replicateFirstVenue,
+  SEARCH_FIELD,
+  typeSearchText,
+} from '../../../dev/testing/searchScreen';
+
+describe('search field', () => {
+  it('offers a venue beyond the range as a suggestion, not as a result', async () => {
+    await launchSearch();
+
+    await typeSearchText('skelderby');
+
+    expect(listResultNames()).toEqual([]);
+    expect(
+      screen.getByRole('button', {name: 'Skelderby Hall, Historic house · York'}),
+    ).toBeVisible();
+  });
+
+  it('sets the first area from a submitted town', async () => {
+    await launchSearch({area: null});
+
+    await fireEvent.changeText(screen.getByLabelText(SEARCH_FIELD), 'cardiff');
+    await fireEvent(screen.getByLabelText(SEARCH_FIELD), 'submitEditing');
+
+    expect(await screen.findByRole('button', {name: 'Area: Cardiff, 5 miles'})).toBeVisible();
+    expect(screen.getByLabelText(SEARCH_FIELD)).toHaveDisplayValue('');
+  });
+
+  it('filters by a typed subject', async () => {
+    await launchSearch();
+    await typeSearchText('trains');
+
+    await pressControl('Railways, Browse this subject');
+
+    expect(listResultNames()).toEqual(['Leeman Yard Engine Shed']);
+  });
+
+  it('keeps recent searches after a restart', async () => {
+    const environment = await launchSearch();
+    await typeSearchText('cardiff');
+    await pressControl(/^Cardiff, /);
+
+    await restartApp(environment);
+
+    expect(await screen.findByRole('button', {name: 'Recent search: Cardiff'})).toBeVisible();
+  });
+});
+
+describe('requests', () => {
+  it('shares one request with Discover', async () => {
+    const environment = await launchApp();
+
+    await openTab('Search');
+
+    await screen.findByText('Museums · 5');
+    expect(listRequestArguments(environment, 'searchVenues')).toHaveLength(1);
+  });
+
+  it('requests suggestions once when typing pauses', async () => {
+    const environment = await launchSearch();
+
+    await typeSearchText('o', 'ou', 'ous', 'ouse');
+
+    expect(listRequestArguments(environment, 'suggestVenues')).toEqual([{q: 'ouse'}]);
+    expect(listRequestArguments(environment, 'searchPlaces')).toEqual([{q: 'ouse'}]);
+  });
+
+  it('requests venues once when the slider pauses', async () => {
+    const environment = await launchSearch();
+
+    await changeRangeBy(4);
+
+    expect(listRequestArguments(environment, 'searchVenues')).toMatchObject([
+      {miles: 5},
+      {miles: 9},
+    ]);
+  });
+
+  it('ignores a response that arrives after a newer one', async () => {
+    const {services} = await launchSearch();
+    let releaseResponse;
+    services.httpClient.interceptors.response.use(response =>
+      response.config.params?.miles === 10
+        ? new Promise(resolve => (releaseResponse = () => resolve(response)))
+        : response,
+    );
+    await pressControl('Widen range');
+    await changeRangeBy(-8);
+
+    releaseResponse();
+    await flushDebounce();
+
+    expect(screen.getByText('Museums · 4')).toBeVisible();
+  });
+
+  it('shows the last search from the cache after a restart with no connection', async () => {
+    const environment = await launchSearch();
+    await pressControl('Gallery', 'checkbox');
+    await chooseWhen('Open now');
+    environment.api.setFault('unreachable');
+    jest.setSystemTime(new Date('2027-01-13T19:00:00Z'));
+
+    await restartApp(environment);
+
+    expect(await screen.findByText('Offline – showing saved data')).toBeVisible();
+    expect(listResultNames()).toEqual(['The Lamplight Rooms']);
+  });
+});
+
+describe('large result sets', () => {
+  it('mounts at most two screens of 1,000 rows', async () => {
+    await launchSearch({arrange: environment => replicateFirstVenue(environment, 1000)});
+
+    expect(screen.getByText('Museums · 1000')).toBeVisible();
+    expect(listResultNames().length).toBeLessThanOrEqual(18);
+  });
+
+  it('finds a name beyond the limit of one response', async () => {
+    await launchSearch({
+      arrange({services}) {
+        services.httpClient.interceptors.request.use(config => ({
+          ...config,
+          params: {...config.params, limit: 2},
+        }));
+      },
+    });
+    await screen.findByText(/nearest 2 of 10 venues/);
+
+    await typeSearchText('haxby');
+
+    expect(listResultNames()).toEqual(['Haxby Brick and Tile Museum']);
+  });
+});

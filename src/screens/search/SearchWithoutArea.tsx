@@ -1,0 +1,72 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {Button} from '../../components/Button';
+import {ErrorState} from '../../components/ErrorState';
+import {Notice} from '../../components/Notice';
+import {ScrollBody} from '../../components/ScrollBody';
+import {MAJOR_CITIES} from '../../features/places/majorCities';
+import {usePlaceSearch} from '../../features/places/usePlaceSearch';
+import {useSearchCriteria} from '../../features/search/useSearchCriteria';
+import {useSuggestions} from '../../features/search/useSuggestions';
+import {SUBJECT_LABELS} from '../../features/venues/labels';
+import {SPACING} from '../../theme/tokens';
+import {PlaceList} from '../area/PlaceList';
+import {HintsCard} from './list/HintsCard';
+import {NoMatches} from './list/NoMatches';
+import {BestSuggestions, OtherSuggestions} from './list/SuggestionLists';
+import {SearchLayout} from './SearchLayout';
+import {useLocateAction} from './useLocateAction';
+import {useSearchActions} from './useSearchActions';
+
+export function SearchWithoutArea(): ReactElement {
+  const {text, subjects} = useSearchCriteria();
+  const suggestions = useSuggestions(text);
+  const {error, refetch} = usePlaceSearch(text);
+  const {choosePlace} = useSearchActions();
+  const {isLocating, locateDevice} = useLocateAction();
+
+  return (
+    <SearchLayout hasResults={false}>
+      {focusField =>
+        text.trim() === '' ? (
+          <ScrollBody>
+            <View style={styles.introduction}>
+              {subjects.map(subject => (
+                <Notice
+                  key={subject}
+                  tone="accent"
+                  icon="map-marker-outline"
+                  message={`${SUBJECT_LABELS[subject]}: now choose where to look.`}
+                />
+              ))}
+              <Button
+                label="Search near me"
+                icon="crosshairs-gps"
+                variant="secondary"
+                isBusy={isLocating}
+                onPress={locateDevice}
+              />
+              <HintsCard onFocusField={focusField} />
+            </View>
+            <PlaceList title="Popular cities" places={MAJOR_CITIES} onSelect={choosePlace} />
+          </ScrollBody>
+        ) : (
+          <ScrollBody>
+            <BestSuggestions suggestions={suggestions} />
+            <OtherSuggestions suggestions={suggestions} listedVenues={[]} />
+            {error ? (
+              <ErrorState error={error} onRetry={refetch} />
+            ) : (
+              <NoMatches area={null} suggestions={suggestions} />
+            )}
+          </ScrollBody>
+        )
+      }
+    </SearchLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: {gap: SPACING.md, paddingTop: SPACING.xs},
+});

@@ -1,0 +1,44 @@
+import type {ReactElement} from 'react';
+
+import {Chip} from '../../../components/Chip';
+import {HorizontalList} from '../../../components/HorizontalList';
+import type {ActiveArea} from '../../../features/area/areaSlice';
+import {formatRadiusMiles} from '../../../features/area/distance';
+import {useAppNavigation} from '../../../navigation/routes';
+import {SPACING} from '../../../theme/tokens';
+import {CategoryChips} from './CategoryChips';
+import {MoreFiltersChip} from './MoreFiltersChip';
+import {SortChip} from './SortChip';
+import {WhenChip} from './WhenChip';
+
+interface FilterChipsProps {
+  area: ActiveArea;
+  /** One row, without the sort order: for the map, and for the list above a keyboard. */
+  isCompact: boolean;
+}
+
+export function FilterChips({area, isCompact}: FilterChipsProps): ReactElement {
+  const navigation = useAppNavigation();
+  const attributeChips = (
+    <>
+      <MoreFiltersChip />
+      <CategoryChips />
+    </>
+  );
+  return (
+    <>
+      <HorizontalList gap={SPACING.sm}>
+        <Chip
+          isSelected
+          icon="map-marker"
+          label={`${area.label} · ${area.radiusMiles} mi`}
+          accessibilityLabel={`Area: ${area.label}, ${formatRadiusMiles(area.radiusMiles)}`}
+          onPress={() => navigation.navigate('AreaPicker')}
+        />
+        <WhenChip />
+        {isCompact ? attributeChips : <SortChip />}
+      </HorizontalList>
+      {!isCompact && <HorizontalList gap={SPACING.sm}>{attributeChips}</HorizontalList>}
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import {type ReactElement, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {AppText} from '../../../components/AppText';
+import {Button} from '../../../components/Button';
+import {Chip} from '../../../components/Chip';
+import {ListGroup} from '../../../components/ListGroup';
+import {Sheet} from '../../../components/Sheet';
+import {SwitchRow} from '../../../components/SwitchRow';
+import {countSheetFilters, SUBJECTS, toggleValue} from '../../../features/search/criteria';
+import {selectCriteria, updateCriteria} from '../../../features/search/recentSearchesSlice';
+import {SUBJECT_LABELS} from '../../../features/venues/labels';
+import {useAppDispatch, useAppSelector} from '../../../store/hooks';
+import {SPACING} from '../../../theme/tokens';
+
+/** The less common filters, in one sheet. Each change applies at once. */
+export function MoreFiltersChip(): ReactElement {
+  const dispatch = useAppDispatch();
+  const criteria = useAppSelector(selectCriteria);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const filterCount = countSheetFilters(criteria);
+  const {subjects} = criteria;
+
+  return (
+    <>
+      <Chip
+        icon="tune-variant"
+        label={filterCount > 0 ? `Filters · ${filterCount}` : 'Filters'}
+        isSelected={filterCount > 0}
+        onPress={() => setIsSheetVisible(true)}
+      />
+      <Sheet title="Filters" isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)}>
+        <ListGroup>
+          <SwitchRow
+            icon="ticket-outline"
+            title="Free admission"
+            value={criteria.freeAdmission}
+            onValueChange={freeAdmission => dispatch(updateCriteria({freeAdmission}))}
+          />
+          <SwitchRow
+            icon="wheelchair-accessibility"
+            title="Step-free access"
+            value={criteria.stepFree}
+            onValueChange={stepFree => dispatch(updateCriteria({stepFree}))}
+          />
+        </ListGroup>
+        <AppText role="heading" variant="overline" color="neutral" style={styles.heading}>
+          Subjects
+        </AppText>
+        <View style={styles.subjects}>
+          {SUBJECTS.map(subject => (
+            <Chip
+              key={subject}
+              role="checkbox"
+              label={SUBJECT_LABELS[subject]}
+              icon={subjects.includes(subject) ? 'check' : undefined}
+              isSelected={subjects.includes(subject)}
+              onPress={() => dispatch(updateCriteria({subjects: toggleValue(subjects, subject)}))}
+            />
+          ))}
+        </View>
+        <View style={styles.actions}>
+          <Button
+            label="Clear"
+            variant="secondary"
+            isDisabled={filterCount === 0}
+            onPress={() =>
+              dispatch(updateCriteria({freeAdmission: false, stepFree: false, subjects: []}))
+            }
+            style={styles.clearButton}
+          />
+          <Button
+            label="Show results"
+            onPress={() => setIsSheetVisible(false)}
+            style={styles.showButton}
+          />
+        </View>
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {marginTop: SPACING.xs},
+  subjects: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 6},
+  actions: {flexDirection: 'row', gap: SPACING.md},
+  clearButton: {flex: 1},
+  showButton: {flex: 2},
+});

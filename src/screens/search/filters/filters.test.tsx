@@ -1,0 +1,153 @@
+import {screen} from '@testing-library/react-native';
+
+import {
+  advanceTime,
+  enterText,
+  launchApp,
+  pressControl,
+  YORK_AREA,
+} from '../../../../dev/testing/launchApp';
+import {
+  changeRangeBy,
+  chooseWhen,
+  flushDebounce,
+  launchSearch,
+  listResultNames,
+} from '../../../../dev/testing/searchScreen';
+
+const OPENS_AT_ELEVEN = 'Holgate Carriage Works';
+
+describe('range', () => {
+  it('lists no venue beyond 2 miles', async () => {
+    await launchSearch();
+
+    await changeRangeBy(-3);
+
+    expect(listResultNames()).toEqual([
+      'Ouse River Museum',
+      'Holgate Carriage Works',
+      'The Old Observatory',
+      'Leeman Yard Engine Shed',
+      'The Lamplight Rooms',
+      'Foss Bank Gallery',
+      'Aldwark House',
+      'Legion Road Bathhouse',
+    ]);
+  });
+
+  it('adds venues when it widens from 2 to 10 miles', async () => {
+    await launchSearch({area: {...YORK_AREA, radiusMiles: 2}});
+    await screen.findByText('Museums · 4');
+
+    await changeRangeBy(8);
+
+    expect(screen.getByText('Museums · 7')).toBeVisible();
+  });
+});
+
+describe('hours', () => {
+  it('hides a venue that opens at 11:00 from Open now at 10:00', async () => {
+    await launchSearch();
+
+    await chooseWhen('Open now');
+
+    expect(listResultNames()).toEqual([
+      'Ouse River Museum',
+      'Leeman Yard Engine Shed',
+      'Foss Bank Gallery',
+      'Naburn Palm House',
+    ]);
+  });
+
+  it('shows a venue that opens at 11:00 under Open later at 10:00', async () => {
+    await launchSearch();
+
+    await chooseWhen('Open later today');
+
+    expect(listResultNames()).toEqual([OPENS_AT_ELEVEN, 'The Lamplight Rooms', 'Aldwark House']);
+  });
+
+  it('adds a venue to Open now when its opening time passes', async () => {
+    jest.setSystemTime(new Date('2027-01-13T10:59:00Z'));
+    await launchSearch();
+    await chooseWhen('Open now');
+
+    await advanceTime(60_000);
+
+    expect(listResultNames()).toContain(OPENS_AT_ELEVEN);
+  });
+
+  it('expands the venues whose hours are not known', async () => {
+    await launchSearch();
+    await chooseWhen('Open now');
+
+    await pressControl('2 more with hours not known');
+
+    expect(listResultNames().slice(-2)).toEqual([
+      'The Old Observatory',
+      'Haxby Brick and Tile Museum',
+    ]);
+  });
+
+  it('shows the hours of a date beyond the current week', async () => {
+    await launchSearch();
+
+    await chooseWhen('Pick a date');
+    await enterText('Date (YYYY-MM-DD)', '2027-06-05');
+    await pressControl('Done');
+
+    expect(
+      await screen.findByRole('button', {name: /^Ouse River Museum.*Sat 5 Jun · 10am – 5pm/}),
+    ).toBeVisible();
+  });
+
+  it('returns to Any time when the chosen date has passed', async () => {
+    await launchSearch();
+    await chooseWhen(/^Tomorrow/);
+
+    jest.setSystemTime(new Date('2027-01-15T00:00:00Z'));
+    await advanceTime(60_000);
+
+    expect(screen.getByRole('button', {name: 'When: Any time'})).toBeVisible();
+    expect(screen.getByText('Museums · 5')).toBeVisible();
+  });
+});
+
+it('sorts by name within each type group', async () => {
+  await launchSearch();
+
+  await pressControl('Sort by: Distance');
+  await pressControl(/^Name/, 'radio');
+
+  expect(listResultNames().slice(0, 7)).toEqual([
+    'Haxby Brick and Tile Museum',
+    'Holgate Carriage Works',
+    'Leeman Yard Engine Shed',
+    'Ouse River Museum',
+    'The Old Observatory',
+    'Foss Bank Gallery',
+    'The Lamplight Rooms',
+  ]);
+});
+
+it('finds the free, step-free venues that open on Saturday', async () => {
+  await launchSearch();
+
+  await chooseWhen(/^Saturday/);
+  await pressControl('Filters');
+  await pressControl('Free admission', 'switch');
+  await pressControl('Step-free access', 'switch');
+  await pressControl('Show results');
+  await flushDebounce();
+
+  expect(listResultNames()).toEqual(['Holgate Carriage Works', 'Foss Bank Gallery']);
+});
+
+it('opens Search filtered by a subject on Discover', async () => {
+  await launchApp();
+
+  await pressControl('Art, 2 venues');
+
+  await screen.findByText('Galleries · 2');
+  expect(listResultNames()).toEqual(['The Lamplight Rooms', 'Foss Bank Gallery']);
+});

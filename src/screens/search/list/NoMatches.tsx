@@ -1,0 +1,19 @@
+import type {ReactElement} from 'react';
+
+import type {ActiveArea} from '../../../features/area/areaSlice';
+import type {Suggestions} from '../../../features/search/useSuggestions';
+import {SearchEmptyState} from '../SearchEmptyState';
+import {ResultSkeleton} from './ResultSkeleton';
+
+interface NoMatchesProps {
+  area: ActiveArea | null;
+  suggestions: Suggestions;
+}
+
+/** The empty state, once the text is known not to name a place or a subject. */
+export function NoMatches({area, suggestions}: NoMatchesProps): ReactElement | null {
+  if (suggestions.namedPlaces.length > 0 || suggestions.subjects.length > 0) {
+    return null;
+  }
+  return suggestions.isPending ? <ResultSkeleton rowCount={2} /> : <SearchEmptyState area={area} />;
+}

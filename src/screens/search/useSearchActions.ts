@@ -1,0 +1,63 @@
+import {Keyboard} from 'react-native';
+
+import type {Subject, VenueSummary} from '../../api/generated';
+import type {AreaSelection} from '../../features/area/areaSlice';
+import {
+  addRecentSearch,
+  type RecentSearch,
+  updateCriteria,
+} from '../../features/search/recentSearchesSlice';
+import {
+  filterBySubject,
+  searchAroundPlace,
+  submitSearchText,
+} from '../../features/search/searchActions';
+import {finishTyping} from '../../features/search/searchSlice';
+import {useAppNavigation} from '../../navigation/routes';
+import {useAppDispatch} from '../../store/hooks';
+
+interface SearchActions {
+  choosePlace: (place: AreaSelection) => void;
+  chooseSubject: (subject: Subject) => void;
+  openVenue: (venue: Pick<VenueSummary, 'id' | 'name'>) => void;
+  repeatSearch: (search: RecentSearch) => void;
+  submitText: (hasResults: boolean) => Promise<void>;
+}
+
+export function useSearchActions(): SearchActions {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+
+  const actions: SearchActions = {
+    choosePlace(place) {
+      Keyboard.dismiss();
+      dispatch(searchAroundPlace(place));
+    },
+    chooseSubject(subject) {
+      Keyboard.dismiss();
+      dispatch(filterBySubject(subject));
+    },
+    openVenue({id, name}) {
+      Keyboard.dismiss();
+      dispatch(addRecentSearch({kind: 'venue', label: name, venueId: id}));
+      navigation.navigate('Venue', {venueId: id});
+    },
+    repeatSearch(search) {
+      if (search.kind === 'place') {
+        actions.choosePlace(search);
+      } else if (search.kind === 'venue') {
+        actions.openVenue({id: search.venueId, name: search.label});
+      } else {
+        dispatch(updateCriteria({text: search.label}));
+        dispatch(finishTyping());
+      }
+    },
+    async submitText(hasResults) {
+      const venue = await dispatch(submitSearchText(hasResults));
+      if (venue !== undefined && navigation.isFocused()) {
+        actions.openVenue(venue);
+      }
+    },
+  };
+  return actions;
+}
