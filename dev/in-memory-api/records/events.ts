@@ -81,9 +81,10 @@ export function listVisibleEvents({events, venues}: Database): EventRecord[] {
 }
 
 export function listVisibleFeatures({features}: Database): FeatureRecord[] {
-  return filterUnexpired(features, getUkDateTime(Date.now()).date).filter(
-    feature => !feature.isHidden,
-  );
+  const getSortKey = ({startDate, title}: FeatureRecord) => `${startDate ?? '9999'} ${title}`;
+  return filterUnexpired(features, getUkDateTime(Date.now()).date)
+    .filter(feature => !feature.isHidden)
+    .sort((first, second) => getSortKey(first).localeCompare(getSortKey(second)));
 }
 
 export function buildEventSummary(database: Database, event: EventRecord): EventSummary {

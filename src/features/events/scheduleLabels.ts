@@ -18,9 +18,9 @@ export function formatDateRange(
   if (startDate === endDate) {
     return formatDateWithOptionalYear(startDate, today, 'EEEE d MMMM');
   }
-  const showsYear = isYearAmbiguous(startDate, today) || isYearAmbiguous(endDate, today);
-  const endPattern = showsYear ? 'd MMMM yyyy' : 'd MMMM';
   const isSameYear = startDate.slice(0, 4) === endDate.slice(0, 4);
+  const showsYear = !isSameYear || isYearAmbiguous(endDate, today);
+  const endPattern = showsYear ? 'd MMMM yyyy' : 'd MMMM';
   const isSameMonth = startDate.slice(0, 7) === endDate.slice(0, 7);
   const sameYearPattern = isSameMonth ? 'd' : 'd MMMM';
   const startPattern = isSameYear ? sameYearPattern : endPattern;

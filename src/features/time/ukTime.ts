@@ -1,5 +1,5 @@
-import {TZDate} from '@date-fns/tz';
-import {addDays, differenceInCalendarDays, format, getISODay, parseISO} from 'date-fns';
+import {tz, TZDate} from '@date-fns/tz';
+import {addDays, differenceInCalendarDays, format, getISODay, parseISO, setMinutes} from 'date-fns';
 
 export const UK_TIME_ZONE = 'Europe/London';
 
@@ -37,4 +37,10 @@ export function convertToTime(minutes: number): string {
   return [Math.floor(minutes / 60), minutes % 60]
     .map(part => String(part).padStart(2, '0'))
     .join(':');
+}
+
+/** The instant at which UK clocks show `time` on `date`. `24:00` is the end of that day. */
+export function convertToInstant({date, time}: UkDateTime): Date {
+  const ukMidnight = parseISO(date, {in: tz(UK_TIME_ZONE)});
+  return new Date(setMinutes(ukMidnight, convertToMinutes(time)).getTime());
 }

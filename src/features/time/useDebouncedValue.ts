@@ -1,13 +1,13 @@
 import {useEffect, useState} from 'react';
 
-const DEBOUNCE_DELAY_MS = 250;
+const DEFAULT_DELAY_MS = 250;
 
-/** Returns `value` once it has stopped changing. */
-export function useDebouncedValue<Value>(value: Value): Value {
+/** Returns `value` once it has been unchanged for `delayMs`. */
+export function useDebouncedValue<Value>(value: Value, delayMs = DEFAULT_DELAY_MS): Value {
   const [debouncedValue, setDebouncedValue] = useState(value);
   useEffect(() => {
-    const timeout = setTimeout(() => setDebouncedValue(value), DEBOUNCE_DELAY_MS);
+    const timeout = setTimeout(() => setDebouncedValue(value), delayMs);
     return () => clearTimeout(timeout);
-  }, [value]);
+  }, [delayMs, value]);
   return debouncedValue;
 }

@@ -8,7 +8,7 @@ import {SectionHeader} from '../../components/SectionHeader';
 import {RowSeparator} from '../../components/ThumbnailRow';
 import {useRefreshControl} from '../../components/useRefreshControl';
 import {type ActiveArea, getRangeParameters} from '../../features/area/areaSlice';
-import {useVenueSearch} from '../../features/venues/venuesApi';
+import {useDiscoverContent} from '../../features/events/useDiscoverContent';
 import {useAppNavigation} from '../../navigation/routes';
 import {SPACING} from '../../theme/tokens';
 import {VenueListItem} from '../venue/VenueListItem';
@@ -16,6 +16,7 @@ import {WiderRangeButton} from '../venue/WiderRangeButton';
 import {DiscoverEmptyState} from './DiscoverEmptyState';
 import {DiscoverSkeleton} from './DiscoverSkeleton';
 import {HighlightsSection} from './HighlightsSection';
+import {LatestEventsSection} from './LatestEventsSection';
 import {SomewhereDifferentCard} from './SomewhereDifferentCard';
 import {SubjectsSection} from './SubjectsSection';
 
@@ -23,15 +24,18 @@ export function DiscoverList({area}: {area: ActiveArea}): ReactElement {
   const navigation = useAppNavigation();
   const contentStyle = useScrollContentStyle();
   const search = getRangeParameters(area);
-  const query = useVenueSearch(search);
+  const query = useDiscoverContent(search);
   const refreshControl = useRefreshControl(query.refetch);
 
   return (
     <QueryView
       query={query}
       skeleton={<DiscoverSkeleton />}
-      empty={{isEmpty: ({items}) => items.length === 0, view: <DiscoverEmptyState area={area} />}}>
-      {({items: venues}) => (
+      empty={{
+        isEmpty: ({venues, areaEvents}) => venues.length === 0 && areaEvents.length === 0,
+        view: <DiscoverEmptyState area={area} />,
+      }}>
+      {({venues, latestEvents, areaEvents}) => (
         <FlashList
           data={venues}
           keyExtractor={venue => venue.id}
@@ -40,6 +44,7 @@ export function DiscoverList({area}: {area: ActiveArea}): ReactElement {
           ListHeaderComponent={
             <>
               <SomewhereDifferentCard venues={venues} />
+              <LatestEventsSection latestEvents={latestEvents} areaEvents={areaEvents} />
               <HighlightsSection venues={venues} />
               <SubjectsSection venues={venues} />
               <SectionHeader

@@ -1,3 +1,53 @@
-export function EventScreen(): null {
-  return null;
+import type {ReactElement} from 'react';
+
+import {AppText} from '../../components/AppText';
+import {CoverImage} from '../../components/CoverImage';
+import {HERO_HEIGHT, HeroPage} from '../../components/HeroPage';
+import {useEvent} from '../../features/events/eventsApi';
+import type {ScreenProps} from '../../navigation/routes';
+import {LocationCard} from '../venue/LocationCard';
+import {ShareButton} from '../venue/ShareButton';
+import {EventActions} from './EventActions';
+import {EventFactsCard} from './EventFactsCard';
+import {EventHeading} from './EventHeading';
+import {OrganiserSection} from './OrganiserSection';
+
+export function EventScreen({route}: ScreenProps<'Event'>): ReactElement {
+  const {eventId} = route.params;
+  const query = useEvent(eventId);
+  return (
+    <HeroPage
+      key={eventId}
+      query={query}
+      getTitle={event => event.title}
+      renderHero={({id, subject, image, cardImageUrl}) => (
+        <CoverImage
+          id={id}
+          subject={subject}
+          url={image ?? cardImageUrl}
+          height={HERO_HEIGHT}
+          isWide
+        />
+      )}
+      renderActions={({id, title}, variant) => (
+        <ShareButton page={{type: 'event', id, title}} variant={variant} />
+      )}
+      renderBottomBar={event => <EventActions event={event} />}>
+      {event => (
+        <>
+          <EventHeading event={event} />
+          <EventFactsCard event={event} />
+          {event.description ? <AppText color="neutral">{event.description}</AppText> : null}
+          <LocationCard
+            destination={{...event, name: event.locationText}}
+            subject={event.subject}
+            addressLines={(event.address || event.locationText).split(',')}
+          />
+          {event.organiser && (
+            <OrganiserSection organiser={event.organiser} currentEventId={event.id} />
+          )}
+        </>
+      )}
+    </HeroPage>
+  );
 }

@@ -1,7 +1,12 @@
 import {screen} from '@testing-library/react-native';
 
 import {getDemoVenueId, UNKNOWN_ID} from '../../../dev/testing/demoIds';
-import {advanceTime, launchAppAtPath, pressControl} from '../../../dev/testing/launchApp';
+import {
+  advanceTime,
+  launchApp,
+  launchAppAtPath,
+  pressControl,
+} from '../../../dev/testing/launchApp';
 
 async function openVenue(name) {
   const environment = await launchAppAtPath(`v/${getDemoVenueId(name)}`);
@@ -16,6 +21,7 @@ it.each([
   ['the last entry', 'Last entry 4.30pm'],
   ['the source of its hours', 'From the venue · updated 13 Jan 2027'],
   ['the price note', 'Adults £8, under-16s free'],
+  ['a tour', 'Cellars and Hoists'],
 ])('shows %s', async (_description, expectedText) => {
   await openVenue('Ouse River Museum');
 
@@ -96,4 +102,30 @@ it('returns to Discover from a venue that does not exist', async () => {
   await pressControl('Back');
 
   expect(await screen.findByRole('heading', {name: 'Discover'})).toBeVisible();
+});
+
+it('shares its link', async () => {
+  const {services} = await openVenue('Aldwark House');
+
+  await pressControl('Share');
+
+  expect(services.links.sharedUrls).toEqual([
+    {title: 'Aldwark House', url: `https://portico.example/v/${getDemoVenueId('Aldwark House')}`},
+  ]);
+});
+
+it('opens from a shared link on a first run', async () => {
+  const url = `https://portico.example/v/${getDemoVenueId('Aldwark House')}`;
+
+  await launchApp({area: null, arrange: ({services}) => services.links.setInitialUrl(url)});
+
+  expect(await screen.findByRole('heading', {name: 'Aldwark House'})).toBeVisible();
+});
+
+it('opens an upcoming event', async () => {
+  await openVenue('Ouse River Museum');
+
+  await pressControl(/^Lanterns on the Quay/);
+
+  expect(await screen.findByRole('heading', {name: 'Lanterns on the Quay'})).toBeVisible();
 });

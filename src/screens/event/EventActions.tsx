@@ -1,0 +1,33 @@
+import type {ReactElement} from 'react';
+
+import {BottomBar} from '../../components/BottomBar';
+import {Button} from '../../components/Button';
+import type {EventPage} from '../../features/events/eventsApi';
+import {findNextOccurrence} from '../../features/events/schedule';
+import {openDirections, openExternalUrl} from '../../features/links/externalLinks';
+import {useUkNow} from '../../features/time/useUkNow';
+import {useAppDispatch} from '../../store/hooks';
+
+export function EventActions({event}: {event: EventPage}): ReactElement {
+  const dispatch = useAppDispatch();
+  const now = useUkNow();
+  const {bookingUrl} = event;
+  const isBookable = event.status === 'scheduled' && findNextOccurrence(event, now) !== null;
+  return (
+    <BottomBar>
+      {bookingUrl && isBookable ? (
+        <Button
+          label="Book"
+          icon="ticket-outline"
+          onPress={() => dispatch(openExternalUrl(bookingUrl))}
+        />
+      ) : (
+        <Button
+          label="Directions"
+          icon="directions"
+          onPress={() => dispatch(openDirections({...event, name: event.locationText}))}
+        />
+      )}
+    </BottomBar>
+  );
+}
