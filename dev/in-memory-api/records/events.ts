@@ -13,6 +13,7 @@ import demoFeatures from '../../demo/features.json';
 import demoOrganisers from '../../demo/organisers.json';
 import type {Database, ImageUriResolver} from '../database';
 import {findByIdOrThrow} from '../HttpError';
+import {listVisibleVenues} from './venues';
 
 type DerivedEventField = 'thumbnailUrl' | 'cardImageUrl' | 'subject' | 'visibility';
 
@@ -74,9 +75,10 @@ export function compareEventsByStart(first: EventRecord, second: EventRecord): n
 }
 
 /** The events that have not ended and are not hidden, nor posted by a hidden venue, by start. */
-export function listVisibleEvents({events, venues}: Database): EventRecord[] {
-  return filterUnexpired(events, getUkDateTime(Date.now()).date)
-    .filter(event => !event.isHidden && !findByIdOrThrow(venues, event.postedByVenueId).isHidden)
+export function listVisibleEvents(database: Database): EventRecord[] {
+  const visibleVenueIds = new Set(listVisibleVenues(database).map(venue => venue.id));
+  return filterUnexpired(database.events, getUkDateTime(Date.now()).date)
+    .filter(event => !event.isHidden && visibleVenueIds.has(event.postedByVenueId))
     .sort(compareEventsByStart);
 }
 

@@ -22,7 +22,7 @@ it.each([
   ['On now', buildSchedule('2027-01-13')],
   ['Starts today', buildSchedule('2027-01-13', '2027-01-13', {dailyStart: '14:00'})],
   ['Starts tomorrow', buildSchedule('2027-01-14', '2027-01-15')],
-  ['Next on in 3 days', buildSchedule('2027-01-02', '2027-03-14', {weekdays: [5, 6]})],
+  ['Next: Sat 16 Jan', buildSchedule('2027-01-02', '2027-03-14', {weekdays: [5, 6]})],
   ['Ends in 6 days', buildSchedule('2027-01-02', '2027-01-19')],
   ['Ends today', buildSchedule('2027-01-02', '2027-01-13')],
   ['Ended', buildSchedule('2027-01-02', '2027-01-12')],

@@ -3,7 +3,7 @@ import {formatDateWithOptionalYear, formatRelativeDate} from '../time/formatters
 import {countDaysBetween, type UkDateTime} from '../time/ukTime';
 import {type EventSchedule, findNextOccurrence} from './schedule';
 
-const ENDING_SOON_DAY_COUNT = 14;
+const COUNTDOWN_DAY_COUNT = 14;
 
 export interface EventLabel {
   text: string;
@@ -15,7 +15,7 @@ const ENDED: EventLabel = {text: 'Ended', tone: 'neutral'};
 
 /** True for a run that started before `today` and ends within two weeks. */
 export function isEndingSoon({startDate, endDate}: EventSchedule, today: string): boolean {
-  return startDate < today && countDaysBetween(today, endDate) <= ENDING_SOON_DAY_COUNT;
+  return startDate < today && countDaysBetween(today, endDate) <= COUNTDOWN_DAY_COUNT;
 }
 
 function formatOverlineDate(event: EventSchedule, nextDate: string, today: string): string {
@@ -63,9 +63,11 @@ export function getEventStatus(event: EventSchedule, now: UkDateTime): EventLabe
   if (isInProgress || (hasStarted && event.weekdays === null)) {
     return {text: 'On now', tone: 'success'};
   }
+  if (event.startDate <= now.date && nextDate > event.startDate) {
+    return {text: `Next: ${formatRelativeDate(nextDate, now.date, 'EEE d MMM')}`, tone: 'accent'};
+  }
   const dayCount = countDaysBetween(now.date, nextDate);
-  const prefix = event.startDate <= now.date && nextDate > event.startDate ? 'Next on' : 'Starts';
-  return dayCount <= ENDING_SOON_DAY_COUNT
-    ? {text: `${prefix} ${formatDayCount(dayCount)}`, tone: 'accent'}
+  return dayCount <= COUNTDOWN_DAY_COUNT
+    ? {text: `Starts ${formatDayCount(dayCount)}`, tone: 'accent'}
     : null;
 }

@@ -9,9 +9,9 @@ it.each([
   ['2028-01-15', '2028-01-15', 'Saturday 15 January 2028'],
   ['2027-01-16', '2027-01-17', '16 – 17 January'],
   ['2027-01-09', '2027-03-14', '9 January – 14 March'],
-  ['2026-12-20', '2027-01-19', '20 December 2026 – 19 January 2027'],
-  ['2026-12-20', '2027-12-22', '20 December 2026 – 22 December 2027'],
-  ['2028-02-01', '2028-03-14', '1 February – 14 March 2028'],
+  ['2026-12-20', '2027-01-19', '20 Dec 2026 – 19 Jan 2027'],
+  ['2026-12-20', '2027-12-22', '20 Dec 2026 – 22 Dec 2027'],
+  ['2028-02-01', '2028-03-14', '1 Feb – 14 Mar 2028'],
 ])('formats the range %s to %s as %s', (startDate, endDate, expectedText) => {
   expect(formatDateRange({startDate, endDate}, TODAY)).toBe(expectedText);
 });

@@ -10,7 +10,7 @@ import type {EventSchedule} from './schedule';
 
 const MIN_WEEKDAY_SPAN_LENGTH = 3;
 
-/** "Saturday 16 January", "16 – 17 January", "9 January – 14 March" */
+/** "Saturday 16 January", "9 January – 14 March", "20 Dec 2026 – 9 Jan 2027" */
 export function formatDateRange(
   {startDate, endDate}: Pick<EventSchedule, 'startDate' | 'endDate'>,
   today: string,
@@ -20,9 +20,10 @@ export function formatDateRange(
   }
   const isSameYear = startDate.slice(0, 4) === endDate.slice(0, 4);
   const showsYear = !isSameYear || isYearAmbiguous(endDate, today);
-  const endPattern = showsYear ? 'd MMMM yyyy' : 'd MMMM';
+  const dayPattern = showsYear ? 'd MMM' : 'd MMMM';
+  const endPattern = showsYear ? `${dayPattern} yyyy` : dayPattern;
   const isSameMonth = startDate.slice(0, 7) === endDate.slice(0, 7);
-  const sameYearPattern = isSameMonth ? 'd' : 'd MMMM';
+  const sameYearPattern = isSameMonth ? 'd' : dayPattern;
   const startPattern = isSameYear ? sameYearPattern : endPattern;
   return `${formatDate(startDate, startPattern)} – ${formatDate(endDate, endPattern)}`;
 }

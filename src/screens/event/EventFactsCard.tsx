@@ -15,7 +15,7 @@ import {useAppNavigation} from '../../navigation/routes';
 import {useAppDispatch} from '../../store/hooks';
 import {SIZES, SPACING} from '../../theme/tokens';
 
-/** When and where the event is held, and who posted it when that is another venue. */
+/** When and where the event is held, and the posting venue of an event held elsewhere. */
 export function EventFactsCard({event}: {event: EventPage}): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();

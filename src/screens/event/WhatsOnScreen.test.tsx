@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
 import {advanceTime, launchApp, pressControl, restartApp} from '../../../dev/testing/launchApp';
 
@@ -27,6 +27,17 @@ describe('Latest events here', () => {
 
     await screen.findByText('Linocut for Beginners');
     expect(screen.queryByText('Lanterns on the Quay')).toBeNull();
+  });
+
+  it('refreshes on a pull', async () => {
+    const {api} = await launchApp();
+    await screen.findByText('Lanterns on the Quay');
+    api.database.events[0].title = 'Lantern Parade';
+    const [list] = screen.container.queryAll(element => element.props.refreshControl);
+
+    await act(() => list.props.refreshControl.props.onRefresh());
+
+    expect(await screen.findByText('Lantern Parade')).toBeVisible();
   });
 
   it('delays the venues only until the events time out', async () => {
