@@ -14,6 +14,7 @@ import {useUkNow} from '../../features/time/useUkNow';
 import {joinDetails} from '../../features/venues/labels';
 import {useAppNavigation} from '../../navigation/routes';
 import {SPACING} from '../../theme/tokens';
+import {HeartButton} from '../saved/HeartButton';
 import {EventRow} from './EventRow';
 
 function GroupedEventRow({event, period}: {event: EventSummary; period: Period}): ReactElement {
@@ -25,6 +26,7 @@ function GroupedEventRow({event, period}: {event: EventSummary; period: Period})
       event={event}
       overline={getGroupedOverline(event, period, now)}
       details={joinDetails(distanceLabel, event.locationText)}
+      trailing={<HeartButton event={event} />}
       onPress={() => navigation.navigate('Event', {eventId: event.id})}
     />
   );

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {AppText} from '../../components/AppText';
 import {CoverImage} from '../../components/CoverImage';
 import {HERO_HEIGHT, HeroPage} from '../../components/HeroPage';
-import {useEvent} from '../../features/events/eventsApi';
+import {useEventPage} from '../../features/events/useEventPage';
 import type {ScreenProps} from '../../navigation/routes';
 import {LocationCard} from '../venue/LocationCard';
 import {ShareButton} from '../venue/ShareButton';
@@ -14,7 +14,7 @@ import {OrganiserSection} from './OrganiserSection';
 
 export function EventScreen({route}: ScreenProps<'Event'>): ReactElement {
   const {eventId} = route.params;
-  const query = useEvent(eventId);
+  const query = useEventPage(eventId);
   return (
     <HeroPage
       key={eventId}

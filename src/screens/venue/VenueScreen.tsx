@@ -7,6 +7,7 @@ import {recordVenueView} from '../../features/venues/viewedVenuesSlice';
 import type {ScreenProps} from '../../navigation/routes';
 import {useAppDispatch} from '../../store/hooks';
 import {EventCarousel} from '../event/EventCarousel';
+import {HeartButton} from '../saved/HeartButton';
 import {LocationCard} from './LocationCard';
 import {ShareButton} from './ShareButton';
 import {VenueActions} from './VenueActions';
@@ -34,6 +35,7 @@ export function VenueScreen({route}: ScreenProps<'Venue'>): ReactElement {
       renderActions={(venue, variant) => (
         <>
           <ShareButton page={{type: 'venue', id: venue.id, title: venue.name}} variant={variant} />
+          <HeartButton venue={venue} variant={variant} />
         </>
       )}
       renderBottomBar={venue => <VenueActions venue={venue} />}>
