@@ -96,3 +96,15 @@ it('lists events offline without an earlier visit', async () => {
 
   expect(await screen.findByTestId('eventTitle')).toHaveTextContent('Linocut for Beginners');
 });
+
+it('opens a saved event offline from its summary', async () => {
+  const {api} = await launchApp({signedInAs: 'visitor@example.com'});
+  await pressControl(SEE_ALL);
+  await pressControl('Save Orchid Fortnight');
+  api.setFault('unreachable');
+
+  await pressControl(/^Orchid Fortnight/);
+
+  expect(await screen.findByText('13 – 26 January')).toBeVisible();
+  expect(screen.getByRole('button', {name: 'Saved'})).toBeVisible();
+});
