@@ -5,6 +5,7 @@ from sqlmodel import Session, col, func, select
 
 from portico.accounts.models import User
 from portico.core.clock import get_uk_today
+from portico.core.context import Context
 from portico.editor.schemas import EditorVenue, EditorVenueDetails
 from portico.editor.service import get_opening_rules
 from portico.events.details import list_editor_events
@@ -31,7 +32,7 @@ def list_owned_venues(session: Session, media: MediaStore, user: User) -> list[V
     return fetch_venue_summaries(session, statement)
 
 
-def get_venue_editor(session: Session, media: MediaStore, venue: Venue) -> EditorVenue:
+def get_venue_editor(session: Session, context: Context, venue: Venue) -> EditorVenue:
     features = select(Feature).where(Feature.venue_id == venue.id).order_by(*FEATURE_ORDER)
     organisers = select(Organiser).where(Organiser.venue_id == venue.id).order_by(Organiser.name)
     has_owner = exists().where(col(VenueOwner.venue_id) == venue.id)
@@ -40,8 +41,8 @@ def get_venue_editor(session: Session, media: MediaStore, venue: Venue) -> Edito
         verified=session.exec(select(has_owner)).one(),
         follower_count=session.exec(select(func.count()).where(Save.venue_id == venue.id)).one(),
         opening_rules=get_opening_rules(session, venue),
-        photos=build_editor_photos(media, list_photos(session, venue.id)),
+        photos=build_editor_photos(context, venue, list_photos(session, venue.id)),
         features=[EditorFeature.model_validate(row) for row in session.exec(features)],
         organisers=[EditorOrganiser.model_validate(row) for row in session.exec(organisers)],
-        events=list_editor_events(session, media, venue.id),
+        events=list_editor_events(session, context.media, venue.id),
     )

@@ -3,7 +3,7 @@ from http import HTTPStatus
 from fastapi import APIRouter
 
 from portico.accounts.dependencies import AuthenticatedUser, Moderator
-from portico.core.dependencies import DatabaseSession, Media
+from portico.core.dependencies import AppContext, DatabaseSession, Media
 from portico.editor import pages, service
 from portico.editor.schemas import EditorVenue, VenueCreate, VenueHoursUpdate, VenueUpdate
 from portico.venues.access import EditableVenue
@@ -21,29 +21,31 @@ def list_owned_venues(
 
 @router.post("/venues", status_code=HTTPStatus.CREATED)
 def create_venue(
-    session: DatabaseSession, media: Media, moderator: Moderator, body: VenueCreate
+    session: DatabaseSession, context: AppContext, moderator: Moderator, body: VenueCreate
 ) -> EditorVenue:
     venue = service.create_venue(session, moderator=moderator, body=body)
-    return pages.get_venue_editor(session, media, venue)
+    return pages.get_venue_editor(session, context, venue)
 
 
 @router.get("/venues/{venue_id}/editor")
-def get_venue_editor(session: DatabaseSession, media: Media, venue: EditableVenue) -> EditorVenue:
-    return pages.get_venue_editor(session, media, venue)
+def get_venue_editor(
+    session: DatabaseSession, context: AppContext, venue: EditableVenue
+) -> EditorVenue:
+    return pages.get_venue_editor(session, context, venue)
 
 
 @router.patch("/venues/{venue_id}")
 def update_venue(
-    session: DatabaseSession, media: Media, venue: EditableVenue, body: VenueUpdate
+    session: DatabaseSession, context: AppContext, venue: EditableVenue, body: VenueUpdate
 ) -> EditorVenue:
     service.update_venue(session, venue=venue, body=body)
-    return pages.get_venue_editor(session, media, venue)
+    return pages.get_venue_editor(session, context, venue)
 
 
 @router.put("/venues/{venue_id}/hours")
 def update_venue_hours(
     session: DatabaseSession,
-    media: Media,
+    context: AppContext,
     user: AuthenticatedUser,
     venue: EditableVenue,
     body: VenueHoursUpdate,
@@ -51,4 +53,4 @@ def update_venue_hours(
     service.update_venue_hours(
         session, venue=venue, user=user, rules=body, expected_version=body.expected_version
     )
-    return pages.get_venue_editor(session, media, venue)
+    return pages.get_venue_editor(session, context, venue)

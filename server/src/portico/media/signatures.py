@@ -1,4 +1,4 @@
-"""Signed URLs, with which a moderator sees a hidden image."""
+"""Signed URLs, with which moderators and a venue's owners see a hidden image."""
 
 import hmac
 from datetime import date, timedelta
@@ -15,9 +15,9 @@ def create_signature(settings: Settings, image_id: UUID, issue_date: date) -> st
     return hmac.new(key, f"image:{image_id}:{issue_date}".encode(), "sha256").hexdigest()
 
 
-def get_signed_url(context: Context, image_id: UUID) -> str:
+def get_signed_url(context: Context, image_id: UUID, rendition: Rendition = Rendition.CARD) -> str:
     signature = create_signature(context.settings, image_id, get_uk_today())
-    return f"{context.media.get_url(image_id, Rendition.CARD)}?signature={signature}"
+    return f"{context.media.get_url(image_id, rendition)}?signature={signature}"
 
 
 def is_signature_valid(settings: Settings, image_id: UUID, signature: str) -> bool:

@@ -4,7 +4,7 @@ from uuid import UUID, uuid4
 
 from fastapi import APIRouter, Query
 
-from portico.core.dependencies import DatabaseSession, Media
+from portico.core.dependencies import AppContext, DatabaseSession, Media
 from portico.media.uploads import UploadedFile
 from portico.photos import service
 from portico.photos.schemas import EditorPhoto, EditorPhotoList, PhotoOrder
@@ -16,21 +16,21 @@ router = APIRouter(tags=["photos"])
 @router.post("/venues/{venue_id}/photos", status_code=HTTPStatus.CREATED)
 def upload_venue_photo(
     session: DatabaseSession,
-    media: Media,
+    context: AppContext,
     venue: EditableVenue,
     file: UploadedFile,
     photo_id: Annotated[UUID | None, Query(alias="id")] = None,
 ) -> EditorPhoto:
     """Append a photo. `id` makes a retry idempotent. A 13th photo: 409, code `limit_reached`."""
-    return service.add_photo(session, media, venue=venue, photo_id=photo_id or uuid4(), file=file)
+    return service.add_photo(session, context, venue=venue, photo_id=photo_id or uuid4(), file=file)
 
 
 @router.put("/venues/{venue_id}/photos/order")
 def reorder_venue_photos(
-    session: DatabaseSession, media: Media, venue: EditableVenue, body: PhotoOrder
+    session: DatabaseSession, context: AppContext, venue: EditableVenue, body: PhotoOrder
 ) -> EditorPhotoList:
     photos = service.reorder_photos(session, venue=venue, photo_ids=body.photo_ids)
-    return EditorPhotoList(items=service.build_editor_photos(media, photos))
+    return EditorPhotoList(items=service.build_editor_photos(context, venue, photos))
 
 
 @router.delete("/venues/{venue_id}/photos/{photo_id}", status_code=HTTPStatus.NO_CONTENT)

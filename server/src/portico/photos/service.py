@@ -4,9 +4,11 @@ from uuid import UUID
 
 from sqlmodel import Session, col, select
 
+from portico.core.context import Context
 from portico.core.tables import Visibility
 from portico.editor.writes import enforce_item_limit, find_retried_row, lock_row, lock_venue_item
 from portico.media.renditions import Rendition
+from portico.media.signatures import get_signed_url
 from portico.media.store import MediaStore
 from portico.photos.schemas import MAX_PHOTO_COUNT, EditorPhoto
 from portico.venues.models import Venue, VenuePhoto
@@ -17,13 +19,20 @@ def list_photos(session: Session, venue_id: UUID) -> Sequence[VenuePhoto]:
     return session.exec(statement.order_by(col(VenuePhoto.sort_index))).all()
 
 
-def build_editor_photos(media: MediaStore, photos: Sequence[VenuePhoto]) -> list[EditorPhoto]:
+def build_editor_photos(
+    context: Context, venue: Venue, photos: Sequence[VenuePhoto]
+) -> list[EditorPhoto]:
+    def get_url(photo: VenuePhoto, rendition: Rendition) -> str:
+        if Visibility.HIDDEN in (photo.status, venue.status):
+            return get_signed_url(context, photo.image_id, rendition)
+        return context.media.get_url(photo.image_id, rendition)
+
     cover = next((photo for photo in photos if photo.status == Visibility.ACTIVE), None)
     return [
         EditorPhoto(
             id=photo.id,
-            url=media.get_url(photo.image_id, Rendition.HERO),
-            thumbnail_url=media.get_url(photo.image_id, Rendition.ROW),
+            url=get_url(photo, Rendition.HERO),
+            thumbnail_url=get_url(photo, Rendition.ROW),
             visibility=photo.status,
             is_cover=photo is cover,
         )
@@ -32,7 +41,7 @@ def build_editor_photos(media: MediaStore, photos: Sequence[VenuePhoto]) -> list
 
 
 def add_photo(
-    session: Session, media: MediaStore, *, venue: Venue, photo_id: UUID, file: BinaryIO
+    session: Session, context: Context, *, venue: Venue, photo_id: UUID, file: BinaryIO
 ) -> EditorPhoto:
     """Hidden photos count towards the limit, since a moderator can restore them."""
     lock_row(session, venue)
@@ -42,14 +51,14 @@ def add_photo(
             session, VenuePhoto, venue=venue, max_count=MAX_PHOTO_COUNT, added_count=1
         )
         sort_index = photos[-1].sort_index + 1 if photos else 0
-        with media.delete_on_error(media.save_image(file)) as image_id:
+        with context.media.delete_on_error(context.media.save_image(file)) as image_id:
             photo = VenuePhoto(
                 id=photo_id, venue_id=venue.id, image_id=image_id, sort_index=sort_index
             )
             session.add(photo)
             session.commit()
         photos.append(photo)
-    return next(item for item in build_editor_photos(media, photos) if item.id == photo_id)
+    return next(item for item in build_editor_photos(context, venue, photos) if item.id == photo_id)
 
 
 def reorder_photos(
