@@ -15,6 +15,10 @@ img.cover {
   object-fit: cover;
 }
 
+h1 {
+  font-size: clamp(1.375rem, 7vw, 1.75rem);
+}
+
 .eyebrow {
   margin-bottom: -6px;
   color: var(--accent);
