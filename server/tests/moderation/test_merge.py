@@ -24,7 +24,8 @@ def duplicate(session):
 def is_venue_reference(column):
     if column.foreign_keys:
         return column.references(metadata.tables["venues"].c.id)
-    return column.name.endswith("venue_id")
+    # The importer detects a merge by `matched_venue_id`, which therefore keeps the old id.
+    return column.name.endswith("venue_id") and column.name != "matched_venue_id"
 
 
 def test_merge_handles_every_reference_to_a_venue():

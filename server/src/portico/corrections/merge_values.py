@@ -2,7 +2,7 @@
 
 from sqlmodel import Session
 
-from portico.editor.service import POINT_FIELD_NAMES, apply_venue_values, mark_fields_edited
+from portico.editor.service import apply_venue_values, mark_fields_edited
 from portico.hours.models import VenueHours
 from portico.hours.service import refresh_opening_intervals
 from portico.venues.models import Venue
@@ -12,21 +12,9 @@ OPTIONAL_FIELD_NAMES = (
     *("step_free", "accessible_toilet", "hearing_loop", "blue_badge_parking"),
 )
 MISSING_VALUES = (None, "", "unknown")
-INTERNAL_FIELD_NAMES = {
-    *("id", "search_name", "location", "edited_fields", "version"),
-    *("created_at", "created_by_user_id", "updated_at"),
-}
 
 
 def merge_details(session: Session, *, duplicate: Venue, survivor: Venue) -> None:
-    differing_names = {
-        name
-        for name in Venue.model_fields.keys() - INTERNAL_FIELD_NAMES
-        if getattr(duplicate, name) != getattr(survivor, name)
-    }
-    # Both venues' source records now name `survivor`. An import must not overwrite it with the
-    # duplicate's values, or hide it when the publisher withdraws the duplicate as closed.
-    mark_fields_edited(survivor, differing_names | POINT_FIELD_NAMES | {"status"})
     values = {
         name: getattr(duplicate, name)
         for name in OPTIONAL_FIELD_NAMES
@@ -43,10 +31,10 @@ def rank_hours(hours: VenueHours | None) -> tuple[bool, ...]:
 def merge_hours(session: Session, *, duplicate: Venue, survivor: Venue) -> None:
     candidates = [session.get(VenueHours, venue.id) for venue in (survivor, duplicate)]
     hours = max(candidates, key=rank_hours)
-    if hours is None:
+    if hours is None or hours.venue_id == survivor.id:
         return
-    mark_fields_edited(survivor, {"hours"})
-    if hours.venue_id == duplicate.id:
-        session.merge(VenueHours.model_validate(hours.model_dump() | {"venue_id": survivor.id}))
-        refresh_opening_intervals(session, [survivor.id])
-        survivor.version += 1
+    session.merge(VenueHours.model_validate(hours.model_dump() | {"venue_id": survivor.id}))
+    refresh_opening_intervals(session, [survivor.id])
+    survivor.version += 1
+    if hours.rules is not None:
+        mark_fields_edited(survivor, {"hours"})
