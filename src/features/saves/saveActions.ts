@@ -11,7 +11,7 @@ export function saveItem(saveable: Saveable): AppThunk {
   return (dispatch, getState) => {
     const action = requestSaveChange({item: {...saveable, savedAt: Date.now()}, isSaved: true});
     if (selectCurrentUser(getState()) === null) {
-      const reason = `Sign in to save ${getItemName(saveable)}`;
+      const reason = `Sign in to save\n${getItemName(saveable)}`;
       dispatch(openSignInPrompt({reason, pendingAction: action}));
     } else {
       dispatch(action);

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {
   enterText,
@@ -100,4 +100,12 @@ it.each([
   await searchPlaces(text);
 
   expect(await screen.findByText(expectedMessage)).toBeVisible();
+});
+
+it('selects the best match on the return key', async () => {
+  await searchPlaces('Caerdydd');
+
+  await fireEvent(screen.getByLabelText(PLACE_FIELD), 'submitEditing');
+
+  expect(await screen.findByText('Cardiff · 5 miles')).toBeVisible();
 });

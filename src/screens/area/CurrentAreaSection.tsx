@@ -24,7 +24,7 @@ export function CurrentAreaSection({area}: {area: ActiveArea}): ReactElement {
         <SwitchRow
           icon="map-marker-radius-outline"
           title="Save area"
-          subtitle={`Hear about new events near ${area.label}`}
+          subtitle={`Hear about events near ${area.label}`}
           value={isSaved}
           onValueChange={toggleSave}
         />

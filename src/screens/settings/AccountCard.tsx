@@ -10,8 +10,6 @@ import {useAppNavigation} from '../../navigation/routes';
 import {RADII, SPACING} from '../../theme/tokens';
 import {createThemedStyles} from '../../theme/useTheme';
 
-const AVATAR_WIDTH = 52;
-
 const ROLE_LABELS: Record<Role, string> = {
   visitor: 'Visitor',
   owner: 'Venue owner',
@@ -36,7 +34,9 @@ export function AccountCard({user}: {user: UserResponse | null}): ReactElement {
         <View style={styles.text}>
           <AppText variant="rowTitle">{user?.email ?? 'Make Portico yours'}</AppText>
           <AppText variant="secondary" color="neutral">
-            {user ? ROLE_LABELS[user.role] : 'Save favourites and hear about new events.'}
+            {user
+              ? ROLE_LABELS[user.role]
+              : 'Save your favourite venues, and hear about their new events.'}
           </AppText>
         </View>
       </View>
@@ -49,14 +49,11 @@ const useStyles = createThemedStyles(colors => ({
   card: {gap: SPACING.lg, padding: SPACING.lg},
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.lg},
   avatar: {
-    width: AVATAR_WIDTH,
-    height: 62,
+    width: 56,
+    height: 56,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingTop: SPACING.xs,
-    borderRadius: RADII.badge,
-    borderTopLeftRadius: AVATAR_WIDTH / 2,
-    borderTopRightRadius: AVATAR_WIDTH / 2,
+    borderRadius: RADII.round,
     backgroundColor: colors.accentFill,
   },
   text: {flex: 1, gap: SPACING.xxs},

@@ -31,7 +31,7 @@ export function AccountSection({user}: {user: UserResponse}): ReactElement {
         <SwitchRow
           icon="bell-outline"
           title="Notifications"
-          subtitle="New events and venue messages"
+          subtitle="New events and messages"
           value={notificationsOn}
           onValueChange={setNotificationsOn}
         />

@@ -17,10 +17,7 @@ export function FeedbackScreen({navigation}: ScreenProps<'Feedback'>): ReactElem
     <Screen>
       <StackHeader title="Feedback" />
       <ScrollBody>
-        <EmptyState
-          icon="check"
-          title="Thank you"
-          message="Your feedback has reached the Portico team.">
+        <EmptyState icon="check" title="Thank you" message="Your feedback is with our team.">
           <Button label="Done" onPress={navigation.goBack} />
         </EmptyState>
       </ScrollBody>
