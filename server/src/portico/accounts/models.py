@@ -1,6 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import Index, text
 from sqlmodel import Field
 
 from portico.core.tables import Entity
@@ -8,6 +9,9 @@ from portico.core.tables import Entity
 
 class User(Entity, table=True):
     __tablename__ = "users"
+    __table_args__ = (
+        Index("ix_users_notifications_off", "id", postgresql_where=text("NOT notifications_on")),
+    )
 
     email: str = Field(unique=True)
     password_hash: str | None = None

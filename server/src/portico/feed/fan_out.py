@@ -4,14 +4,12 @@ Each step commits together with its progress in the locked outbox entry. A repea
 task therefore continues the work, and never repeats it.
 """
 
-from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Text
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import Text, cast, exists
 from sqlmodel import Session, col, func, select
 
-from portico.accounts.models import User, UserSession
+from portico.accounts.models import User
 from portico.core.clock import get_utc_now
 from portico.core.context import Context
 from portico.core.database import open_session
@@ -27,20 +25,18 @@ RECIPIENT_BATCH_SIZE = 2000
 PUSH_BATCH_SIZE = 500
 
 
-def get_next_recipients(session: Session, entry: OutboxEntry) -> dict[UUID, Sequence[str]]:
+def get_next_recipients(session: Session, entry: OutboxEntry) -> dict[str, list[str]]:
     """Return the push tokens of the next batch of recipients, by ascending user id."""
-    tokens = (
-        select(PushToken.token)
-        .join(UserSession)
-        .join(User)
-        .where(
-            UserSession.user_id == FeedItem.user_id,
-            UserSession.expires_at > get_utc_now(),
-            User.notifications_on,
-        )
+    has_notifications_off = exists().where(
+        col(User.id) == PushToken.user_id, ~col(User.notifications_on)
+    )
+    tokens = select(PushToken.token).where(
+        PushToken.user_id == FeedItem.user_id,
+        PushToken.expires_at > get_utc_now(),
+        ~has_notifications_off,
     )
     statement = (
-        select(FeedItem.user_id, func.array(tokens.scalar_subquery(), type_=ARRAY(Text)))
+        select(cast(FeedItem.user_id, Text).label("id_text"), func.array(tokens.scalar_subquery()))
         .where(FeedItem.ref_id == entry.ref_id, FeedItem.kind == entry.kind)
         .order_by(col(FeedItem.user_id))
         .limit(RECIPIENT_BATCH_SIZE)
@@ -61,7 +57,7 @@ def notify_next_recipients(session: Session, context: Context, entry: OutboxEntr
     # A repeated update is harmless, and a repeated push is not: one precedes the commit, and the
     # other follows it.
     publish_update(context, user_ids=user_ids, topics=[LiveTopic.FEED])
-    entry.last_notified_user_id = user_ids[-1]
+    entry.last_notified_user_id = UUID(user_ids[-1])
     session.commit()
     if payload is None:
         return

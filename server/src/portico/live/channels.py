@@ -16,7 +16,8 @@ class Channel(StrEnum):
 
 
 class UpdateBroadcast(ApiModel):
-    user_ids: list[UUID]
+    # Text, because converting UUIDs for every recipient slows a large fan-out.
+    user_ids: list[str]
     topics: list[LiveTopic]
 
 

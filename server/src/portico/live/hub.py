@@ -3,7 +3,6 @@ import logging
 from collections.abc import Callable, Iterator, Sequence
 from contextlib import contextmanager
 from typing import TypeVar
-from uuid import UUID
 
 from sqlalchemy.exc import SQLAlchemyError
 from sqlmodel import Session
@@ -32,18 +31,19 @@ class LiveHub:
 
     def __init__(self, context: Context) -> None:
         self._context = context
-        self._connections_by_user_id: dict[UUID, set[LiveConnection]] = {}
+        self._connections_by_user_id: dict[str, set[LiveConnection]] = {}
 
     @contextmanager
     def register_connection(self, connection: LiveConnection) -> Iterator[None]:
-        connections = self._connections_by_user_id.setdefault(connection.user_id, set())
+        user_id = str(connection.user_id)
+        connections = self._connections_by_user_id.setdefault(user_id, set())
         connections.add(connection)
         try:
             yield
         finally:
             connections.remove(connection)
             if not connections:
-                del self._connections_by_user_id[connection.user_id]
+                del self._connections_by_user_id[user_id]
 
     async def run_query(self, query: Callable[[Session], ResultT]) -> ResultT:
         """Run `query` in a thread, and return its database connection to the pool."""
@@ -65,7 +65,7 @@ class LiveHub:
             case Channel.PUSH:
                 await self._send_push(PushBroadcast.model_validate_json(data))
             case Channel.REVOCATION:
-                user_id = RevocationBroadcast.model_validate_json(data).user_id
+                user_id = str(RevocationBroadcast.model_validate_json(data).user_id)
                 await self._close_revoked_connections(self._list_user_connections(user_id))
 
     async def run_heartbeat(self) -> None:
@@ -81,7 +81,7 @@ class LiveHub:
     def _list_all_connections(self) -> list[LiveConnection]:
         return [item for items in self._connections_by_user_id.values() for item in items]
 
-    def _list_user_connections(self, user_id: UUID) -> list[LiveConnection]:
+    def _list_user_connections(self, user_id: str) -> list[LiveConnection]:
         return list(self._connections_by_user_id.get(user_id, ()))
 
     def _send_update(self, broadcast: UpdateBroadcast) -> None:

@@ -27,10 +27,10 @@ def publish_broadcast(context: Context, channel: Channel, broadcast: ApiModel) -
 
 
 def publish_update(
-    context: Context, *, user_ids: Sequence[UUID], topics: Sequence[LiveTopic]
+    context: Context, *, user_ids: Sequence[UUID | str], topics: Sequence[LiveTopic]
 ) -> None:
     """Tell the open apps of `user_ids` to refetch `topics`."""
-    broadcast = UpdateBroadcast(user_ids=list(user_ids), topics=list(topics))
+    broadcast = UpdateBroadcast(user_ids=list(map(str, user_ids)), topics=list(topics))
     publish_broadcast(context, Channel.UPDATE, broadcast)
 
 

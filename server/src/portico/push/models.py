@@ -1,3 +1,4 @@
+from datetime import datetime
 from uuid import UUID
 
 from sqlmodel import Field, SQLModel
@@ -10,3 +11,6 @@ class PushToken(SQLModel, table=True):
 
     token: str = Field(primary_key=True)
     session_id: UUID = Field(foreign_key="user_sessions.id", ondelete="CASCADE", unique=True)
+    # Copies of the session's constant values, which save the fan-out a join for each recipient.
+    user_id: UUID = Field(index=True)
+    expires_at: datetime

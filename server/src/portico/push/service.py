@@ -18,16 +18,21 @@ def replace_push_token(session: Session, *, user_session: UserSession, token: st
     lock_user_session(session, user_session)
     session.exec(delete(PushToken).where(col(PushToken.session_id) == user_session.id))
     if token is not None:
+        values = {
+            "session_id": user_session.id,
+            "user_id": user_session.user_id,
+            "expires_at": user_session.expires_at,
+        }
         session.exec(
             insert(PushToken)
-            .values(token=token, session_id=user_session.id)
-            .on_conflict_do_update(index_elements=["token"], set_={"session_id": user_session.id})
+            .values(token=token, **values)
+            .on_conflict_do_update(index_elements=["token"], set_=values)
         )
     session.commit()
 
 
 def get_user_ids_by_token(session: Session, tokens: Collection[str]) -> dict[str, UUID]:
-    statement = select(PushToken.token, UserSession.user_id).join(UserSession)
+    statement = select(PushToken.token, PushToken.user_id)
     return dict(session.exec(statement.where(col(PushToken.token).in_(tokens))).all())
 
 
