@@ -57,9 +57,10 @@ class Cluster:
     def __init__(self, stack: ExitStack, settings: Settings) -> None:
         self._stack = stack
         self._redis_port = find_free_port()
+        self.redis_url = f"redis://{HOST}:{self._redis_port}"
         self._environment = os.environ | {
             "DATABASE_URL": settings.database_url,
-            "REDIS_URL": f"redis://{HOST}:{self._redis_port}",
+            "REDIS_URL": self.redis_url,
             "OUTBOX_SWEEP_INTERVAL_SECONDS": str(settings.outbox_sweep_interval_seconds),
         }
 

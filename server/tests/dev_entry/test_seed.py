@@ -14,11 +14,10 @@ from tests.support.accounts import post_password
 from tests.support.factories import create_user
 
 
-@pytest.fixture(scope="module")
-def demo_app(tmp_path_factory):
+@pytest.fixture
+def demo_app(tmp_path):
     with create_temporary_database("portico_test") as database_url:
-        media_directory = tmp_path_factory.mktemp("media")
-        settings = DevSettings(database_url=database_url, media_directory=media_directory)
+        settings = DevSettings(database_url=database_url, media_directory=tmp_path)
         app = create_dev_app(settings)
         with open_session(app.state.context.engine) as session:
             seed_demo_data(session, app.state.context.media, settings)

@@ -4,9 +4,13 @@ import pytest
 from sqlalchemy import text
 from sqlmodel import select
 
+from dev.fakes import DeliveryLog
 from dev.processes import create_cluster, kill_process, wait_for_frame, wait_until
 from portico.accounts.sessions import create_session_token
 from portico.feed.models import FeedItem, OutboxEntry
+from portico.feed.outbox import enqueue_fan_out
+from tests.support.clients import create_client_with
+from tests.support.feed import build_message_body
 
 BLOCKED_INSERT_QUERY = text(
     "SELECT count(*) FROM pg_locks"
@@ -77,11 +81,29 @@ def test_worker_killed_during_the_insert_loses_and_duplicates_no_item(
         wait_until(lambda: connection.scalar(BLOCKED_INSERT_QUERY))
         kill_process(worker_process)
 
-    # Each worker's sweep enqueues the entry, so the task can be delivered to both.
-    cluster.start_worker()
     cluster.start_worker()
 
     assert wait_for_recipient_ids(session) == [follower.id]
+
+
+def test_task_delivered_twice_creates_one_item_and_one_push(
+    cluster, redis_process, settings, session, venue, follower, owner_headers, sign_in
+):
+    client = create_client_with(settings, redis_url=cluster.redis_url)
+    context = client.app.state.context
+    client.post("/me/push-tokens", json={"token": "phone"}, headers=sign_in(follower))
+    path = f"/venues/{venue.id}/messages"
+    client.post(path, json=build_message_body(text="Repeated"), headers=owner_headers)
+    enqueue_fan_out(context, session.exec(select(OutboxEntry.id)).one())
+    client.post(path, json=build_message_body(text="Sentinel"), headers=owner_headers)
+
+    cluster.start_worker()
+
+    log = DeliveryLog(context.settings)
+    wait_until(lambda: len(log.list_deliveries("pushes")) >= 2)
+    bodies = [push["payload"]["body"] for push in log.list_deliveries("pushes")]
+    assert bodies == ["Repeated", "Sentinel"]
+    assert wait_for_recipient_ids(session) == [follower.id] * 2
 
 
 def test_client_of_one_api_process_receives_an_event_posted_to_another(
