@@ -1,9 +1,11 @@
 import {type AccountTables, createAccountTables} from './records/accounts';
 import {createEventTables, type EventTables} from './records/events';
+import {createFeedTables, type FeedTables} from './records/feed';
+import {createModerationTables, type ModerationTables} from './records/moderation';
 import {createVenueRecords, type VenueRecord} from './records/venues';
 
 /** The mutable state of one in-memory API, which starts as the demo data. */
-export interface Database extends AccountTables, EventTables {
+export interface Database extends AccountTables, EventTables, FeedTables, ModerationTables {
   venues: VenueRecord[];
 }
 
@@ -14,5 +16,7 @@ export function createDatabase(getImageUri: ImageUriResolver): Database {
     venues: createVenueRecords(getImageUri),
     ...createAccountTables(),
     ...createEventTables(getImageUri),
+    ...createFeedTables(),
+    ...createModerationTables(),
   };
 }

@@ -4,7 +4,6 @@ import {
   type Theme,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {type ReactElement, useMemo, useState} from 'react';
 import {StatusBar} from 'react-native';
 
@@ -19,12 +18,13 @@ import {ToastHost} from '../screens/shell/ToastHost';
 import {VenueScreen} from '../screens/venue/VenueScreen';
 import {useServices} from '../services/ServicesProvider';
 import {useTheme} from '../theme/useTheme';
+import {editorScreens} from './editorScreens';
 import {createLinkingOptions} from './linking';
+import {moderationScreens} from './moderationScreens';
 import type {StackRoutes} from './routes';
+import {Stack} from './Stack';
 import {TabNavigator} from './TabNavigator';
 import {useSignInNavigation} from './useSignInNavigation';
-
-const Stack = createNativeStackNavigator<StackRoutes>();
 
 function useNavigationTheme(): Theme {
   const {colors, colorScheme} = useTheme();
@@ -72,6 +72,8 @@ export function RootNavigator(): ReactElement {
         />
         <Stack.Screen name="Venue" component={VenueScreen} />
         <Stack.Screen name="WhatsOn" component={WhatsOnScreen} />
+        {editorScreens}
+        {moderationScreens}
       </Stack.Navigator>
       <ToastHost />
     </NavigationContainer>

@@ -5,6 +5,8 @@ import type {
 } from '@react-navigation/native-stack';
 
 import type {LocationProblem} from '../features/area/locateDevice';
+import type {EditorRoutes} from './editorScreens';
+import type {ModerationRoutes} from './moderationScreens';
 
 export type TabRoutes = {
   Discover: undefined;
@@ -13,17 +15,20 @@ export type TabRoutes = {
   Settings: undefined;
 };
 
-export type StackRoutes = {
+type MainRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   About: undefined;
   AreaPicker: {locationProblem: LocationProblem} | undefined;
   Event: {eventId: string};
   Feedback: undefined;
+  Message: {venueId: string};
   Password: undefined;
   SignIn: {token?: string} | undefined;
   Venue: {venueId: string};
   WhatsOn: undefined;
 };
+
+export type StackRoutes = MainRoutes & EditorRoutes & ModerationRoutes;
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
 

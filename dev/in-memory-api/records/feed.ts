@@ -1,0 +1,7 @@
+export interface FeedTables {
+  messages: unknown[];
+}
+
+export function createFeedTables(): FeedTables {
+  return {messages: []};
+}

@@ -1,0 +1,7 @@
+export interface ModerationTables {
+  claims: unknown[];
+}
+
+export function createModerationTables(): ModerationTables {
+  return {claims: []};
+}

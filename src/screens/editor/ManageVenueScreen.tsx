@@ -1,0 +1,3 @@
+export function ManageVenueScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MyVenuesScreen(): null {
+  return null;
+}

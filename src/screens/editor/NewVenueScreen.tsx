@@ -1,0 +1,3 @@
+export function NewVenueScreen(): null {
+  return null;
+}

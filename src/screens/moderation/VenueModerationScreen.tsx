@@ -1,0 +1,3 @@
+export function VenueModerationScreen(): null {
+  return null;
+}
