@@ -27,11 +27,10 @@ export const searchSlice = createSlice({
     });
   },
   selectors: {
-    selectIsTyping: state => state.isTyping,
     // The list holds the suggestions, so it replaces the map during typing.
     selectViewMode: (state): ViewMode => (state.isTyping ? 'list' : state.viewMode),
   },
 });
 
 export const {finishTyping, setViewMode} = searchSlice.actions;
-export const {selectIsTyping, selectViewMode} = searchSlice.selectors;
+export const {selectViewMode} = searchSlice.selectors;

@@ -2,9 +2,9 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import type {QueryState} from '../../../api/queryState';
+import {useIsKeyboardVisible} from '../../../components/useIsKeyboardVisible';
 import type {ActiveArea} from '../../../features/area/areaSlice';
 import {selectCriteria} from '../../../features/search/recentSearchesSlice';
-import {selectIsTyping} from '../../../features/search/searchSlice';
 import type {SearchResults} from '../../../features/search/useSearchResults';
 import {useAppSelector} from '../../../store/hooks';
 import {SPACING} from '../../../theme/tokens';
@@ -20,8 +20,8 @@ export interface ResultHeaderProps {
 }
 
 export function ResultHeader({area, query, onFocusField}: ResultHeaderProps): ReactElement {
-  const {text} = useAppSelector(selectCriteria);
-  const isTyping = useAppSelector(selectIsTyping);
+  const hasText = useAppSelector(selectCriteria).text.trim() !== '';
+  const isTyping = useIsKeyboardVisible() && hasText;
   // The empty and error states have next steps of their own, and need the room.
   const isEmptyOrFailed = query.data ? query.data.venues.length === 0 : query.error !== undefined;
   return (
@@ -29,7 +29,7 @@ export function ResultHeader({area, query, onFocusField}: ResultHeaderProps): Re
       <FilterChips area={area} isCompact={isTyping} />
       {!isTyping && <RangeSlider radiusMiles={area.radiusMiles} />}
       <View style={styles.cards}>
-        {text.trim() === '' && !isEmptyOrFailed && <HintsCard onFocusField={onFocusField} />}
+        {!hasText && !isEmptyOrFailed && <HintsCard onFocusField={onFocusField} />}
         {query.data?.truncation && <TruncationNotice {...query.data.truncation} />}
       </View>
     </>
