@@ -93,14 +93,14 @@ export function findSession({database, sessionToken}: RequestContext): SessionRe
   return database.sessions.find(session => session.token === sessionToken);
 }
 
-/** The caller of a route that also works signed out. */
+/** The caller of a route that also works signed out. An invalid token gets 401. */
 export function findUser(context: RequestContext): UserRecord | undefined {
-  const userId = findSession(context)?.userId;
-  return context.database.users.find(user => user.id === userId);
+  return context.sessionToken === null ? undefined : requireUser(context);
 }
 
 export function requireUser(context: RequestContext): UserRecord {
-  const user = findUser(context);
+  const userId = findSession(context)?.userId;
+  const user = context.database.users.find(candidate => candidate.id === userId);
   if (user === undefined) {
     throw new HttpError(401, 'unauthenticated');
   }

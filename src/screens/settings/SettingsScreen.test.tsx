@@ -101,3 +101,16 @@ it('sends feedback signed out, and requires an address only with consent', async
     {text: 'More windmills', contactOk: false, email: null},
   ]);
 });
+
+it('keeps the typed feedback when Sign in opens for a 401 and is closed', async () => {
+  const {api} = await launchSettings();
+  await pressControl(/^Send feedback/);
+  await enterText('Your feedback', 'More windmills');
+  api.database.sessions = [];
+
+  await pressControl('Send');
+  await pressControl('Close');
+
+  await screen.findByText('Sign in to continue.');
+  expect(screen.getByLabelText('Your feedback')).toHaveDisplayValue('More windmills');
+});
