@@ -52,7 +52,7 @@ def create_alembic_config(database_url: str) -> Config:
 
 
 def migrate_database(database_url: str) -> None:
-    command.upgrade(create_alembic_config(database_url), "heads")
+    command.upgrade(create_alembic_config(database_url), "head")
 
 
 @contextmanager

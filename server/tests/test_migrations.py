@@ -1,6 +1,8 @@
 from alembic import command
+from sqlalchemy import inspect
 
-from dev.database import create_alembic_config
+from dev.database import create_alembic_config, create_temporary_database
+from portico.core.database import create_database_engine
 
 
 def test_migrations_match_the_models(settings):
@@ -11,3 +13,12 @@ def test_migrations_match_the_models(settings):
     command.check(config)
 
     assert messages == ["No new upgrade operations detected."]
+
+
+def test_downgrade_drops_every_table():
+    with create_temporary_database("portico_test") as database_url:
+        command.downgrade(create_alembic_config(database_url), "base")
+
+        table_names = inspect(create_database_engine(database_url)).get_table_names()
+
+    assert sorted(table_names) == ["alembic_version", "spatial_ref_sys"]

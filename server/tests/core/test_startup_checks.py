@@ -40,7 +40,7 @@ def test_unmigrated_database_names_the_remedy(unmigrated_database_url, tmp_path)
     result = invoke_import(unmigrated_database_url, tmp_path)
 
     [line] = result.stderr.splitlines()
-    assert line.endswith("run `alembic upgrade heads`.")
+    assert line.endswith("run `alembic upgrade head`.")
     assert result.exit_code == 1
 
 

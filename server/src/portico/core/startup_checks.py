@@ -27,7 +27,7 @@ def check_schema(engine: Engine) -> None:
     if missing_names := metadata.tables.keys() - inspect(engine).get_table_names():
         raise ConfigurationError(
             f"The database at DATABASE_URL has no table {min(missing_names)}:"
-            " run `alembic upgrade heads`."
+            " run `alembic upgrade head`."
         )
 
 
