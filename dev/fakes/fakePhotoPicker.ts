@@ -1,6 +1,5 @@
 import type {PhotoPicker} from '../../src/services/photoPicker';
 
-const FILE_NAME = 'photo.jpg';
 const PHOTO_SIZE = {width: 1600, height: 1200};
 
 export interface FakePhotoPicker extends PhotoPicker {
@@ -28,10 +27,12 @@ export function createFakePhotoPicker(photoUris: readonly string[]): FakePhotoPi
       return Array.from({length}, () => ({uri: takeNextUri(), ...PHOTO_SIZE}));
     },
     async createUploadBody({uri}) {
+      // The in-memory API stores no bytes, and reads the photo's URI from its file name.
+      const name = encodeURIComponent(uri);
       // A browser uploads the blob's bytes; React Native uploads the file at its `uri` property.
-      const file = Object.assign(await readPhoto(uri), {uri, name: FILE_NAME});
+      const file = Object.assign(await readPhoto(uri), {uri, name});
       const body = new FormData();
-      body.append('file', file);
+      body.append('file', file, name);
       return body;
     },
     setSelectionCount(count) {

@@ -31,6 +31,9 @@ const USER_MESSAGES_BY_CODE: Record<string, string> = {
   area_limit_reached: 'You’ve saved as many areas as you can. Remove one first.',
   save_limit_reached: 'Your Saved list is full. Remove something first.',
   recent_sign_in_required: 'Sign in again to make this change.',
+  limit_reached: 'There’s no room for another. Remove one first.',
+  organiser_in_use: 'This organiser still has events. Give them another organiser first.',
+  version_conflict: 'This has changed since you opened it. Save again to compare the two.',
   too_large: 'That’s too large to send.',
 };
 const DEFAULT_USER_MESSAGE = 'Something went wrong on our side. Try again in a moment.';

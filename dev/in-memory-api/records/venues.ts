@@ -1,10 +1,13 @@
 import type {
   OpeningIntervalResponse,
+  OpeningRules,
+  VenueCreate,
   VenueResponse,
   VenueSummary,
 } from '../../../src/api/generated';
 import {addDaysToDate, getUkDateTime, getWeekday} from '../../../src/features/time/ukTime';
 import demoVenues from '../../demo/venues.json';
+import {generateFakeUuid} from '../../fakes/generateFakeUuid';
 import type {Database, ImageUriResolver} from '../database';
 
 type StoredField =
@@ -25,46 +28,96 @@ type StoredField =
   | 'stepFree'
   | 'accessibleToilet'
   | 'hearingLoop'
-  | 'blueBadgeParking'
-  | 'photos';
+  | 'blueBadgeParking';
 
-interface DemoVenue extends Pick<VenueResponse, StoredField> {
+type VenueFields = Pick<VenueResponse, StoredField>;
+
+interface DemoVenue extends VenueFields {
+  photos: string[];
   ownerEmail: string | null;
-  openingRules: {
-    hours: {weekday: number; open: string; close: string}[];
-    lastEntryMinutes: number | null;
-  } | null;
+  openingRules: OpeningRules | null;
 }
 
-export interface VenueRecord extends Omit<DemoVenue, 'ownerEmail'> {
+export interface PhotoRecord {
+  id: string;
+  url: string;
+  isHidden: boolean;
+}
+
+export interface VenueRecord extends VenueFields {
+  openingRules: Required<OpeningRules> | null;
+  photoRecords: PhotoRecord[];
+  /** The URLs of the visible `photoRecords`. */
+  readonly photos: string[];
   ownerEmails: string[];
   isHidden: boolean;
   isShop: boolean;
   updatedAt: string;
+  version: number;
 }
 
-export function createVenueRecords(getImageUri: ImageUriResolver): VenueRecord[] {
-  return (demoVenues as DemoVenue[]).map(({ownerEmail, ...venue}) => ({
-    ...venue,
-    photos: venue.photos.map(getImageUri),
-    ownerEmails: ownerEmail === null ? [] : [ownerEmail],
+export function applyRuleDefaults(rules: OpeningRules): Required<OpeningRules> {
+  return {seasons: [], bankHolidays: null, exceptions: [], lastEntryMinutes: null, ...rules};
+}
+
+export function createVenueRecord(fields: VenueCreate): VenueRecord {
+  return {
+    subject: 'general',
+    description: '',
+    website: null,
+    address: '',
+    postcode: '',
+    prominence: 0,
+    admission: 'unknown',
+    priceNote: null,
+    stepFree: 'unknown',
+    accessibleToilet: 'unknown',
+    hearingLoop: 'unknown',
+    blueBadgeParking: 'unknown',
+    ...fields,
+    openingRules: null,
+    photoRecords: [],
+    get photos() {
+      return this.photoRecords.filter(photo => !photo.isHidden).map(photo => photo.url);
+    },
+    ownerEmails: [],
     isHidden: false,
     isShop: false,
     updatedAt: new Date().toISOString(),
-  }));
+    version: 1,
+  };
+}
+
+export function createVenueRecords(getImageUri: ImageUriResolver): VenueRecord[] {
+  return (demoVenues as DemoVenue[]).map(({ownerEmail, photos, openingRules, ...fields}) =>
+    Object.assign(createVenueRecord(fields), {
+      openingRules: openingRules && applyRuleDefaults(openingRules),
+      photoRecords: photos.map(fileName => ({
+        id: generateFakeUuid(),
+        url: getImageUri(fileName),
+        isHidden: false,
+      })),
+      ownerEmails: ownerEmail === null ? [] : [ownerEmail],
+    }),
+  );
 }
 
 export function listVisibleVenues(database: Database): VenueRecord[] {
   return database.venues.filter(venue => !venue.isHidden);
 }
 
-/** Applies the weekly hours only: seasons, bank holidays and exceptions need the real server. */
+/** Applies the week and the exceptions: seasons and bank holidays need the real server. */
 function listWeekIntervals(venue: VenueRecord, startDate: string): OpeningIntervalResponse[] {
   const dates = Array.from({length: 7}, (_, index) => addDaysToDate(startDate, index));
   return dates.flatMap(date => {
     const weekday = getWeekday(date);
     const dayHours = venue.openingRules?.hours.filter(hours => hours.weekday === weekday) ?? [];
-    return dayHours.map(({open, close}) => ({date, open, close}));
+    const exception = venue.openingRules?.exceptions.find(
+      item => item.date <= date && date <= (item.endDate ?? item.date),
+    );
+    return (exception ? [exception] : dayHours).flatMap(({open, close}) =>
+      open && close ? [{date, open, close}] : [],
+    );
   });
 }
 

@@ -17,6 +17,8 @@ interface FormScreenProps {
   submission: FormSubmission;
   /** Stays in view below the header, such as segments or a step indicator. */
   subheader?: ReactNode;
+  /** Identifies the segment or step in view. A change scrolls back to the top. */
+  sectionKey?: string;
   secondaryAction?: ReactNode;
   children: ReactNode;
 }
@@ -27,6 +29,7 @@ export function FormScreen({
   submitLabel,
   submission,
   subheader,
+  sectionKey,
   secondaryAction,
   children,
 }: FormScreenProps): ReactElement {
@@ -36,7 +39,9 @@ export function FormScreen({
       <Screen>
         <StackHeader title={title} />
         {subheader}
-        <ScrollBody gap={SPACING.lg}>{children}</ScrollBody>
+        <ScrollBody key={sectionKey} gap={SPACING.lg}>
+          {children}
+        </ScrollBody>
         {errorMessage !== undefined && (
           <Notice tone="danger" message={errorMessage} style={styles.error} />
         )}

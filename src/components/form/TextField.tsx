@@ -1,14 +1,10 @@
 import type {ReactElement} from 'react';
-import {
-  type Control,
-  type FieldPathByValue,
-  type FieldValues,
-  useController,
-} from 'react-hook-form';
+import {type FieldValues, useController} from 'react-hook-form';
 
 import {AppText} from '../AppText';
 import {InputBox, type InputBoxProps} from '../InputBox';
 import {FieldFrame} from './FieldFrame';
+import type {FieldProps} from './fieldProps';
 
 /** The keyboard and autofill settings of each kind of text. */
 const INPUT_PROPS_BY_KIND = {
@@ -19,15 +15,12 @@ const INPUT_PROPS_BY_KIND = {
   postcode: {autoComplete: 'postal-code', autoCapitalize: 'characters', autoCorrect: false},
 } as const satisfies Record<string, InputBoxProps>;
 
-type TextFieldProps<Values extends FieldValues, Output> = InputBoxProps & {
-  control: Control<Values, unknown, Output>;
-  name: FieldPathByValue<Values, string>;
-  label: string;
-  kind?: keyof typeof INPUT_PROPS_BY_KIND;
-  hint?: string;
-  /** Shows a counter. It counts code points, as the server does, and never truncates. */
-  characterLimit?: number;
-};
+type TextFieldProps<Values extends FieldValues, Output> = InputBoxProps &
+  FieldProps<Values, Output, string> & {
+    kind?: keyof typeof INPUT_PROPS_BY_KIND;
+    /** Shows a counter. It counts code points, as the server does, and never truncates. */
+    characterLimit?: number;
+  };
 
 export function TextField<Values extends FieldValues, Output>({
   control,
@@ -36,6 +29,7 @@ export function TextField<Values extends FieldValues, Output>({
   kind = 'text',
   hint,
   characterLimit,
+  onChangeText,
   ...inputProps
 }: TextFieldProps<Values, Output>): ReactElement {
   const {
@@ -59,7 +53,10 @@ export function TextField<Values extends FieldValues, Output>({
         aria-label={label}
         isInvalid={fieldState.invalid}
         value={value}
-        onChangeText={onChange}
+        onChangeText={text => {
+          onChange(text);
+          onChangeText?.(text);
+        }}
         onBlur={onBlur}
         {...INPUT_PROPS_BY_KIND[kind]}
         {...inputProps}

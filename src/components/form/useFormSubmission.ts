@@ -3,6 +3,7 @@ import {type FieldPath, type FieldValues, get, type UseFormReturn} from 'react-h
 
 import {getErrorMessage, isApiError} from '../../api/apiError';
 
+const SERVER_ERROR_TYPE = 'server';
 const INVALID_FIELDS_MESSAGE = 'Some details need another look.';
 
 export interface FormSubmission {
@@ -16,15 +17,35 @@ interface SubmissionHandlers<Output, Result> {
   /** Rejects with an `ApiError`, as a mutation's `unwrap()` does. */
   sendRequest: (values: Output) => Promise<Result>;
   onSuccess: (result: Result) => void;
+  /** Receives the top-level fields that validation or the server refused, to bring one into view. */
+  onInvalid?: (fieldNames: string[]) => void;
+}
+
+/** React Hook Form revalidates only the edited field, but a start date can correct an end date. */
+function useCrossFieldRevalidation<Values extends FieldValues, Output>(
+  form: UseFormReturn<Values, unknown, Output>,
+): void {
+  useEffect(() => {
+    const subscription = form.watch(() => {
+      const fieldNames = Object.entries(form.formState.errors)
+        .filter(([, error]) => error?.type !== SERVER_ERROR_TYPE)
+        .map(([name]) => name as FieldPath<Values>);
+      if (fieldNames.length > 0) {
+        form.trigger(fieldNames);
+      }
+    });
+    return subscription.unsubscribe;
+  }, [form]);
 }
 
 /** Validates and sends a form, and shows the server's errors at their fields. */
 export function useFormSubmission<Values extends FieldValues, Output, Result>(
   form: UseFormReturn<Values, unknown, Output>,
-  {sendRequest, onSuccess}: SubmissionHandlers<Output, Result>,
+  {sendRequest, onSuccess, onInvalid}: SubmissionHandlers<Output, Result>,
 ): FormSubmission {
   const {errors, isDirty, isSubmitting} = form.formState;
   const [success, setSuccess] = useState<{result: Result} | null>(null);
+  useCrossFieldRevalidation(form);
 
   // An effect runs after `DiscardGuard` has seen the saved state, so `onSuccess` can navigate.
   const notifySuccess = useEffectEvent(onSuccess);
@@ -38,22 +59,30 @@ export function useFormSubmission<Values extends FieldValues, Output, Result>(
     const fieldErrors = Object.entries(isApiError(error) ? error.fieldErrors : {});
     const isField = (path: string) => get(form.getValues(), path) !== undefined;
     for (const [path, message] of fieldErrors) {
-      form.setError(isField(path) ? (path as FieldPath<Values>) : 'root', {message});
+      form.setError(isField(path) ? (path as FieldPath<Values>) : 'root', {
+        type: SERVER_ERROR_TYPE,
+        message,
+      });
     }
     if (fieldErrors.length === 0) {
-      form.setError('root', {message: getErrorMessage(error)});
+      form.setError('root', {type: SERVER_ERROR_TYPE, message: getErrorMessage(error)});
+    } else {
+      onInvalid?.(fieldErrors.map(([path]) => path.replace(/\..*/, '')));
     }
   }
 
-  const submitValidValues = form.handleSubmit(async values => {
-    try {
-      const result = await sendRequest(values);
-      form.reset(form.getValues());
-      setSuccess({result});
-    } catch (error) {
-      showError(error);
-    }
-  });
+  const submitValidValues = form.handleSubmit(
+    async values => {
+      try {
+        const result = await sendRequest(values);
+        form.reset(form.getValues());
+        setSuccess({result});
+      } catch (error) {
+        showError(error);
+      }
+    },
+    fieldErrors => onInvalid?.(Object.keys(fieldErrors)),
+  );
 
   const hasErrors = Object.keys(errors).length > 0;
   return {

@@ -1,0 +1,97 @@
+import type {DayHours, OpeningHours, OpeningRules, VenueResponse} from '../../api/generated';
+import {addDaysToDate, getWeekday} from '../time/ukTime';
+import {
+  type DayValues,
+  type ExceptionValues,
+  getLastDate,
+  type HoursValues,
+  type SeasonValues,
+  type WeekdayInterval,
+} from './hoursSchema';
+import {DEFAULT_TIME_RANGE, sortByWeekday} from './weekEdits';
+
+export const MAX_SEASON_COUNT = 6;
+export const MAX_EXCEPTION_COUNT = 100;
+export const DEFAULT_SEASON_START = '04-01';
+const DEFAULT_SEASON_END = '10-31';
+const DEFAULT_SEASON_DAY_COUNT = 30;
+const LEAP_DAY = '2028-02-29';
+
+function buildWeekValues(hours: readonly OpeningHours[]): WeekdayInterval[] {
+  return sortByWeekday(
+    hours.flatMap(({weekday, open, close}) => (open && close ? [{weekday, open, close}] : [])),
+  );
+}
+
+export function buildDayValues({closed, open, close}: DayHours): DayValues {
+  return {closed, open: open ?? DEFAULT_TIME_RANGE.open, close: close ?? DEFAULT_TIME_RANGE.close};
+}
+
+/** Omits the exceptions that ended before `today`. */
+export function buildHoursValues(rules: OpeningRules | null, today: string): HoursValues {
+  const {
+    hours = [],
+    bankHolidays = null,
+    lastEntryMinutes = null,
+    seasons = [],
+    exceptions = [],
+  } = rules ?? {};
+  return {
+    hours: buildWeekValues(hours),
+    bankHolidays: bankHolidays && buildDayValues(bankHolidays),
+    lastEntryMinutes,
+    seasons: seasons.map(season => ({name: '', ...season, hours: buildWeekValues(season.hours)})),
+    exceptions: exceptions
+      .filter(exception => getLastDate(exception) >= today)
+      .sort((first, second) => first.date.localeCompare(second.date))
+      .map(({date, endDate = null, ...day}) => ({...buildDayValues(day), date, endDate})),
+  };
+}
+
+/** Reads a week from the page's dated intervals, which is all that imported hours provide. */
+export function buildRulesFromIntervals(venue: VenueResponse): OpeningRules | null {
+  if (!venue.hasOpeningHours) {
+    return null;
+  }
+  return {
+    hours: venue.openingIntervals.map(({date, open, close}) => ({
+      weekday: getWeekday(date),
+      open,
+      close,
+    })),
+    lastEntryMinutes: venue.hoursDetails?.lastEntryMinutes,
+  };
+}
+
+/** A date that has the month and day of `MM-DD`, for a date picker or a formatter. */
+export function convertMonthDayToDate(monthDay: string, today: string): string {
+  return LEAP_DAY.endsWith(monthDay) ? LEAP_DAY : `${today.slice(0, 4)}-${monthDay}`;
+}
+
+export function getMonthDay(date: string): string {
+  return date.slice(5);
+}
+
+/** A new season has the usual week, and follows the last season. */
+export function createSeason({hours, seasons}: HoursValues, today: string): SeasonValues {
+  const lastSeason = seasons.at(-1);
+  if (lastSeason === undefined) {
+    return {name: '', start: DEFAULT_SEASON_START, end: DEFAULT_SEASON_END, hours};
+  }
+  const lastDate = convertMonthDayToDate(lastSeason.end, today);
+  return {
+    name: '',
+    start: getMonthDay(addDaysToDate(lastDate, 1)),
+    end: getMonthDay(addDaysToDate(lastDate, DEFAULT_SEASON_DAY_COUNT)),
+    hours,
+  };
+}
+
+/** A new exception closes the day after the last exception, or else tomorrow. */
+export function createException(
+  exceptions: readonly ExceptionValues[],
+  today: string,
+): ExceptionValues {
+  const date = addDaysToDate(exceptions.map(getLastDate).at(-1) ?? today, 1);
+  return {...buildDayValues({closed: true}), date, endDate: null};
+}
