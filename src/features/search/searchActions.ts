@@ -21,11 +21,10 @@ export function filterBySubject(subject: Subject): AppThunk {
   };
 }
 
-/** Lists every venue of `subject` in range, whatever the previous search was. */
-export function browseSubject(subject: Subject): AppThunk {
+/** Lists every venue in range, or those of `subjects`, whatever the previous search was. */
+export function browseVenues(subjects: Subject[] = []): AppThunk {
   return dispatch => {
-    dispatch(updateCriteria(DEFAULT_FILTERS));
-    dispatch(filterBySubject(subject));
+    dispatch(updateCriteria({...DEFAULT_FILTERS, text: '', subjects}));
     dispatch(setViewMode('list'));
   };
 }

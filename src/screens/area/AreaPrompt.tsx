@@ -4,23 +4,15 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {ScrollBody} from '../../components/ScrollBody';
-import {useDeviceLocator} from '../../features/area/useDeviceLocator';
 import {useAppNavigation} from '../../navigation/routes';
 import {SPACING} from '../../theme/tokens';
+import {useLocateAction} from './useLocateAction';
 import {WelcomeArches} from './WelcomeArches';
 
 /** The first run. The system's location prompt appears only after a press. */
 export function AreaPrompt(): ReactElement {
   const navigation = useAppNavigation();
-  const {isLocating, moveAreaToDevice} = useDeviceLocator();
-
-  async function locateOrOpenPicker(): Promise<void> {
-    const locationProblem = await moveAreaToDevice();
-    if (locationProblem !== null) {
-      navigation.navigate('AreaPicker', {locationProblem});
-    }
-  }
-
+  const {isLocating, locateDevice} = useLocateAction();
   return (
     <ScrollBody>
       <View style={styles.introduction}>
@@ -44,7 +36,7 @@ export function AreaPrompt(): ReactElement {
           label="Use my location"
           icon="crosshairs-gps"
           isBusy={isLocating}
-          onPress={locateOrOpenPicker}
+          onPress={locateDevice}
         />
         <Button
           label="Choose a town or postcode"

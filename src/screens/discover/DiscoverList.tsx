@@ -9,7 +9,9 @@ import {RowSeparator} from '../../components/ThumbnailRow';
 import {useRefreshControl} from '../../components/useRefreshControl';
 import {type ActiveArea, getRangeParameters} from '../../features/area/areaSlice';
 import {useDiscoverContent} from '../../features/events/useDiscoverContent';
+import {browseVenues} from '../../features/search/searchActions';
 import {useAppNavigation} from '../../navigation/routes';
+import {useAppDispatch} from '../../store/hooks';
 import {SPACING} from '../../theme/tokens';
 import {VenueListItem} from '../venue/VenueListItem';
 import {WiderRangeButton} from '../venue/WiderRangeButton';
@@ -21,11 +23,17 @@ import {SomewhereDifferentCard} from './SomewhereDifferentCard';
 import {SubjectsSection} from './SubjectsSection';
 
 export function DiscoverList({area}: {area: ActiveArea}): ReactElement {
+  const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const contentStyle = useScrollContentStyle();
   const search = getRangeParameters(area);
   const query = useDiscoverContent(search);
   const refreshControl = useRefreshControl(query.refetch);
+
+  function openSearch(): void {
+    dispatch(browseVenues());
+    navigation.navigate('Tabs', {screen: 'Search'});
+  }
 
   return (
     <QueryView
@@ -47,10 +55,7 @@ export function DiscoverList({area}: {area: ActiveArea}): ReactElement {
               <LatestEventsSection latestEvents={latestEvents} areaEvents={areaEvents} />
               <HighlightsSection venues={venues} />
               <SubjectsSection venues={venues} />
-              <SectionHeader
-                title="Nearby"
-                onSeeAll={() => navigation.navigate('Tabs', {screen: 'Search'})}
-              />
+              <SectionHeader title="Nearby" onSeeAll={openSearch} />
             </>
           }
           ListFooterComponent={

@@ -5,7 +5,7 @@ import type {Subject, VenueSummary} from '../../api/generated';
 import {HorizontalList} from '../../components/HorizontalList';
 import {SectionHeader} from '../../components/SectionHeader';
 import {SubjectTile} from '../../components/SubjectTile';
-import {browseSubject} from '../../features/search/searchActions';
+import {browseVenues} from '../../features/search/searchActions';
 import {countSubjects} from '../../features/search/subjects';
 import {SUBJECT_LABELS} from '../../features/venues/labels';
 import {useAppNavigation} from '../../navigation/routes';
@@ -28,7 +28,7 @@ export function SubjectsSection({venues}: {venues: readonly VenueSummary[]}): Re
   );
 
   function openSubject(subject: Subject): void {
-    dispatch(browseSubject(subject));
+    dispatch(browseVenues([subject]));
     navigation.navigate('Tabs', {screen: 'Search'});
   }
 

@@ -12,11 +12,11 @@ import {useSuggestions} from '../../features/search/useSuggestions';
 import {SUBJECT_LABELS} from '../../features/venues/labels';
 import {SPACING} from '../../theme/tokens';
 import {PlaceList} from '../area/PlaceList';
+import {useLocateAction} from '../area/useLocateAction';
 import {HintsCard} from './list/HintsCard';
 import {NoMatches} from './list/NoMatches';
 import {BestSuggestions, OtherSuggestions} from './list/SuggestionLists';
 import {SearchLayout} from './SearchLayout';
-import {useLocateAction} from './useLocateAction';
 import {useSearchActions} from './useSearchActions';
 
 export function SearchWithoutArea(): ReactElement {

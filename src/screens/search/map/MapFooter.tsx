@@ -7,8 +7,8 @@ import {IconButton} from '../../../components/IconButton';
 import {useSearchCriteria} from '../../../features/search/useSearchCriteria';
 import {FLOATING_SHADOW, RADII, SIZES, SPACING} from '../../../theme/tokens';
 import {useTheme} from '../../../theme/useTheme';
+import {useLocateAction} from '../../area/useLocateAction';
 import {VenueListItem} from '../../venue/VenueListItem';
-import {useLocateAction} from '../useLocateAction';
 
 interface MapFooterProps {
   selectedVenues: readonly VenueSummary[];
@@ -57,7 +57,8 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: SPACING.md,
     paddingHorizontal: SPACING.gutter,
-    paddingBottom: SPACING.lg,
+    // Google's terms require its logo, in the map's bottom corner, to stay visible.
+    paddingBottom: 34,
     pointerEvents: 'box-none',
   },
   buttons: {pointerEvents: 'box-none'},
