@@ -1,11 +1,12 @@
 import type {BaseQueryApi, BaseQueryFn} from '@reduxjs/toolkit/query';
+import type {AxiosRequestConfig} from 'axios';
 
 import type {Services} from '../services/services';
 import type {AppDispatch, AppThunk} from '../store/types';
 import {type ApiError, convertToApiError} from './apiError';
 import {buildAuthorizationHeaders} from './httpClient';
 
-export interface ApiRequest {
+export interface ApiRequest extends Pick<AxiosRequestConfig, 'timeout' | 'onUploadProgress'> {
   url: string;
   method?: string;
   params?: Record<string, unknown>;
@@ -31,14 +32,14 @@ export interface BaseQueryExtra extends Services {
 type ApiResult = {data: unknown; error?: undefined} | {error: ApiError};
 
 async function sendWithToken(
-  {url, method, params, body}: ApiRequest,
+  {body, ...config}: ApiRequest,
   token: string | null,
   {extra, signal}: BaseQueryApi,
 ): Promise<ApiResult> {
   const {httpClient} = extra as BaseQueryExtra;
   const headers = buildAuthorizationHeaders(token);
   try {
-    const response = await httpClient.request({url, method, params, data: body, headers, signal});
+    const response = await httpClient.request({...config, data: body, headers, signal});
     return {data: response.data};
   } catch (error) {
     return {error: convertToApiError(error)};

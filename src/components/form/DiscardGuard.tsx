@@ -3,8 +3,16 @@ import {type ReactElement, useState} from 'react';
 
 import {ConfirmSheet} from '../ConfirmSheet';
 
+interface DiscardGuardProps {
+  hasUnsavedChanges: boolean;
+  message?: string;
+}
+
 /** Asks before Back, a back swipe or Android's back button discards a screen's edits. */
-export function DiscardGuard({hasUnsavedChanges}: {hasUnsavedChanges: boolean}): ReactElement {
+export function DiscardGuard({
+  hasUnsavedChanges,
+  message = 'What you’ve entered here hasn’t been saved.',
+}: DiscardGuardProps): ReactElement {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(hasUnsavedChanges, ({data}) => setBlockedAction(data.action));
@@ -19,7 +27,7 @@ export function DiscardGuard({hasUnsavedChanges}: {hasUnsavedChanges: boolean}):
   return (
     <ConfirmSheet
       title="Discard your changes?"
-      message="What you’ve entered here hasn’t been saved."
+      message={message}
       confirmLabel="Discard"
       cancelLabel="Keep editing"
       isVisible={blockedAction !== null}

@@ -15,7 +15,7 @@ export const MAX_EXCEPTION_COUNT = 100;
 export const DEFAULT_SEASON_START = '04-01';
 const DEFAULT_SEASON_END = '10-31';
 const DEFAULT_SEASON_DAY_COUNT = 30;
-const LEAP_DAY = '2028-02-29';
+export const LEAP_YEAR = '2028';
 
 function buildWeekValues(hours: readonly OpeningHours[]): WeekdayInterval[] {
   return sortByWeekday(
@@ -65,7 +65,7 @@ export function buildRulesFromIntervals(venue: VenueResponse): OpeningRules | nu
 
 /** A date that has the month and day of `MM-DD`, for a date picker or a formatter. */
 export function convertMonthDayToDate(monthDay: string, today: string): string {
-  return LEAP_DAY.endsWith(monthDay) ? LEAP_DAY : `${today.slice(0, 4)}-${monthDay}`;
+  return `${monthDay === '02-29' ? LEAP_YEAR : today.slice(0, 4)}-${monthDay}`;
 }
 
 export function getMonthDay(date: string): string {

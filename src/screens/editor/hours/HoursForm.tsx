@@ -6,6 +6,8 @@ import {FormScreen} from '../../../components/form/FormScreen';
 import {useFormSubmission} from '../../../components/form/useFormSubmission';
 import {Segments} from '../../../components/Segments';
 import type {HoursFormState} from '../../../features/editor/useHoursForm';
+import type {Conflict} from '../../../features/editor/useVersionedUpdate';
+import {ConflictSheet} from '../shared/ConflictSheet';
 import {SeasonsSegment} from './SeasonsSegment';
 import {SpecialDatesSegment} from './SpecialDatesSegment';
 import {WeeklySegment} from './WeeklySegment';
@@ -24,6 +26,7 @@ interface HoursFormProps {
   /** Rejects with an `ApiError`. */
   sendRules: (rules: OpeningRules) => Promise<unknown>;
   onSuccess: () => void;
+  conflict?: Conflict | null;
   /** Shown above the fields of every segment. */
   children?: ReactNode;
 }
@@ -37,6 +40,7 @@ export function HoursForm({
   form,
   sendRules,
   onSuccess,
+  conflict,
   children,
   ...screenProps
 }: HoursFormProps): ReactElement {
@@ -62,6 +66,7 @@ export function HoursForm({
         {segment === 'weekly' && <WeeklySegment />}
         {segment === 'seasons' && <SeasonsSegment />}
         {segment === 'exceptions' && <SpecialDatesSegment />}
+        {conflict && <ConflictSheet conflict={conflict} onMerged={submission.submitForm} />}
       </FormScreen>
     </FormProvider>
   );

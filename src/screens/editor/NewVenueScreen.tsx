@@ -1,3 +1,0 @@
-export function NewVenueScreen(): null {
-  return null;
-}
