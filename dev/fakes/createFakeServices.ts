@@ -6,9 +6,11 @@ import {createFakeCrashReporter} from './fakeCrashReporter';
 import {FakeDateTimePicker} from './FakeDateTimePicker';
 import {createFakeHaptics} from './fakeHaptics';
 import {createFakeLinks} from './fakeLinks';
+import {createFakeLiveConnection} from './fakeLiveConnection';
 import {createFakeLocation} from './fakeLocation';
 import {createFakeNetwork} from './fakeNetwork';
 import {createFakePhotoPicker} from './fakePhotoPicker';
+import {createFakePush} from './fakePush';
 import {createFakeStorage} from './fakeStorage';
 import {createFakeTokenStore} from './fakeTokenStore';
 import {generateFakeUuid} from './generateFakeUuid';
@@ -29,12 +31,15 @@ export function createFakeServices({httpClient, photoUris = []}: FakeServicesOpt
     haptics: createFakeHaptics(),
     httpClient,
     links: createFakeLinks(),
+    liveConnection: createFakeLiveConnection(),
     location: createFakeLocation(),
     network: createFakeNetwork(),
     photoPicker: createFakePhotoPicker(photoUris),
+    push: createFakePush(),
     storage: createFakeStorage(),
     tokenStore: createFakeTokenStore(),
     generateUuid: generateFakeUuid,
+    getPushToken: async () => generateFakeUuid(),
     DateTimePicker: FakeDateTimePicker,
     MapView: FakeMapView,
   } satisfies Services;

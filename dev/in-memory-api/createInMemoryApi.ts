@@ -5,7 +5,9 @@ import {
   type InternalAxiosRequestConfig,
 } from 'axios';
 
+import {createListenerSet} from '../fakes/createListenerSet';
 import {createDatabase, type Database, type ImageUriResolver} from './database';
+import {deliverNewPosts, type Delivery} from './fanOut';
 import {handlers} from './handlers';
 import {HttpError} from './HttpError';
 import {type ParsedRequest, parseRequest} from './parseRequest';
@@ -23,6 +25,8 @@ export interface InMemoryApi {
   requests: ParsedRequest[];
   /** Makes one endpoint, or every endpoint, fail. Null ends the fault. */
   setFault(fault: Fault | null, endpointName?: EndpointName): void;
+  /** Calls `listener` for each new feed item. Returns the unsubscribe function. */
+  subscribeToDeliveries(listener: (delivery: Delivery) => void): () => void;
 }
 
 type UntypedHandler = (arg: unknown, context: RequestContext) => unknown;
@@ -46,6 +50,7 @@ export function createInMemoryApi(
   const database = createDatabase(getImageUri);
   const requests: ParsedRequest[] = [];
   const faults = new Map<EndpointName | undefined, Fault | null>();
+  const deliveryListeners = createListenerSet<Delivery>();
 
   const adapter: AxiosAdapter = async config => {
     const request = parseRequest(config);
@@ -71,6 +76,9 @@ export function createInMemoryApi(
       }
       const handleRequest = handlers[request.name] as UntypedHandler;
       const result = handleRequest(request.arg, {database, sessionToken: request.sessionToken});
+      if (config.method !== 'get') {
+        deliverNewPosts(database).forEach(deliveryListeners.emit);
+      }
       if (fault === 'lostResponse') {
         throw createNetworkError(config);
       }
@@ -89,6 +97,7 @@ export function createInMemoryApi(
     adapter,
     database,
     requests,
+    subscribeToDeliveries: deliveryListeners.subscribe,
     setFault: (fault, endpointName) => faults.set(endpointName, fault),
   };
 }

@@ -1,3 +1,4 @@
+import {seedDemoFeed} from './fanOut';
 import {type AccountTables, createAccountTables} from './records/accounts';
 import {createEventTables, type EventTables} from './records/events';
 import {createFeedTables, type FeedTables} from './records/feed';
@@ -12,11 +13,13 @@ export interface Database extends AccountTables, EventTables, FeedTables, Modera
 export type ImageUriResolver = (fileName: string) => string;
 
 export function createDatabase(getImageUri: ImageUriResolver): Database {
-  return {
+  const database: Database = {
     venues: createVenueRecords(getImageUri),
     ...createAccountTables(),
     ...createEventTables(getImageUri),
     ...createFeedTables(),
     ...createModerationTables(),
   };
+  seedDemoFeed(database);
+  return database;
 }

@@ -16,6 +16,7 @@ import {
   IN_MEMORY_BASE_URL,
   type InMemoryApi,
 } from '../in-memory-api/createInMemoryApi';
+import {forwardDeliveries} from '../in-memory-api/forwardDeliveries';
 import {createSession} from '../in-memory-api/records/accounts';
 
 export const YORK_AREA: ActiveArea = {label: 'York', ...YORK_COORDINATES, radiusMiles: 5};
@@ -26,12 +27,18 @@ export interface TestEnvironment {
   services: FakeServices;
 }
 
+/** The demo accounts keep their feeds, and start without saves or areas: a test adds its own. */
 export function createTestEnvironment(): TestEnvironment {
   const api = createInMemoryApi();
-  return {
-    api,
-    services: createFakeServices({httpClient: createHttpClient(IN_MEMORY_BASE_URL, api.adapter)}),
-  };
+  for (const user of api.database.users) {
+    user.saves = [];
+    user.areas = [];
+  }
+  const services = createFakeServices({
+    httpClient: createHttpClient(IN_MEMORY_BASE_URL, api.adapter),
+  });
+  forwardDeliveries(api, services);
+  return {api, services};
 }
 
 export async function advanceTime(durationMs: number): Promise<void> {

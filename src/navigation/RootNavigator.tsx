@@ -9,9 +9,11 @@ import {StatusBar} from 'react-native';
 
 import {PasswordScreen} from '../screens/account/PasswordScreen';
 import {SignInScreen} from '../screens/account/SignInScreen';
+import {PushBanner} from '../screens/activity/PushBanner';
 import {AreaPickerScreen} from '../screens/area/AreaPickerScreen';
 import {EventScreen} from '../screens/event/EventScreen';
 import {WhatsOnScreen} from '../screens/event/WhatsOnScreen';
+import {MessageScreen} from '../screens/message/MessageScreen';
 import {AboutScreen} from '../screens/settings/AboutScreen';
 import {FeedbackScreen} from '../screens/settings/FeedbackScreen';
 import {ToastHost} from '../screens/shell/ToastHost';
@@ -63,6 +65,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="AreaPicker" component={AreaPickerScreen} />
         <Stack.Screen name="Event" component={EventScreen} />
         <Stack.Screen name="Feedback" component={FeedbackScreen} />
+        <Stack.Screen name="Message" component={MessageScreen} />
         <Stack.Screen name="Password" component={PasswordScreen} />
         <Stack.Screen
           name="SignIn"
@@ -76,6 +79,7 @@ export function RootNavigator(): ReactElement {
         {moderationScreens}
       </Stack.Navigator>
       <ToastHost />
+      <PushBanner />
     </NavigationContainer>
   );
 }

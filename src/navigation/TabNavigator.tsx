@@ -6,6 +6,8 @@ import type {ReactElement} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Icon, type IconName} from '../components/Icon';
+import {useFeed} from '../features/feed/useFeed';
+import {ActivityScreen} from '../screens/activity/ActivityScreen';
 import {DiscoverScreen} from '../screens/discover/DiscoverScreen';
 import {SavedScreen} from '../screens/saved/SavedScreen';
 import {SearchScreen} from '../screens/search/SearchScreen';
@@ -13,6 +15,8 @@ import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {SIZES} from '../theme/tokens';
 import {createThemedStyles, useTheme} from '../theme/useTheme';
 import type {TabRoutes} from './routes';
+
+const MAX_BADGE_COUNT = 99;
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -31,10 +35,18 @@ function createIconOptions(
   };
 }
 
+function createBadgeOptions(unreadCount: number): BottomTabNavigationOptions {
+  return {
+    tabBarBadge: unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount,
+    tabBarAccessibilityLabel: `Activity, ${unreadCount} unread`,
+  };
+}
+
 export function TabNavigator(): ReactElement {
   const styles = useStyles();
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
+  const {unreadCount} = useFeed();
   return (
     <Tab.Navigator
       screenOptions={({route}) => ({
@@ -43,6 +55,7 @@ export function TabNavigator(): ReactElement {
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.neutral,
         tabBarAllowFontScaling: false,
+        tabBarBadgeStyle: styles.badge,
         tabBarLabelStyle: styles.label,
         tabBarStyle: [styles.bar, {height: SIZES.tabBar + insets.bottom}],
       })}>
@@ -55,6 +68,14 @@ export function TabNavigator(): ReactElement {
         name="Search"
         component={SearchScreen}
         options={createIconOptions('magnify', 'magnify')}
+      />
+      <Tab.Screen
+        name="Activity"
+        component={ActivityScreen}
+        options={{
+          ...createIconOptions('bell', 'bell-outline'),
+          ...(unreadCount > 0 && createBadgeOptions(unreadCount)),
+        }}
       />
       <Tab.Screen
         name="Saved"
@@ -72,5 +93,6 @@ export function TabNavigator(): ReactElement {
 
 const useStyles = createThemedStyles(colors => ({
   bar: {paddingTop: 2, borderTopColor: colors.border, backgroundColor: colors.page},
+  badge: {color: colors.onFill, fontFamily: 'System', fontSize: 11, fontWeight: '800'},
   label: {fontFamily: 'System', fontSize: 11, fontWeight: '700'},
 }));

@@ -12,8 +12,17 @@ export function createLinkingOptions({httpClient, links}: Services): LinkingOpti
       // Puts the tabs under a screen that a link opens, so that Back has a destination.
       initialRouteName: 'Tabs',
       screens: {
-        Tabs: {screens: {Discover: '', Search: 'search', Saved: 'saved', Settings: 'settings'}},
+        Tabs: {
+          screens: {
+            Discover: '',
+            Search: 'search',
+            Activity: 'activity',
+            Saved: 'saved',
+            Settings: 'settings',
+          },
+        },
         Event: 'e/:eventId',
+        Message: 'v/:venueId/message',
         SignIn: 'sign-in',
         Venue: 'v/:venueId',
       },

@@ -11,6 +11,7 @@ import type {ModerationRoutes} from './moderationScreens';
 export type TabRoutes = {
   Discover: undefined;
   Search: undefined;
+  Activity: undefined;
   Saved: undefined;
   Settings: undefined;
 };

@@ -6,10 +6,12 @@ import type {CrashReporter} from './crashReporter';
 import type {DateTimePickerProps} from './dateTimePicker';
 import type {HapticsService} from './haptics';
 import type {LinkService} from './links';
+import type {LiveConnection} from './liveConnection';
 import type {LocationService} from './location';
 import type {MapViewProps} from './map';
 import type {NetworkService} from './network';
 import type {PhotoPicker} from './photoPicker';
+import type {PushService} from './push';
 import type {KeyValueStorage} from './storage';
 import type {TokenStore} from './tokenStore';
 
@@ -20,12 +22,16 @@ export interface Services {
   haptics: HapticsService;
   httpClient: AxiosInstance;
   links: LinkService;
+  liveConnection: LiveConnection;
   location: LocationService;
   network: NetworkService;
   photoPicker: PhotoPicker;
+  push: PushService;
   storage: KeyValueStorage;
   tokenStore: TokenStore;
   generateUuid: () => string;
+  /** Resolves to the token by which the server's `PushSender` addresses this device. */
+  getPushToken: () => Promise<string>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   MapView: ComponentType<MapViewProps>;
 }

@@ -3,6 +3,7 @@ import {combineSlices} from '@reduxjs/toolkit';
 import {baseApi} from '../api/baseApi';
 import {areaSlice, persistedArea} from '../features/area/areaSlice';
 import {cacheIndexSlice, persistedCacheIndex} from '../features/offline/cacheIndexSlice';
+import {pushBannerSlice} from '../features/push/pushBannerSlice';
 import {confirmedSavesSlice, persistedConfirmedSaves} from '../features/saves/confirmedSavesSlice';
 import {persistedSaveQueue, saveQueueSlice} from '../features/saves/saveQueueSlice';
 import {saveSyncSlice} from '../features/saves/saveSyncSlice';
@@ -19,6 +20,7 @@ export const rootReducer = combineSlices(
   baseApi,
   cacheIndexSlice,
   confirmedSavesSlice,
+  pushBannerSlice,
   recentSearchesSlice,
   saveQueueSlice,
   saveSyncSlice,

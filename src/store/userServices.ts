@@ -1,4 +1,6 @@
+import {startLiveUpdates} from '../features/live/liveUpdates';
 import {removeOrphanedResponses} from '../features/offline/responseCache';
+import {startPushNotifications} from '../features/push/pushNotifications';
 import {watchSavedVenuePages} from '../features/saves/savedVenuePages';
 import {startSaveSync} from '../features/saves/saveSync';
 import {watchCurrentUser} from '../features/session/sessionApi';
@@ -13,6 +15,8 @@ const USER_SERVICES: readonly UserService[] = [
   watchCurrentUser,
   watchSavedVenuePages,
   startSaveSync,
+  startLiveUpdates,
+  startPushNotifications,
 ];
 
 /** Runs `USER_SERVICES` from each sign-in until its session ends. Returns the stop function. */

@@ -1,3 +1,5 @@
+import {addDays} from 'date-fns';
+
 import type {
   AreaResponse,
   SaveTarget,
@@ -5,6 +7,8 @@ import type {
   UserResponse,
 } from '../../../src/api/generated';
 import demoAccounts from '../../demo/accounts.json';
+import demoAreas from '../../demo/areas.json';
+import demoSaves from '../../demo/saves.json';
 import {generateFakeUuid} from '../../fakes/generateFakeUuid';
 import type {Database} from '../database';
 import {HttpError} from '../HttpError';
@@ -31,6 +35,7 @@ export interface SessionRecord {
   token: string;
   userId: string;
   createdAt: number;
+  pushToken?: string;
 }
 
 export interface MagicLinkRecord {
@@ -70,12 +75,29 @@ export function createUserRecord(email: string): UserRecord {
   };
 }
 
+function listDemoRows<Row extends {userEmail: string; createdDayOffset: number}>(
+  rows: Row[],
+  email: string,
+): (Omit<Row, 'userEmail' | 'createdDayOffset'> & {createdAt: string})[] {
+  return rows
+    .flatMap(({userEmail, createdDayOffset, ...row}) =>
+      userEmail === email
+        ? [{...row, createdAt: addDays(Date.now(), createdDayOffset).toISOString()}]
+        : [],
+    )
+    .sort((first, second) => second.createdAt.localeCompare(first.createdAt));
+}
+
 export function createAccountTables(): AccountTables {
   const users = demoAccounts.map(({email, password, role}, index) => ({
     ...createUserRecord(email),
     id: `acc00000-0000-4000-8000-${String(index).padStart(12, '0')}`,
     password,
     isModerator: role === 'moderator',
+    ...(role === 'visitor' && {
+      saves: listDemoRows(demoSaves, email) as SaveRecord[],
+      areas: listDemoRows(demoAreas, email),
+    }),
   }));
   return {users, sessions: [], magicLinks: [], feedback: []};
 }

@@ -105,7 +105,7 @@ it('shows a saved area in Discover', async () => {
   expect(await screen.findByText('Cardiff · 10 miles')).toBeVisible();
 });
 
-it.each([10, 1000])('starts on Saved with four requests for %i saves', async saveCount => {
+it.each([10, 1000])('starts on Saved with seven requests for %i saves', async saveCount => {
   const {api} = await launchSaved(environment => {
     const {venues} = environment.api.database;
     const venueIds = Array.from({length: saveCount}, (_, index) => `venue-${index}`);
@@ -118,8 +118,11 @@ it.each([10, 1000])('starts on Saved with four requests for %i saves', async sav
 
   expect(api.requests.map(({name}) => name).sort()).toEqual([
     'getMe',
+    'getMe',
     'listAreas',
+    'listFeed',
     'listSavedVenuePages',
     'listSaves',
+    'registerPushToken',
   ]);
 });

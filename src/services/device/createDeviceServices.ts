@@ -15,21 +15,28 @@ import {createDeviceNetwork} from './deviceNetwork';
 import {devicePhotoPicker} from './devicePhotoPicker';
 import {createDeviceStorage} from './deviceStorage';
 import {createDeviceTokenStore} from './deviceTokenStore';
+import {createLivePushService} from './livePushService';
 import {GoogleMapView} from './map/GoogleMapView';
 import {UnavailableMapView} from './map/UnavailableMapView';
+import {createWebSocketConnection} from './webSocketConnection';
 
 /** Configures the native modules. Call it once, before the first render. */
 export function createDeviceServices(): Services {
   const {apiBaseUrl, hasMapsKey, sentryDsn} = readBuildSettings();
+  const liveConnection = createWebSocketConnection(apiBaseUrl);
   return {
     calendar: deviceCalendar,
     crashReporter: createDeviceCrashReporter(sentryDsn),
     haptics: deviceHaptics,
     httpClient: createHttpClient(apiBaseUrl),
     links: deviceLinks,
+    liveConnection,
     location: deviceLocation,
     network: createDeviceNetwork(apiBaseUrl),
     photoPicker: devicePhotoPicker,
+    // An APNs or FCM implementation replaces `push` and `getPushToken`: see docs/phone.md.
+    push: createLivePushService(liveConnection),
+    getPushToken: async () => randomUUID(),
     storage: createDeviceStorage('app'),
     tokenStore: createDeviceTokenStore(createDeviceStorage('keychain')),
     generateUuid: randomUUID,

@@ -1,0 +1,104 @@
+import {act, screen} from '@testing-library/react-native';
+
+import {dumpStorage, setAirplaneMode, VISITOR_EMAIL} from '../../../dev/testing/accounts';
+import {followMuseum, postMuseumMessage} from '../../../dev/testing/feed';
+import {
+  advanceTime,
+  launchAppAtPath,
+  openTab,
+  pressControl,
+  restartApp,
+} from '../../../dev/testing/launchApp';
+
+const launchActivity = arrange => launchAppAtPath('activity', {signedInAs: VISITOR_EMAIL, arrange});
+
+it('asks a signed-out user to sign in', async () => {
+  await launchAppAtPath('activity');
+
+  expect(await screen.findByRole('button', {name: 'Sign in'})).toBeVisible();
+});
+
+it('starts empty for a new user', async () => {
+  await launchAppAtPath('activity', {signedInAs: 'new@example.com'});
+
+  expect(await screen.findByText('Save venues or areas to fill your feed.')).toBeVisible();
+});
+
+it('opens a message’s link, and marks the message read', async () => {
+  const {services} = await launchActivity();
+  await screen.findByLabelText('Activity, 3 unread');
+
+  await pressControl(/^Unread, From Ouse River Museum.*opens ouse-river-museum.example, 2 h ago$/);
+
+  expect(services.links.openedUrls).toEqual(['https://ouse-river-museum.example/boat-hall']);
+  expect(await screen.findByLabelText('Activity, 2 unread')).toBeVisible();
+});
+
+it('opens the venue from a message without a link', async () => {
+  await launchActivity();
+
+  await pressControl(/^From Aldwark House/);
+
+  expect(await screen.findByRole('button', {name: 'Save Aldwark House'})).toBeVisible();
+});
+
+it('opens a saved event from its cancellation', async () => {
+  await launchActivity();
+
+  await pressControl(/An event you saved, Night Photography in the Roundhouse, Cancelled/);
+
+  expect(await screen.findByText(/^Three hours with the engines/)).toBeVisible();
+});
+
+it('marks every item read on the server', async () => {
+  const {api} = await launchActivity();
+
+  await pressControl('Mark all read');
+  await advanceTime(100);
+
+  expect(screen.queryByLabelText(/unread/i)).toBeNull();
+  expect(api.database.feedItems.filter(item => !item.read)).toEqual([]);
+});
+
+it('restores the unread marks when marking fails', async () => {
+  await launchActivity(({api}) => api.setFault('unreachable', 'markFeedRead'));
+
+  await pressControl('Mark all read');
+
+  expect(await screen.findByText(/^Couldn’t mark these as read/)).toBeVisible();
+  expect(await screen.findByLabelText('Activity, 3 unread')).toBeVisible();
+});
+
+it('shows a new message without a refresh', async () => {
+  const environment = await launchActivity(followMuseum);
+  await screen.findByText('Today');
+
+  await postMuseumMessage(environment, 'Late opening tonight');
+
+  expect(
+    await screen.findByLabelText('Unread, From Ouse River Museum, Late opening tonight, Just now'),
+  ).toBeVisible();
+});
+
+it('shows the first page offline after a restart', async () => {
+  const environment = await launchActivity();
+  await screen.findByText('Lanterns on the Quay');
+
+  await act(() => setAirplaneMode(environment, true));
+  await restartApp(environment);
+
+  expect(await screen.findByText('Lanterns on the Quay')).toBeVisible();
+  expect(screen.getByText('Offline – showing saved data')).toBeVisible();
+});
+
+it('removes the stored page at sign-out', async () => {
+  const environment = await launchActivity();
+  await screen.findByText(/^The boat hall/);
+
+  await openTab('Settings');
+  await pressControl('Sign out');
+  await pressControl('Yes, sign out');
+  await advanceTime(100);
+
+  expect(await dumpStorage(environment)).not.toContain('boat hall');
+});

@@ -1,0 +1,40 @@
+import type {ReactElement} from 'react';
+
+import type {FeedItemResponse} from '../../api/generated';
+import {ListGroup} from '../../components/ListGroup';
+import {ListRow} from '../../components/ListRow';
+import {Sheet} from '../../components/Sheet';
+import {useAppNavigation} from '../../navigation/routes';
+
+interface MessageOptionsSheetProps {
+  item: FeedItemResponse;
+  onClose: () => void;
+}
+
+export function MessageOptionsSheet({item, onClose}: MessageOptionsSheetProps): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <Sheet isVisible title="This message" onClose={onClose}>
+      <ListGroup>
+        <ListRow
+          icon="bank-outline"
+          title="Open the venue’s page"
+          subtitle={`Sent to people who saved ${item.venueName}`}
+          onPress={() => {
+            onClose();
+            navigation.navigate('Venue', {venueId: item.venueId});
+          }}
+        />
+        <ListRow
+          icon="flag-outline"
+          tone="danger"
+          title="Report this message"
+          onPress={() => {
+            onClose();
+            navigation.navigate('Report', {messageId: item.refId});
+          }}
+        />
+      </ListGroup>
+    </Sheet>
+  );
+}

@@ -1,0 +1,57 @@
+import {act, screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
+
+import {VISITOR_EMAIL} from '../../../dev/testing/accounts';
+import {getDemoEventId} from '../../../dev/testing/demoEventIds';
+import {getDemoVenueId} from '../../../dev/testing/demoIds';
+import {MUSEUM_ID} from '../../../dev/testing/feed';
+import {advanceTime, launchAppAtPath, pressControl} from '../../../dev/testing/launchApp';
+
+const BANNER_LABEL = 'Notification: New at Ouse River Museum, Lanterns on the Quay';
+const eventId = getDemoEventId('Lanterns on the Quay');
+
+async function launchWithPush() {
+  const environment = await launchAppAtPath('settings', {signedInAs: VISITOR_EMAIL});
+  await screen.findByLabelText('Activity, 3 unread');
+  await act(() =>
+    environment.services.push.emitMessage({
+      title: 'New at Ouse River Museum',
+      body: 'Lanterns on the Quay',
+      venueId: MUSEUM_ID,
+      eventId,
+      link: null,
+    }),
+  );
+  return environment;
+}
+
+it('opens the event, and marks its feed item read', async () => {
+  const {api} = await launchWithPush();
+
+  await pressControl(BANNER_LABEL);
+
+  expect(await screen.findByText(/^The warehouse opens after dark/)).toBeVisible();
+  expect(api.database.feedItems.find(item => item.refId === eventId).read).toBe(true);
+});
+
+it('is announced, and can be dismissed', async () => {
+  await launchWithPush();
+
+  await pressControl('Dismiss notification');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(BANNER_LABEL);
+  expect(screen.queryByLabelText(BANNER_LABEL)).toBeNull();
+});
+
+it('refreshes an open Venue page after a claim update, without a banner', async () => {
+  const venueId = getDemoVenueId('The Old Observatory');
+  const {api, services} = await launchAppAtPath(`v/${venueId}`, {signedInAs: VISITOR_EMAIL});
+  await screen.findByRole('button', {name: 'Save The Old Observatory'});
+  await advanceTime(100);
+
+  api.database.venues.find(venue => venue.id === venueId).ownerEmails = [VISITOR_EMAIL];
+  await act(() => services.liveConnection.emitEvent({type: 'update', topics: ['claim']}));
+
+  expect(await screen.findByText('Verified')).toBeVisible();
+  expect(screen.queryByLabelText(/^Notification:/)).toBeNull();
+});
