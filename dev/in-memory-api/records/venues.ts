@@ -61,7 +61,7 @@ export function applyRuleDefaults(rules: OpeningRules): Required<OpeningRules> {
 }
 
 export function createVenueRecord(fields: VenueCreate): VenueRecord {
-  return {
+  const defaults: Omit<VenueRecord, 'id' | 'name' | 'type' | 'town' | 'lat' | 'lng'> = {
     subject: 'general',
     description: '',
     website: null,
@@ -74,7 +74,6 @@ export function createVenueRecord(fields: VenueCreate): VenueRecord {
     accessibleToilet: 'unknown',
     hearingLoop: 'unknown',
     blueBadgeParking: 'unknown',
-    ...fields,
     openingRules: null,
     photoRecords: [],
     get photos() {
@@ -86,6 +85,8 @@ export function createVenueRecord(fields: VenueCreate): VenueRecord {
     updatedAt: new Date().toISOString(),
     version: 1,
   };
+  // A spread would replace the getter with its current value.
+  return Object.assign(defaults, fields);
 }
 
 export function createVenueRecords(getImageUri: ImageUriResolver): VenueRecord[] {
