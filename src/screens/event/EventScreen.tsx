@@ -3,8 +3,12 @@ import type {ReactElement} from 'react';
 import {AppText} from '../../components/AppText';
 import {CoverImage} from '../../components/CoverImage';
 import {HERO_HEIGHT, HeroPage} from '../../components/HeroPage';
+import {ListGroup} from '../../components/ListGroup';
+import {ListRow} from '../../components/ListRow';
 import {useEventPage} from '../../features/events/useEventPage';
+import {useIsModerator} from '../../features/moderation/moderationApi';
 import type {ScreenProps} from '../../navigation/routes';
+import {HidePageRow} from '../moderation/HidePageRow';
 import {LocationCard} from '../venue/LocationCard';
 import {ShareButton} from '../venue/ShareButton';
 import {EventActions} from './EventActions';
@@ -12,9 +16,10 @@ import {EventFactsCard} from './EventFactsCard';
 import {EventHeading} from './EventHeading';
 import {OrganiserSection} from './OrganiserSection';
 
-export function EventScreen({route}: ScreenProps<'Event'>): ReactElement {
+export function EventScreen({navigation, route}: ScreenProps<'Event'>): ReactElement {
   const {eventId} = route.params;
   const query = useEventPage(eventId);
+  const isModerator = useIsModerator();
   return (
     <HeroPage
       key={eventId}
@@ -46,6 +51,17 @@ export function EventScreen({route}: ScreenProps<'Event'>): ReactElement {
           {event.organiser && (
             <OrganiserSection organiser={event.organiser} currentEventId={event.id} />
           )}
+          <ListGroup>
+            <ListRow
+              icon="flag-outline"
+              tone="neutral"
+              title="Report this event"
+              onPress={() => navigation.navigate('Report', {eventId})}
+            />
+            {isModerator && (
+              <HidePageRow targetType="event" targetId={eventId} title={event.title} />
+            )}
+          </ListGroup>
         </>
       )}
     </HeroPage>

@@ -39,6 +39,12 @@ export function SearchEmptyState({area}: {area: ActiveArea | null}): ReactElemen
           onPress={() => dispatch(updateCriteria({text: ''}))}
         />
       )}
+      <Button
+        label="Add a missing venue"
+        icon="plus"
+        variant="plain"
+        onPress={() => navigation.navigate('MissingVenue', {name: criteria.text.trim()})}
+      />
     </EmptyState>
   );
 }

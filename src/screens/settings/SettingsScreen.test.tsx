@@ -97,7 +97,7 @@ it('sends feedback signed out, and requires an address only with consent', async
   await pressControl('Send');
 
   await screen.findByText('Thank you');
-  expect(api.database.feedback).toMatchObject([
+  expect(api.database.feedback.slice(-1)).toMatchObject([
     {text: 'More windmills', contactOk: false, email: null},
   ]);
 });

@@ -14,6 +14,7 @@ import {SPACING} from '../../theme/tokens';
 import {AccountCard} from './AccountCard';
 import {AccountSection} from './AccountSection';
 import {DeleteAccountRow} from './DeleteAccountRow';
+import {ManagementSection} from './ManagementSection';
 import {SignOutRow} from './SignOutRow';
 
 export function SettingsScreen(): ReactElement {
@@ -24,6 +25,7 @@ export function SettingsScreen(): ReactElement {
       <TabHeader title="Settings" />
       <ScrollBody>
         <AccountCard user={user} />
+        {user && <ManagementSection user={user} />}
         {user && <AccountSection user={user} />}
         <SeparatorLabel label="Portico" />
         <ListGroup>

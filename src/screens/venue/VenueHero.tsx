@@ -6,18 +6,25 @@ import {AppText} from '../../components/AppText';
 import {CoverArt} from '../../components/CoverArt';
 import {CoverImage} from '../../components/CoverImage';
 import {HERO_HEIGHT} from '../../components/HeroPage';
-import {RADII, SPACING} from '../../theme/tokens';
+import {Icon} from '../../components/Icon';
+import {Touchable} from '../../components/Touchable';
+import {useAppNavigation} from '../../navigation/routes';
+import {RADII, SIZES, SPACING} from '../../theme/tokens';
 import {createThemedStyles} from '../../theme/useTheme';
 
 /** The photo carousel, or the cover art of a venue that has no photo. */
 export function VenueHero({venue}: {venue: VenueResponse}): ReactElement {
   const styles = useStyles();
+  const navigation = useAppNavigation();
   const {width} = useWindowDimensions();
-  const [photoIndex, setPhotoIndex] = useState(0);
+  const [pageIndex, setPageIndex] = useState(0);
   const artProps = {id: venue.id, subject: venue.subject, height: HERO_HEIGHT, isWide: true};
   const photoCount = venue.photos.length;
+  // Overscroll, or a photo's removal, can leave `pageIndex` out of range.
+  const photoIndex = Math.max(0, Math.min(pageIndex, photoCount - 1));
+  const photoUrl = venue.photos[photoIndex];
 
-  if (photoCount === 0) {
+  if (photoUrl === undefined) {
     return <CoverArt {...artProps} />;
   }
   return (
@@ -31,13 +38,21 @@ export function VenueHero({venue}: {venue: VenueResponse}): ReactElement {
         windowSize={3}
         data={venue.photos}
         keyExtractor={url => url}
-        onScroll={event => setPhotoIndex(Math.round(event.nativeEvent.contentOffset.x / width))}
+        onScroll={event => setPageIndex(Math.round(event.nativeEvent.contentOffset.x / width))}
         renderItem={({item: url, index}) => (
           <View accessible role="img" aria-label={`Photo ${index + 1} of ${photoCount}`}>
             <CoverImage {...artProps} url={url} style={{width}} />
           </View>
         )}
       />
+      <Touchable
+        aria-label="Report this photo"
+        onPress={() => navigation.navigate('Report', {photoUrl})}
+        style={styles.reportButton}>
+        <View style={styles.reportIcon}>
+          <Icon name="flag-outline" size={16} color="onFill" />
+        </View>
+      </Touchable>
       {photoCount > 1 && (
         <View aria-hidden style={styles.counter}>
           <AppText variant="caption" color="onFill">
@@ -50,6 +65,16 @@ export function VenueHero({venue}: {venue: VenueResponse}): ReactElement {
 }
 
 const useStyles = createThemedStyles(colors => ({
+  reportButton: {
+    position: 'absolute',
+    left: SPACING.sm,
+    bottom: SPACING.xxs,
+    width: SIZES.touchTarget,
+    height: SIZES.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  reportIcon: {padding: 6, borderRadius: RADII.round, backgroundColor: colors.scrim},
   counter: {
     position: 'absolute',
     right: SPACING.lg,

@@ -1,39 +1,55 @@
 import {type ReactElement, useEffect} from 'react';
 
 import {HeroPage} from '../../components/HeroPage';
+import {Notice} from '../../components/Notice';
+import {refreshOwnership, useVenueOwnership} from '../../features/claims/claimsApi';
 import {formatDailySchedule} from '../../features/events/scheduleLabels';
+import {useIsModerator} from '../../features/moderation/moderationApi';
 import {useVenue} from '../../features/venues/venuesApi';
 import {recordVenueView} from '../../features/venues/viewedVenuesSlice';
 import type {ScreenProps} from '../../navigation/routes';
 import {useAppDispatch} from '../../store/hooks';
+import {ClaimDecision} from '../claim/ClaimDecision';
+import {ClaimPrompt} from '../claim/ClaimPrompt';
 import {EventCarousel} from '../event/EventCarousel';
 import {HeartButton} from '../saved/HeartButton';
+import {EditVenueButton} from './EditVenueButton';
 import {LocationCard} from './LocationCard';
 import {ShareButton} from './ShareButton';
 import {VenueActions} from './VenueActions';
+import {VenueCorrectionSection} from './VenueCorrectionSection';
 import {VenueFeaturesSection} from './VenueFeaturesSection';
 import {VenueHeading} from './VenueHeading';
 import {VenueHero} from './VenueHero';
 import {VenueHoursSection} from './VenueHoursSection';
 import {VenueVisitSection} from './VenueVisitSection';
 
-export function VenueScreen({route}: ScreenProps<'Venue'>): ReactElement {
+export function VenueScreen({navigation, route}: ScreenProps<'Venue'>): ReactElement {
   const {venueId} = route.params;
   const dispatch = useAppDispatch();
   const query = useVenue(venueId);
+  // The id of a merged venue resolves to the surviving venue.
+  const ownership = useVenueOwnership(query.data?.id ?? venueId);
+  const canEdit = useIsModerator() || ownership.isOwner;
 
   useEffect(() => {
     dispatch(recordVenueView({venueId, viewedAt: Date.now()}));
   }, [dispatch, venueId]);
 
+  function refreshPage(): Promise<unknown> {
+    dispatch(refreshOwnership());
+    return query.refetch();
+  }
+
   return (
     <HeroPage
       key={venueId}
-      query={query}
+      query={{...query, refetch: refreshPage}}
       getTitle={venue => venue.name}
       renderHero={venue => <VenueHero venue={venue} />}
       renderActions={(venue, variant) => (
         <>
+          {canEdit && <EditVenueButton venueId={venue.id} variant={variant} />}
           <ShareButton page={{type: 'venue', id: venue.id, title: venue.name}} variant={variant} />
           <HeartButton venue={venue} variant={variant} />
         </>
@@ -42,12 +58,26 @@ export function VenueScreen({route}: ScreenProps<'Venue'>): ReactElement {
       {venue => (
         <>
           <VenueHeading venue={venue} />
+          {ownership.claim && <ClaimDecision claim={ownership.claim} />}
           <VenueHoursSection venue={venue} />
+          {!venue.hasOpeningHours && !canEdit && (
+            <Notice
+              tone="accent"
+              icon="clock-plus-outline"
+              message="Know when it’s open?"
+              action={{
+                label: 'Add hours',
+                onPress: () =>
+                  navigation.navigate('Correction', {venueId: venue.id, kind: 'hours'}),
+              }}
+            />
+          )}
           <LocationCard
             destination={venue}
             subject={venue.subject}
             addressLines={[venue.address, `${venue.town} ${venue.postcode}`]}
           />
+          {!venue.verified && <ClaimPrompt venue={venue} {...ownership} />}
           <VenueFeaturesSection venue={venue} />
           <EventCarousel
             title="Upcoming events"
@@ -55,6 +85,8 @@ export function VenueScreen({route}: ScreenProps<'Venue'>): ReactElement {
             getSubtitle={formatDailySchedule}
           />
           <VenueVisitSection venue={venue} />
+          {venue.verified && <ClaimPrompt venue={venue} {...ownership} />}
+          <VenueCorrectionSection venue={venue} />
         </>
       )}
     </HeroPage>

@@ -1,0 +1,44 @@
+import type {ReactElement} from 'react';
+
+import {ListGroup} from '../../components/ListGroup';
+import {ListRow} from '../../components/ListRow';
+import {Screen} from '../../components/Screen';
+import {ScrollBody} from '../../components/ScrollBody';
+import {SeparatorLabel} from '../../components/SeparatorLabel';
+import {StackHeader} from '../../components/StackHeader';
+import type {ScreenProps} from '../../navigation/routes';
+import {CompactVenueCard} from '../venue/CompactVenueRow';
+import {VenueLoader} from '../venue/VenueLoader';
+import {CORRECTION_KINDS, type CorrectionKind} from './correctionKinds';
+
+const TITLE = 'Suggest a correction';
+const KINDS = Object.keys(CORRECTION_KINDS) as CorrectionKind[];
+
+export function CorrectionMenuScreen({
+  navigation,
+  route,
+}: ScreenProps<'CorrectionMenu'>): ReactElement {
+  const {venueId} = route.params;
+  return (
+    <VenueLoader title={TITLE} venueId={venueId}>
+      {venue => (
+        <Screen>
+          <StackHeader title={TITLE} />
+          <ScrollBody>
+            <CompactVenueCard venue={venue} />
+            <SeparatorLabel label="What needs fixing?" />
+            <ListGroup>
+              {KINDS.map(kind => (
+                <ListRow
+                  key={kind}
+                  {...CORRECTION_KINDS[kind]}
+                  onPress={() => navigation.navigate('Correction', {venueId, kind})}
+                />
+              ))}
+            </ListGroup>
+          </ScrollBody>
+        </Screen>
+      )}
+    </VenueLoader>
+  );
+}

@@ -1,0 +1,42 @@
+import {FlashList} from '@shopify/flash-list';
+import {Fragment, type ReactElement} from 'react';
+
+import {useScrollContentStyle} from '../../components/Screen';
+import {RowSeparator} from '../../components/ThumbnailRow';
+import {useRefreshControl} from '../../components/useRefreshControl';
+
+interface ModerationListProps<Item> {
+  items: Item[];
+  getKey: (item: Item) => string;
+  renderItem: (item: Item) => ReactElement;
+  onRefresh: () => Promise<unknown>;
+  header?: ReactElement;
+  footer?: ReactElement | null;
+}
+
+/** Each item is keyed, because a recycled one would inherit another's request state. */
+export function ModerationList<Item>({
+  items,
+  getKey,
+  renderItem,
+  onRefresh,
+  header,
+  footer,
+}: ModerationListProps<Item>): ReactElement {
+  const contentStyle = useScrollContentStyle();
+  const refreshControl = useRefreshControl(onRefresh);
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={getKey}
+      renderItem={({item}) => <Fragment key={getKey(item)}>{renderItem(item)}</Fragment>}
+      ItemSeparatorComponent={RowSeparator}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{disabled: true}}
+      contentContainerStyle={contentStyle}
+      refreshControl={refreshControl}
+    />
+  );
+}
