@@ -101,6 +101,15 @@ def test_merge_fills_only_missing_details(client, moderator_client, session, ven
     assert (page["website"], page["admission"]) == ("https://www.museum.example", "free")
 
 
+def test_merge_keeps_a_value_that_an_editor_cleared(client, moderator_client, session, venue):
+    duplicate = create_venue(session, website="https://other.example")
+    moderator_client.patch(f"/venues/{venue.id}", json={"website": None})
+
+    merge_venues(moderator_client, duplicate, venue)
+
+    assert client.get(f"/venues/{venue.id}").json()["website"] is None
+
+
 @pytest.mark.parametrize(
     ("rules", "expected"), [(None, "09:00"), ({"hours": build_daily_hours("11:00-15:00")}, "11:00")]
 )

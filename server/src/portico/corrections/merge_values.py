@@ -1,8 +1,8 @@
-"""Fills the surviving venue's missing details and hours from its duplicate."""
+"""Gives the surviving venue those details and hours of its duplicate that outrank its own."""
 
 from sqlmodel import Session
 
-from portico.editor.service import apply_venue_values, mark_fields_edited
+from portico.editor.venue_values import MISSING_VALUES, mark_fields_edited, update_venue_row
 from portico.hours.models import VenueHours
 from portico.hours.service import refresh_opening_intervals
 from portico.venues.models import Venue
@@ -11,16 +11,24 @@ OPTIONAL_FIELD_NAMES = (
     *("description", "website", "address", "postcode", "admission", "price_note"),
     *("step_free", "accessible_toilet", "hearing_loop", "blue_badge_parking"),
 )
-MISSING_VALUES = (None, "", "unknown")
+
+
+def is_duplicate_value_preferred(field_name: str, *, duplicate: Venue, survivor: Venue) -> bool:
+    """An entered value outranks an imported one, which outranks a missing one."""
+    if field_name in survivor.edited_fields or getattr(duplicate, field_name) in MISSING_VALUES:
+        return False
+    return field_name in duplicate.edited_fields or getattr(survivor, field_name) in MISSING_VALUES
 
 
 def merge_details(session: Session, *, duplicate: Venue, survivor: Venue) -> None:
     values = {
         name: getattr(duplicate, name)
         for name in OPTIONAL_FIELD_NAMES
-        if getattr(survivor, name) in MISSING_VALUES
+        if is_duplicate_value_preferred(name, duplicate=duplicate, survivor=survivor)
     }
-    apply_venue_values(session, survivor, values)
+    update_venue_row(session, survivor, values)
+    # Imported values stay unmarked, so that later imports update them.
+    mark_fields_edited(survivor, values.keys() & duplicate.edited_fields)
 
 
 def rank_hours(hours: VenueHours | None) -> tuple[bool, ...]:

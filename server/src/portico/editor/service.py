@@ -6,16 +6,15 @@ from typing import Any
 from sqlmodel import Session
 
 from portico.accounts.models import User
-from portico.core.clock import get_utc_now
 from portico.core.errors import ServiceUnavailableError
 from portico.core.geography import Nation, Point
 from portico.editor.fields import InvalidFieldError
 from portico.editor.schemas import VenueCreate, VenueUpdate
-from portico.editor.writes import find_retried_row, increment_version, lock_row, update_row
+from portico.editor.venue_values import mark_fields_edited, update_venue_row
+from portico.editor.writes import find_retried_row, increment_version, lock_row
 from portico.hours.models import HoursSource, VenueHours
 from portico.hours.rules import OpeningRules
 from portico.hours.service import refresh_opening_intervals, set_opening_rules
-from portico.organisers.defaults import get_default_organiser_values, sync_default_organiser
 from portico.places.boundary import require_uk_point
 from portico.places.nearest import find_settlement
 from portico.venues.access import is_venue_owner
@@ -32,26 +31,18 @@ def resolve_nation(session: Session, point: Point) -> Nation:
     return settlement.nation
 
 
-def mark_fields_edited(venue: Venue, field_names: set[str]) -> None:
-    venue.edited_fields = sorted({*venue.edited_fields, *field_names})
-    venue.updated_at = get_utc_now()
-
-
-def apply_venue_values(
+def apply_entered_values(
     session: Session, venue: Venue, values: Mapping[str, Any], expected_version: int | None = None
 ) -> None:
-    previous_organiser_values = get_default_organiser_values(venue)
-    changed_names = update_row(venue, values, expected_version)
-    if not changed_names:
-        return
+    changed_names = update_venue_row(session, venue, values, expected_version)
     if changed_names & POINT_FIELD_NAMES:
-        # An import must not combine its latitude with an edited longitude, or the reverse.
-        changed_names |= POINT_FIELD_NAMES
+        # An import must not combine its latitude or its nation with an edited longitude.
+        changed_names |= {*POINT_FIELD_NAMES, "nation"}
         venue.nation = resolve_nation(session, Point(venue.lat, venue.lng))
         # Bank holidays differ by nation.
         refresh_opening_intervals(session, [venue.id])
-    mark_fields_edited(venue, changed_names)
-    sync_default_organiser(session, venue, previous_values=previous_organiser_values)
+    if changed_names:
+        mark_fields_edited(venue, changed_names)
 
 
 def create_venue(session: Session, *, moderator: User, body: VenueCreate) -> Venue:
@@ -66,7 +57,7 @@ def create_venue(session: Session, *, moderator: User, body: VenueCreate) -> Ven
             venue, set(body.model_dump(exclude={"id"}, exclude_defaults=True, by_alias=False))
         )
     else:
-        apply_venue_values(session, venue, values)
+        apply_entered_values(session, venue, values)
     session.commit()
     return venue
 
@@ -80,7 +71,7 @@ def update_venue(session: Session, *, venue: Venue, body: VenueUpdate) -> None:
             user_message="Enter a postcode, or move the pin.",
         )
     lock_row(session, venue)
-    apply_venue_values(session, venue, values, body.expected_version)
+    apply_entered_values(session, venue, values, body.expected_version)
     session.commit()
 
 

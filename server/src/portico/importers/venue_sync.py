@@ -6,9 +6,9 @@ from uuid import UUID
 
 from sqlmodel import Session, col, func, select
 
-from portico.core.clock import get_utc_now
 from portico.core.table_sync import RowCounts, analyze_table
 from portico.core.tables import Visibility
+from portico.editor.venue_values import MISSING_VALUES, update_venue_row
 from portico.importers.hours_sync import synchronize_hours
 from portico.importers.models import SourceKey, VenueSource
 from portico.importers.venue_identity import (
@@ -17,10 +17,8 @@ from portico.importers.venue_identity import (
     assign_records,
     list_unassigned_records,
 )
-from portico.importers.venue_record import VenueRecord, VisitorDetails
+from portico.importers.venue_record import VenueRecord
 from portico.venues.models import Venue, VenueOwner
-
-MISSING_VALUES = (None, "", "unknown")
 
 
 class SyncResult(NamedTuple):
@@ -36,15 +34,14 @@ def lock_venues(session: Session) -> dict[UUID, Venue]:
     return {venue.id: venue for venue in session.exec(statement)}
 
 
-def combine_values(assignment: Assignment, venue: Venue | None = None) -> dict[str, Any]:
-    details: dict[str, Any] = {}
-    for record in reversed(assignment.records):
-        details |= record.details.model_dump(exclude_defaults=True)
-    if assignment.record is None:
-        return {
-            name: value for name, value in details.items() if getattr(venue, name) in MISSING_VALUES
-        }
-    return assignment.record.model_dump() | VisitorDetails(**details).model_dump()
+def combine_values(records: list[VenueRecord]) -> dict[str, Any]:
+    """Take each value from the first of `records` in which it is not missing."""
+    values: dict[str, Any] = {}
+    for record in records:
+        for name, value in (record.model_dump() | record.details.model_dump()).items():
+            if values.get(name) in MISSING_VALUES:
+                values[name] = value
+    return values
 
 
 def protect_entered_fields(venue: Venue, field_names: Iterable[str]) -> None:
@@ -53,23 +50,33 @@ def protect_entered_fields(venue: Venue, field_names: Iterable[str]) -> None:
     venue.edited_fields = sorted({*venue.edited_fields, *entered_names - {"prominence"}})
 
 
-def update_unedited_fields(venue: Venue, values: dict[str, object]) -> bool:
+def update_unedited_fields(session: Session, venue: Venue, values: dict[str, object]) -> bool:
     """Return whether `venue` changed."""
-    changes = {
-        name: value
-        for name, value in values.items()
-        if name not in venue.edited_fields and getattr(venue, name) != value
-    }
-    if changes:
-        venue.sqlmodel_update(changes | {"version": venue.version + 1, "updated_at": get_utc_now()})
-    return bool(changes)
+    unedited_values = {name: values[name] for name in values.keys() - venue.edited_fields}
+    return bool(update_venue_row(session, venue, unedited_values))
+
+
+def update_assigned_venue(
+    session: Session, venue: Venue, assignment: Assignment, *, is_linked: bool
+) -> bool:
+    """Return whether `venue` changed. `is_linked` means that an earlier import matched it."""
+    values = combine_values(assignment.records)
+    if assignment.record is None:
+        missing_names = [name for name in values if getattr(venue, name) in MISSING_VALUES]
+        return update_unedited_fields(
+            session, venue, {name: values[name] for name in missing_names}
+        )
+    if not is_linked:
+        protect_entered_fields(venue, values)
+    # A record describes an open venue, so this restores one that an import hid as closed.
+    return update_unedited_fields(session, venue, values | {"status": Visibility.ACTIVE})
 
 
 def hide_closed_venues(session: Session, venues: Iterable[Venue]) -> int:
     """Hide each of `venues` that has no owner, and return the number that were visible."""
     owned_venue_ids = set(session.exec(select(VenueOwner.venue_id)))
     return sum(
-        update_unedited_fields(venue, {"status": Visibility.HIDDEN})
+        update_unedited_fields(session, venue, {"status": Visibility.HIDDEN})
         for venue in venues
         if venue.id not in owned_venue_ids
     )
@@ -106,15 +113,13 @@ def synchronize_venues(
 
     row_counts = RowCounts()
     for venue_id, assignment in assignments.items():
-        values = combine_values(assignment, venues[venue_id])
-        if venue_id not in linked_ids:
-            protect_entered_fields(venues[venue_id], values)
-        if update_unedited_fields(venues[venue_id], values):
+        is_linked = venue_id in linked_ids
+        if update_assigned_venue(session, venues[venue_id], assignment, is_linked=is_linked):
             row_counts.updated += 1
         else:
             row_counts.unchanged += 1
     for assignment in map(Assignment, list_unassigned_records(records, assignments)):
-        venue = Venue(**combine_values(assignment))
+        venue = Venue(**combine_values(assignment.records))
         session.add(venue)
         venues[venue.id], assignments[venue.id] = venue, assignment
         row_counts.added += 1

@@ -2,7 +2,7 @@ from sqlmodel import Session, func, select
 
 from portico.core.errors import ConflictError, NotFoundError
 from portico.core.tables import Visibility
-from portico.editor.service import mark_fields_edited
+from portico.editor.venue_values import mark_fields_edited
 from portico.events.models import Event
 from portico.features.models import Feature
 from portico.messages.models import Message
