@@ -59,6 +59,24 @@ def test_added_gallery_is_a_shop_without_a_sign_of_being_public(import_elements,
     assert venues["Easel"].is_shop is expected
 
 
+def test_museum_matched_by_its_old_name_takes_the_present_one(import_elements):
+    venues = import_elements(build_element("River Story", old_name=MUSEUM_NAME))
+
+    assert list(venues) == ["River Story"]
+
+
+@pytest.mark.parametrize("wikidata_name", ["River Story", MUSEUM_NAME])
+def test_museum_matched_by_its_point_takes_the_name_that_wikidata_confirms(
+    import_elements, dataset_directory, wikidata_name
+):
+    row = f"{wikidata_name},53.961,-1.081,,\n"
+    (dataset_directory / "wikidata_museums.csv").write_bytes(WIKIDATA_HEADER + row.encode())
+
+    venues = import_elements(build_element("River Story", wikidata="Q1"))
+
+    assert list(venues) == [wikidata_name]
+
+
 def test_summary_lists_conflicting_points(run_import, dataset_directory):
     write_map_objects(dataset_directory, build_element(MUSEUM_NAME, 3000))
 

@@ -6,7 +6,7 @@ from portico.core.geography import Point
 from portico.importers import map_tags, mapping_museums
 from portico.importers.clusters import Cluster
 from portico.importers.context import DatasetError
-from portico.importers.names import parse_name
+from portico.importers.names import Similarity, compare_names, parse_name, parse_names
 from portico.importers.spatial_grid import measure_distance_metres
 from portico.importers.venue_record import VenueRecord
 from portico.importers.websites import normalize_website
@@ -22,6 +22,25 @@ def require_settlement(session: Session, point: Point) -> Place:
     if place is None:
         raise DatasetError("The gazetteer has no settlement to name a venue's town after.")
     return place
+
+
+def find_present_name(museum_name: str, cluster: Cluster) -> str | None:
+    """Return OpenStreetMap's name, if `old_name` or Wikidata shows that the museum was renamed."""
+    if not cluster.objects:
+        return None
+
+    def compare_texts(text: str, *other_texts: str) -> Similarity:
+        return compare_names(parse_names(text), parse_names(*other_texts), cluster.town_words)
+
+    present_name = cluster.objects[0].name
+    similarity = compare_texts(museum_name, present_name)
+    old_names = cluster.objects[0].tags.get("old_name", "").split(";")
+    if compare_texts(museum_name, *old_names) > max(similarity, Similarity.SUBSET):
+        return present_name
+    # A different name alone can be that of the building which houses the museum.
+    item = cluster.wikidata_item
+    is_confirmed = item is not None and compare_texts(item.name, present_name) >= Similarity.EQUAL
+    return present_name if similarity == Similarity.NONE and is_confirmed else None
 
 
 def choose_spelling(museum_name: str, cluster: Cluster) -> str:
@@ -67,7 +86,8 @@ def build_cluster_record(session: Session, cluster: Cluster) -> VenueRecord:
     if cluster.museum and cluster.museum.nation:
         record = mapping_museums.build_venue_record(cluster.museum, cluster.museum.nation)
         record.source_keys = cluster.source_keys
-        record.name = choose_spelling(record.name, cluster)
+        present_name = find_present_name(record.name, cluster)
+        record.name = present_name or choose_spelling(record.name, cluster)
         record.lat, record.lng = cluster.point
         record.town = record.town or require_settlement(session, cluster.point).name
     else:
