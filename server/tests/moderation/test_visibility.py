@@ -159,3 +159,15 @@ def test_editor_still_shows_a_hidden_photo(client, moderator_client, venue, rows
     [photo] = moderator_client.get(f"/venues/{venue.id}/editor").json()["photos"]
 
     assert client.get(photo["thumbnailUrl"]).status_code == 200
+
+
+@pytest.mark.parametrize("target_type", ["event", "venue"])
+def test_editor_still_shows_the_image_of_a_hidden_event(
+    client, moderator_client, venue, rows, target_type
+):
+    post_visibility(moderator_client, "hide", target_type, rows[target_type])
+
+    [event] = moderator_client.get(f"/venues/{venue.id}/editor").json()["events"]
+
+    urls = [event["image"], event["cardImageUrl"], event["thumbnailUrl"]]
+    assert [client.get(url).status_code for url in urls] == [200, 200, 200]

@@ -44,5 +44,5 @@ def get_venue_editor(session: Session, context: Context, venue: Venue) -> Editor
         photos=build_editor_photos(context, venue, list_photos(session, venue.id)),
         features=[EditorFeature.model_validate(row) for row in session.exec(features)],
         organisers=[EditorOrganiser.model_validate(row) for row in session.exec(organisers)],
-        events=list_editor_events(session, context.media, venue.id),
+        events=list_editor_events(session, context, venue.id),
     )

@@ -3,11 +3,13 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import case
+from sqlalchemy import ColumnElement, case
 from sqlmodel import Session, col, func
 
 from portico.core.clock import get_uk_today
+from portico.core.context import Context
 from portico.core.errors import NotFoundError
+from portico.core.tables import Visibility
 from portico.events.models import Event
 from portico.events.schemas import EditorEvent, EventResponse
 from portico.events.summaries import (
@@ -17,6 +19,7 @@ from portico.events.summaries import (
     select_all_event_summaries,
 )
 from portico.media.renditions import Rendition
+from portico.media.signatures import get_signed_url
 from portico.media.store import MediaStore
 from portico.organisers.models import Organiser
 from portico.venues.models import Venue
@@ -61,15 +64,35 @@ def get_event_page(session: Session, media: MediaStore, event_id: UUID) -> Event
     return EventResponse.model_validate(row)
 
 
-def get_editor_event(session: Session, media: MediaStore, event_id: UUID) -> EditorEvent:
-    statement = select_event_details(media).where(col(Event.id) == event_id)
-    return EditorEvent.model_validate(session.connection().execute(statement).mappings().one())
+def fetch_editor_events(
+    session: Session, context: Context, *conditions: ColumnElement[bool]
+) -> list[EditorEvent]:
+    statement = (
+        select_event_details(context.media)
+        .add_columns(col(Event.image_id), col(Venue.status).label("venue_status"))
+        .where(*conditions)
+        .order_by(*CHRONOLOGICAL_ORDER)
+    )
+    events = []
+    for row in session.connection().execute(statement).mappings():
+        event, image_id = EditorEvent.model_validate(row), row["image_id"]
+        if image_id and Visibility.HIDDEN in (event.visibility, row["venue_status"]):
+            event.image = get_signed_url(context, image_id, Rendition.HERO)
+            event.card_image_url = get_signed_url(context, image_id, Rendition.CARD)
+            event.thumbnail_url = get_signed_url(context, image_id, Rendition.ROW)
+        events.append(event)
+    return events
 
 
-def list_editor_events(session: Session, media: MediaStore, venue_id: UUID) -> list[EditorEvent]:
-    statement = select_event_details(media).where(
+def get_editor_event(session: Session, context: Context, event_id: UUID) -> EditorEvent:
+    [event] = fetch_editor_events(session, context, col(Event.id) == event_id)
+    return event
+
+
+def list_editor_events(session: Session, context: Context, venue_id: UUID) -> list[EditorEvent]:
+    return fetch_editor_events(
+        session,
+        context,
         col(Event.posted_by_venue_id) == venue_id,
         col(Event.end_date) >= get_uk_today() - ENDED_EVENT_MAX_AGE,
     )
-    rows = session.connection().execute(statement.order_by(*CHRONOLOGICAL_ORDER)).mappings()
-    return [EditorEvent.model_validate(row) for row in rows]

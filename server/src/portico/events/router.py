@@ -55,15 +55,15 @@ def create_event(
 ) -> EditorEvent:
     """The same caller's retry with the same `id` is applied. Another caller's `id` gets 409."""
     service.create_event(session, context, venue=venue, user=user, body=body)
-    return details.get_editor_event(session, context.media, body.id)
+    return details.get_editor_event(session, context, body.id)
 
 
 @router.patch("/events/{event_id}")
 def update_event(
-    session: DatabaseSession, media: Media, event: EditableEvent, body: EventUpdate
+    session: DatabaseSession, context: AppContext, event: EditableEvent, body: EventUpdate
 ) -> EditorEvent:
     service.update_event(session, event=event, body=body)
-    return details.get_editor_event(session, media, event.id)
+    return details.get_editor_event(session, context, event.id)
 
 
 @router.post("/events/{event_id}/cancel")
@@ -72,18 +72,20 @@ def cancel_event(
 ) -> EditorEvent:
     """Users who saved the event get one feed item, however often this is called."""
     service.cancel_event(session, context, event=event)
-    return details.get_editor_event(session, context.media, event.id)
+    return details.get_editor_event(session, context, event.id)
 
 
 @router.post("/events/{event_id}/image")
 def upload_event_image(
-    session: DatabaseSession, media: Media, event: EditableEvent, file: UploadedFile
+    session: DatabaseSession, context: AppContext, event: EditableEvent, file: UploadedFile
 ) -> EditorEvent:
-    service.replace_event_image(session, media, event=event, file=file)
-    return details.get_editor_event(session, media, event.id)
+    service.replace_event_image(session, context.media, event=event, file=file)
+    return details.get_editor_event(session, context, event.id)
 
 
 @router.delete("/events/{event_id}/image")
-def delete_event_image(session: DatabaseSession, media: Media, event: EditableEvent) -> EditorEvent:
-    service.replace_event_image(session, media, event=event, file=None)
-    return details.get_editor_event(session, media, event.id)
+def delete_event_image(
+    session: DatabaseSession, context: AppContext, event: EditableEvent
+) -> EditorEvent:
+    service.replace_event_image(session, context.media, event=event, file=None)
+    return details.get_editor_event(session, context, event.id)
