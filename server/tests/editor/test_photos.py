@@ -71,10 +71,28 @@ def test_failed_commit_leaves_no_file(owner_client, photos_path, count_stored_im
     assert (upload_image(owner_client, photos_path).status_code, count_stored_images()) == (503, 0)
 
 
-def test_visitor_is_refused_before_the_file_is_decoded(client, session, sign_in, photos_path):
-    client.headers.update(sign_in(create_user(session)))
+def test_photo_of_5_mb_is_accepted(owner_client, photos_path):
+    content = encode_image().ljust(5 * MEBIBYTE, b"\x00")
 
-    assert upload_image(client, photos_path, b"not an image").status_code == 403
+    assert upload_image(owner_client, photos_path, content).status_code == 201
+
+
+@pytest.mark.parametrize("path", ["/venues/{venue.id}/photos", "/events/{event.id}/image"])
+@pytest.mark.parametrize(("is_signed_in", "expected"), [(False, 401), (True, 403)])
+def test_caller_is_refused_before_the_body_is_read(
+    client, session, sign_in, venue, path, is_signed_in, expected
+):
+    headers = sign_in(create_user(session)) if is_signed_in else {}
+    headers["Content-Type"] = "multipart/form-data; boundary=part"
+    chunks = iter([b"--part--"])
+
+    response = client.post(
+        path.format(venue=venue, event=create_event(session, venue)),
+        content=chunks,
+        headers=headers,
+    )
+
+    assert (response.status_code, list(chunks)) == (expected, [b"--part--"])
 
 
 def test_retry_adds_no_photo(owner_client, photos_path, count_stored_images, send_concurrently):

@@ -10,9 +10,9 @@ from portico.accounts.sessions import Principal, authenticate_token
 from portico.core.dependencies import AppContext, DatabaseSession
 from portico.core.errors import ForbiddenError, UnauthenticatedError
 
-BearerCredentials = Annotated[
-    HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
-]
+BEARER_SCHEME = HTTPBearer(auto_error=False)
+
+BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(BEARER_SCHEME)]
 
 
 def get_principal(

@@ -1,4 +1,5 @@
 from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from typing import Annotated
 
 from fastapi import Depends
@@ -23,13 +24,19 @@ async def get_media_store(context: AppContext) -> MediaStore:
     return context.media
 
 
-async def get_session(connection: HTTPConnection, context: AppContext) -> AsyncIterator[Session]:
+@asynccontextmanager
+async def acquire_session(connection: HTTPConnection, context: Context) -> AsyncIterator[Session]:
     # Requests wait for a connection here, not in a thread. Otherwise the waiting requests could
     # take every thread while those that hold the connections wait for one: a deadlock.
     async with (
         connection.app.state.connection_semaphore,
         contextmanager_in_threadpool(open_session(context.engine)) as session,
     ):
+        yield session
+
+
+async def get_session(connection: HTTPConnection, context: AppContext) -> AsyncIterator[Session]:
+    async with acquire_session(connection, context) as session:
         yield session
 
 

@@ -6,6 +6,7 @@ from fastapi import APIRouter, Query
 
 from portico.accounts.dependencies import AuthenticatedUser
 from portico.core.dependencies import AppContext, DatabaseSession, Media
+from portico.editor.uploads import UploadedFile, UploadRoute
 from portico.events import details, listings, service
 from portico.events.access import EditableEvent
 from portico.events.schemas import (
@@ -17,7 +18,6 @@ from portico.events.schemas import (
     EventSummaryList,
     EventUpdate,
 )
-from portico.media.uploads import UploadedFile
 from portico.places.schemas import RangeQuery
 from portico.venues.access import EditableVenue
 
@@ -75,12 +75,19 @@ def cancel_event(
     return details.get_editor_event(session, context, event.id)
 
 
-@router.post("/events/{event_id}/image")
 def upload_event_image(
     session: DatabaseSession, context: AppContext, event: EditableEvent, file: UploadedFile
 ) -> EditorEvent:
     service.replace_event_image(session, context.media, event=event, file=file)
     return details.get_editor_event(session, context, event.id)
+
+
+router.add_api_route(
+    "/events/{event_id}/image",
+    upload_event_image,
+    methods=["POST"],
+    route_class_override=UploadRoute,
+)
 
 
 @router.delete("/events/{event_id}/image")

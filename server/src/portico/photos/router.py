@@ -5,7 +5,7 @@ from uuid import UUID, uuid4
 from fastapi import APIRouter, Query
 
 from portico.core.dependencies import AppContext, DatabaseSession, Media
-from portico.media.uploads import UploadedFile
+from portico.editor.uploads import UploadedFile, UploadRoute
 from portico.photos import service
 from portico.photos.schemas import EditorPhoto, EditorPhotoList, PhotoOrder
 from portico.venues.access import EditableVenue
@@ -13,7 +13,6 @@ from portico.venues.access import EditableVenue
 router = APIRouter(tags=["photos"])
 
 
-@router.post("/venues/{venue_id}/photos", status_code=HTTPStatus.CREATED)
 def upload_venue_photo(
     session: DatabaseSession,
     context: AppContext,
@@ -23,6 +22,15 @@ def upload_venue_photo(
 ) -> EditorPhoto:
     """Append a photo. `id` makes a retry idempotent. A 13th photo: 409, code `limit_reached`."""
     return service.add_photo(session, context, venue=venue, photo_id=photo_id or uuid4(), file=file)
+
+
+router.add_api_route(
+    "/venues/{venue_id}/photos",
+    upload_venue_photo,
+    methods=["POST"],
+    status_code=HTTPStatus.CREATED,
+    route_class_override=UploadRoute,
+)
 
 
 @router.put("/venues/{venue_id}/photos/order")

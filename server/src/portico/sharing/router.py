@@ -1,13 +1,16 @@
-"""The pages that a shared link opens on a device without the app."""
+"""The pages that a shared link opens on a device without the app.
+
+Ids are declared as `str`: a `UUID` parameter would answer a truncated link with JSON.
+"""
 
 from http import HTTPStatus
-from uuid import UUID
 
 from fastapi import APIRouter, Response
 from fastapi.responses import HTMLResponse
 
 from portico.core.dependencies import AppContext, DatabaseSession
 from portico.core.errors import NotFoundError
+from portico.core.ids import parse_path_id
 from portico.events.details import get_event_page
 from portico.sharing import formatting, links
 from portico.sharing.covers import render_cover
@@ -18,20 +21,12 @@ from portico.web.rendering import render_page
 router = APIRouter(include_in_schema=False)
 
 
-def parse_id(text: str) -> UUID:
-    """A `UUID` path parameter would answer a truncated link with JSON."""
-    try:
-        return UUID(text)
-    except ValueError as error:
-        raise NotFoundError("path holds a malformed id") from error
-
-
 @router.api_route("/v/{venue_id}", methods=["GET", "HEAD"])
 def get_venue_share_page(
     session: DatabaseSession, context: AppContext, venue_id: str
 ) -> HTMLResponse:
     try:
-        venue = get_venue_page(session, context.media, parse_id(venue_id))
+        venue = get_venue_page(session, context.media, parse_path_id(venue_id))
     except NotFoundError:
         return render_page("not_found.html", status=HTTPStatus.NOT_FOUND, noun="venue")
     return render_page(
@@ -50,7 +45,7 @@ def get_event_share_page(
     session: DatabaseSession, context: AppContext, event_id: str
 ) -> HTMLResponse:
     try:
-        event = get_event_page(session, context.media, parse_id(event_id))
+        event = get_event_page(session, context.media, parse_path_id(event_id))
     except NotFoundError:
         return render_page("not_found.html", status=HTTPStatus.NOT_FOUND, noun="event")
     return render_page(
