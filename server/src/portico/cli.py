@@ -15,7 +15,7 @@ from portico.accounts.users import get_or_create_user
 from portico.core.database import create_database_engine, open_session
 from portico.core.errors import ConfigurationError
 from portico.core.schemas import EmailAddress
-from portico.core.settings import Settings
+from portico.core.settings import Settings, read_settings
 from portico.core.startup_checks import check_database, check_schema
 from portico.importers.context import DatasetError, ImportContext
 from portico.importers.download import create_download_client, download_dataset
@@ -42,6 +42,11 @@ def exit_on_expected_error() -> Iterator[None]:
     except (ConfigurationError, DatasetError) as error:
         typer.echo(error, err=True)
         raise typer.Exit(1) from error
+
+
+def read_settings_or_exit() -> Settings:
+    with exit_on_expected_error():
+        return read_settings()
 
 
 @contextmanager
@@ -81,7 +86,7 @@ def download_datasets(
     allow_shrink: AllowShrink = False,
 ) -> None:
     """Download the datasets from their publishers into DATASET_DIRECTORY."""
-    settings = Settings()
+    settings = read_settings_or_exit()
     publications = {publication.file_name: publication for publication in PUBLICATIONS}
     if unknown_names := set(file_names or ()) - publications.keys():
         raise typer.BadParameter(f"{sorted(unknown_names)} are not among {list(publications)}")
@@ -100,7 +105,7 @@ def download_datasets(
 @app.command()
 def import_datasets(allow_shrink: AllowShrink = False) -> None:
     """Import the venue directory and the gazetteer from DATASET_DIRECTORY."""
-    settings = Settings()
+    settings = read_settings_or_exit()
     with open_command_session(settings) as session, create_progress() as progress:
         directory = require_dataset_directory(settings)
         context = ImportContext(session, directory, progress, allow_shrink)
@@ -118,7 +123,7 @@ def grant_moderator(email: str) -> None:
         address = TypeAdapter(EmailAddress).validate_python(email.strip())
     except ValidationError as error:
         raise typer.BadParameter(f"{email!r} is not an e-mail address") from error
-    with open_command_session(Settings()) as session:
+    with open_command_session(read_settings_or_exit()) as session:
         get_or_create_user(session, email=address).is_moderator = True
         session.commit()
     typer.echo(f"{address} is a moderator.")

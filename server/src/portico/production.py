@@ -10,14 +10,13 @@ from urllib.parse import urlsplit
 
 from celery import Celery
 from fastapi import FastAPI
-from pydantic import ValidationError
 
 from portico.core.context import Context, create_context
 from portico.core.database import open_session
 from portico.core.development_mark import has_development_mark
 from portico.core.errors import ConfigurationError
-from portico.core.settings import Settings
-from portico.core.startup_checks import check_database, check_redis
+from portico.core.settings import Settings, read_settings
+from portico.core.startup_checks import check_database, check_redis, check_schema
 from portico.mail.smtp_sender import SmtpMailSender
 from portico.main import create_app
 from portico.push.live_sender import LivePushSender
@@ -26,15 +25,6 @@ from portico.worker import create_worker
 MIN_SECRET_LENGTH = 32
 MIN_SECRET_DISTINCT_CHARACTER_COUNT = 8
 LOOPBACK_HOSTS = ("localhost", "127.0.0.1", "::1")
-
-
-def read_settings() -> Settings:
-    try:
-        return Settings()
-    except ValidationError as error:
-        details = error.errors()[0]
-        variable_name = str(details["loc"][0]).upper()
-        raise ConfigurationError(f"{variable_name} is invalid: {details['msg']}.") from error
 
 
 def check_session_secret(secret: str) -> None:
@@ -63,6 +53,7 @@ def create_checked_context(settings: Settings) -> Context:
         settings, mail_sender=SmtpMailSender(settings), push_sender=LivePushSender(settings)
     )
     check_database(context.engine)
+    check_schema(context.engine)
     check_redis(context.redis)
     with open_session(context.engine) as session:
         if has_development_mark(session):

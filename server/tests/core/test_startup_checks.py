@@ -1,5 +1,3 @@
-import socket
-
 import pytest
 from redis import Redis
 from sqlalchemy import make_url
@@ -7,15 +5,15 @@ from sqlalchemy import make_url
 from dev.database import create_database_if_missing, drop_database
 from portico.core.errors import ConfigurationError
 from portico.core.startup_checks import check_redis
+from portico.production import create_production_app, create_production_worker
+from tests.support.clients import reserve_port
 from tests.support.datasets import invoke_import
 
 
 @pytest.fixture
 def closed_port():
-    """Yield a loopback port that is reserved, but refuses connections."""
-    with socket.socket() as reservation:
-        reservation.bind(("127.0.0.1", 0))
-        yield reservation.getsockname()[1]
+    with reserve_port() as port:
+        yield port
 
 
 @pytest.fixture
@@ -42,6 +40,23 @@ def test_unmigrated_database_names_the_remedy(unmigrated_database_url, tmp_path)
     [line] = result.stderr.splitlines()
     assert line.endswith("run `alembic upgrade head`.")
     assert result.exit_code == 1
+
+
+@pytest.mark.parametrize("create_entry", [create_production_app, create_production_worker])
+def test_production_refuses_an_unmigrated_database(
+    monkeypatch, unmigrated_database_url, create_entry
+):
+    monkeypatch.setenv("DATABASE_URL", unmigrated_database_url)
+    monkeypatch.setenv("SESSION_SECRET", "abcdefghijklmnopqrstuvwxyz0123456789")
+
+    with pytest.raises(SystemExit, match="run `alembic upgrade head`"):
+        create_entry()
+
+
+def test_malformed_database_url_names_the_variable(tmp_path):
+    result = invoke_import("malformed", tmp_path)
+
+    assert result.stderr.startswith("DATABASE_URL is invalid")
 
 
 def test_unset_dataset_directory_names_the_variable(settings):

@@ -1,9 +1,19 @@
 from pathlib import Path
 from typing import Annotated, Literal
 
-from pydantic import Field, IPvAnyNetwork, PositiveFloat, SecretStr, field_validator
+from pydantic import (
+    Field,
+    IPvAnyNetwork,
+    PositiveFloat,
+    PositiveInt,
+    SecretStr,
+    ValidationError,
+    field_validator,
+)
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 from sqlalchemy import make_url
+
+from portico.core.errors import ConfigurationError
 
 
 class Settings(BaseSettings):
@@ -12,7 +22,7 @@ class Settings(BaseSettings):
     model_config = SettingsConfigDict(env_ignore_empty=True)
 
     database_url: str = Field(default="postgresql:///portico", pattern=r"^postgres[\w+]*://")
-    database_pool_size: int = 10
+    database_pool_size: PositiveInt = 10
     redis_url: str = Field(default="redis://127.0.0.1:6379", pattern=r"^(rediss?|unix)://")
     public_base_url: str = "http://127.0.0.1:8000"
     media_directory: Path = Path("var/media")
@@ -52,3 +62,13 @@ class Settings(BaseSettings):
     def redis_namespace(self) -> str:
         """Prefix of every key and channel, so that several databases can share one Redis."""
         return f"portico:{make_url(self.database_url).database}"
+
+
+def read_settings() -> Settings:
+    """Report an invalid variable in one line, without its value, which can hold a password."""
+    try:
+        return Settings()
+    except ValidationError as error:
+        details = error.errors()[0]
+        variable_name = str(details["loc"][0]).upper()
+        raise ConfigurationError(f"{variable_name} is invalid: {details['msg']}.") from error

@@ -1,5 +1,5 @@
 from redis import Redis, RedisError
-from sqlalchemy import Engine, inspect, text
+from sqlalchemy import Engine, text
 from sqlalchemy.exc import OperationalError
 
 from portico.core.errors import ConfigurationError
@@ -24,9 +24,16 @@ def check_database(engine: Engine) -> None:
 
 
 def check_schema(engine: Engine) -> None:
-    if missing_names := metadata.tables.keys() - inspect(engine).get_table_names():
+    statement = text(
+        "SELECT table_name || '.' || column_name FROM information_schema.columns"
+        " WHERE table_schema = current_schema()"
+    )
+    with engine.connect() as connection:
+        stored_names = set(connection.scalars(statement))
+    expected_names = {str(column) for table in metadata.tables.values() for column in table.c}
+    if missing_names := expected_names - stored_names:
         raise ConfigurationError(
-            f"The database at DATABASE_URL has no table {min(missing_names)}:"
+            f"The database at DATABASE_URL has no column {min(missing_names)}:"
             " run `alembic upgrade head`."
         )
 
