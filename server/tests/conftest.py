@@ -12,6 +12,7 @@ from portico.accounts.sessions import create_session_token
 from portico.core.database import open_session
 from portico.places.boundary import replace_boundary
 from portico.tables import metadata
+from tests.support.redis import clear_redis_namespace
 
 # A Wednesday, when UK time equals UTC.
 DEFAULT_NOW = datetime(2027, 1, 13, 10, 0, tzinfo=UTC)
@@ -56,8 +57,7 @@ def context(app):
     with context.engine.begin() as connection:
         for table in reversed(metadata.sorted_tables):
             connection.execute(table.delete())
-    for key in context.redis.keys(f"{context.settings.redis_namespace}:*"):
-        context.redis.delete(key)
+    clear_redis_namespace(context)
 
 
 @pytest.fixture

@@ -31,6 +31,11 @@ def test_unsafe_or_malformed_url_is_refused(text):
         normalize_https_url(text)
 
 
+def test_url_that_encoding_makes_too_long_is_refused():
+    with pytest.raises(UserInputError, match="shorter"):
+        normalize_https_url("https://museum.example/" + "é" * 400)
+
+
 def test_nul_character_in_a_list_is_refused():
     class TagRequest(RequestModel):
         tags: list[str]

@@ -7,6 +7,7 @@ from sqlalchemy.exc import OperationalError
 from sqlmodel import Session
 
 from portico.venues.models import VenuePhoto
+from tests.support.events import create_event
 from tests.support.factories import create_user, insert_row
 from tests.support.images import encode_image, upload_image
 

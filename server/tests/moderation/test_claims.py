@@ -3,6 +3,7 @@ from datetime import timedelta
 
 import pytest
 
+from portico.live.channels import Channel, get_channel_name
 from tests.support.clients import get_error, send_concurrently
 from tests.support.factories import create_owner, create_user
 from tests.support.moderation import create_claim, list_items
@@ -93,15 +94,26 @@ def test_rejection_mails_the_reason_as_text(moderator_client, deliveries, claim_
     assert "No &lt;b&gt;reply&lt;/b&gt;" in email["html"]
 
 
-def test_decision_publishes_a_live_update(moderator_client, context, claimant, claim_path):
+@pytest.fixture
+def receive_update(context):
     with context.redis.pubsub() as subscription:
-        subscription.subscribe(f"{context.settings.redis_namespace}:live")
+        subscription.subscribe(get_channel_name(context.settings, Channel.UPDATE))
         subscription.get_message(timeout=5)
+        yield lambda: json.loads(subscription.get_message(timeout=5)["data"])
 
-        moderator_client.post(f"{claim_path}/approve")
 
-        update = json.loads(subscription.get_message(timeout=5)["data"])
-    assert (update["userIds"], update["topics"]) == ([str(claimant.id)], ["claim"])
+def test_decision_publishes_a_live_update(moderator_client, claimant, claim_path, receive_update):
+    moderator_client.post(f"{claim_path}/approve")
+
+    assert receive_update() == {"userIds": [str(claimant.id)], "topics": ["claim"]}
+
+
+def test_owner_removal_publishes_a_live_update(moderator_client, session, venue, receive_update):
+    owner = create_owner(session, venue)
+
+    moderator_client.delete(f"/moderation/venues/{venue.id}/owners/{owner.id}")
+
+    assert receive_update() == {"userIds": [str(owner.id)], "topics": ["claim"]}
 
 
 def test_concurrent_decisions_produce_one(moderator_client, deliveries, claim_path):

@@ -69,7 +69,11 @@ def normalize_https_url(text: str) -> str:
     has_credentials = url.username is not None or url.password is not None
     if url.scheme != "https" or has_credentials or "." not in (url.host or ""):
         raise invalid_url_error
-    return str(url) if text.endswith("/") else str(url).removesuffix("/")
+    normalized_url = str(url) if text.endswith("/") else str(url).removesuffix("/")
+    # Percent-encoding lengthens a URL, and a stored one is validated again on the next edit.
+    if len(normalized_url) > MAX_URL_LENGTH:
+        raise UserInputError("Enter a shorter web address.")
+    return normalized_url
 
 
 def convert_blank_to_none(value: object) -> object:

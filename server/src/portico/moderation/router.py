@@ -6,6 +6,8 @@ from fastapi import APIRouter
 from portico.accounts.dependencies import Moderator
 from portico.core.dependencies import AppContext, DatabaseSession
 from portico.core.tables import Visibility
+from portico.live.publisher import publish_update
+from portico.live.schemas import LiveTopic
 from portico.moderation import content, counts, owners
 from portico.moderation.schemas import ContentList, ContentTarget, ModerationCounts, OwnerList
 from portico.moderation.visibility import set_visibility
@@ -43,7 +45,8 @@ def list_venue_owners(session: DatabaseSession, _: Moderator, venue_id: UUID) ->
 
 @router.delete("/moderation/venues/{venue_id}/owners/{user_id}", status_code=HTTPStatus.NO_CONTENT)
 def remove_venue_owner(
-    session: DatabaseSession, _: Moderator, venue_id: UUID, user_id: UUID
+    session: DatabaseSession, context: AppContext, _: Moderator, venue_id: UUID, user_id: UUID
 ) -> None:
     """Succeeds also when the user is not an owner. Removing the last owner clears `verified`."""
     owners.remove_owner(session, venue_id=venue_id, user_id=user_id)
+    publish_update(context, user_ids=[user_id], topics=[LiveTopic.CLAIM])
