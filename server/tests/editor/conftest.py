@@ -1,5 +1,4 @@
 import shutil
-from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 
@@ -35,10 +34,3 @@ def count_stored_images(context):
     for path in context.media.directory.iterdir():
         shutil.rmtree(path)
     return lambda: len(list(context.media.directory.iterdir()))
-
-
-@pytest.fixture
-def send_concurrently():
-    """Return a function that calls `send(index)` in four threads, and sorts the status codes."""
-    with ThreadPoolExecutor(4) as executor:
-        yield lambda send: sorted(item.status_code for item in executor.map(send, range(4)))

@@ -3,6 +3,7 @@ from uuid import uuid4
 import pytest
 
 from portico.core.rate_limits import RateLimit
+from tests.support.clients import send_concurrently
 from tests.support.events import create_organiser
 from tests.support.factories import create_owner, create_venue
 
@@ -94,8 +95,8 @@ def test_edited_retry_is_applied(client, venue, post_event):
     assert list_upcoming_titles(client, venue) == ["Later Opening"]
 
 
-def test_concurrent_retries_create_one_event(client, venue, post_event, send_concurrently):
-    assert send_concurrently(lambda _: post_event()) == [201, 201, 201, 201]
+def test_concurrent_retries_create_one_event(client, venue, post_event):
+    assert send_concurrently(lambda: post_event(), 4) == [201, 201, 201, 201]
     assert list_upcoming_titles(client, venue) == ["Late Opening"]
 
 

@@ -2,6 +2,7 @@ from uuid import uuid4
 
 import pytest
 
+from tests.support.clients import send_concurrently
 from tests.support.events import create_event
 from tests.support.images import upload_image
 
@@ -42,11 +43,11 @@ def test_returning_the_response_changes_nothing(owner_client, event_path):
     assert owner_client.patch(event_path, json=page).json()["version"] == 1
 
 
-def test_one_of_several_concurrent_edits_is_saved(owner_client, event_path, send_concurrently):
-    def send_edit(index):
-        return owner_client.patch(event_path, json={"title": f"Edit {index}", "expectedVersion": 1})
+def test_one_of_several_concurrent_edits_is_saved(owner_client, event_path):
+    def send_edit():
+        return owner_client.patch(event_path, json={"title": uuid4().hex, "expectedVersion": 1})
 
-    assert send_concurrently(send_edit) == [200, 409, 409, 409]
+    assert send_concurrently(send_edit, 4) == [200, 409, 409, 409]
 
 
 def test_cancelled_event_stays_visible(owner_client, event_path):

@@ -2,6 +2,7 @@ from datetime import date
 
 import pytest
 
+from tests.support.clients import send_concurrently
 from tests.support.events import create_event, create_organiser
 from tests.support.factories import create_venue
 
@@ -14,9 +15,9 @@ EDITS = {"features": {"title": "Cellar Tour"}, "organisers": {"name": "Patrons"}
 
 
 @pytest.mark.parametrize("collection", BODIES)
-def test_retry_creates_no_duplicate(owner_client, venue, collection, send_concurrently):
+def test_retry_creates_no_duplicate(owner_client, venue, collection):
     send_concurrently(
-        lambda _: owner_client.post(f"/venues/{venue.id}/{collection}", json=BODIES[collection])
+        lambda: owner_client.post(f"/venues/{venue.id}/{collection}", json=BODIES[collection]), 4
     )
 
     assert len(owner_client.get(f"/venues/{venue.id}/editor").json()[collection]) == 1

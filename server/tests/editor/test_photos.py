@@ -6,10 +6,11 @@ from PIL import ExifTags, Image
 from sqlalchemy.exc import OperationalError
 from sqlmodel import Session
 
-from portico.venues.models import VenuePhoto
+from tests.support.clients import send_concurrently
 from tests.support.events import create_event
-from tests.support.factories import create_user, insert_row
+from tests.support.factories import create_user
 from tests.support.images import encode_image, upload_image
+from tests.support.moderation import create_photo
 
 MEBIBYTE = 1024 * 1024
 
@@ -17,11 +18,6 @@ MEBIBYTE = 1024 * 1024
 @pytest.fixture
 def photos_path(venue):
     return f"/venues/{venue.id}/photos"
-
-
-def create_photo(session, venue, sort_index, **overrides):
-    photo = VenuePhoto(venue_id=venue.id, image_id=uuid4(), sort_index=sort_index, **overrides)
-    return str(insert_row(session, photo).id)
 
 
 def download_image(client, url):
@@ -96,27 +92,29 @@ def test_caller_is_refused_before_the_body_is_read(
     assert (response.status_code, list(chunks)) == (expected, [b"--part--"])
 
 
-def test_retry_adds_no_photo(owner_client, photos_path, count_stored_images, send_concurrently):
+def test_retry_adds_no_photo(owner_client, photos_path, count_stored_images):
     photo_id = str(uuid4())
 
-    status_codes = send_concurrently(lambda _: upload_image(owner_client, photos_path, id=photo_id))
+    status_codes = send_concurrently(
+        lambda: upload_image(owner_client, photos_path, id=photo_id), 4
+    )
 
     assert (status_codes, count_stored_images()) == ([201, 201, 201, 201], 1)
 
 
-def test_one_concurrent_upload_becomes_the_twelfth_photo(
-    owner_client, session, venue, photos_path, send_concurrently
-):
+def test_one_concurrent_upload_becomes_the_twelfth_photo(owner_client, session, venue, photos_path):
     for index in range(11):
-        create_photo(session, venue, index)
+        create_photo(session, venue, sort_index=index)
 
-    status_codes = send_concurrently(lambda _: upload_image(owner_client, photos_path))
+    status_codes = send_concurrently(lambda: upload_image(owner_client, photos_path), 4)
 
     assert status_codes == [201, 409, 409, 409]
 
 
 def test_unlisted_photos_follow_the_reordered_ones(owner_client, session, venue, photos_path):
-    first, second, third = (create_photo(session, venue, index) for index in range(3))
+    first, second, third = (
+        str(create_photo(session, venue, sort_index=index).id) for index in range(3)
+    )
 
     owner_client.put(f"{photos_path}/order", json={"photoIds": [third]})
 
@@ -124,12 +122,17 @@ def test_unlisted_photos_follow_the_reordered_ones(owner_client, session, venue,
     assert [photo["id"] for photo in photos] == [third, first, second]
 
 
-def test_hidden_photo_is_not_the_cover(owner_client, session, venue, photos_path):
-    create_photo(session, venue, 0, status="hidden")
+def test_hidden_photo_is_not_the_cover_in_the_editor(owner_client, session, venue, photos_path):
+    create_photo(session, venue, status="hidden")
+
+    assert upload_image(owner_client, photos_path).json()["isCover"] is True
+
+
+def test_hidden_photo_is_not_the_thumbnail(owner_client, session, venue, photos_path):
+    create_photo(session, venue, status="hidden")
 
     photo = upload_image(owner_client, photos_path).json()
 
-    assert photo["isCover"] is True
     assert owner_client.get(f"/venues/{venue.id}").json()["thumbnailUrl"] == photo["thumbnailUrl"]
 
 

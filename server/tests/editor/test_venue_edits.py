@@ -3,6 +3,7 @@ from uuid import uuid4
 
 import pytest
 
+from tests.support.clients import send_concurrently
 from tests.support.events import create_event, create_organiser
 from tests.support.factories import build_daily_hours, create_venue
 from tests.support.search import search_venue_names
@@ -72,11 +73,11 @@ def test_invalid_details_get_a_field_error(owner_client, venue_path, body, expec
     assert list(owner_client.patch(venue_path, json=body).json()["fieldErrors"]) == [expected_field]
 
 
-def test_one_of_several_concurrent_edits_is_saved(owner_client, venue_path, send_concurrently):
-    def send_edit(index):
-        return owner_client.patch(venue_path, json={"name": f"Name {index}", "expectedVersion": 1})
+def test_one_of_several_concurrent_edits_is_saved(owner_client, venue_path):
+    def send_edit():
+        return owner_client.patch(venue_path, json={"name": uuid4().hex, "expectedVersion": 1})
 
-    assert send_concurrently(send_edit) == [200, 409, 409, 409]
+    assert send_concurrently(send_edit, 4) == [200, 409, 409, 409]
 
 
 @pytest.mark.parametrize(

@@ -31,9 +31,9 @@ def import_elements(run_import, dataset_directory, session):
     return import_and_fetch
 
 
-def merge_venues(session, loser, survivor):
-    session.exec(update(VenueSource).filter_by(venue_id=loser.id).values(venue_id=survivor.id))
-    session.delete(loser)
+def merge_venues(session, duplicate, survivor):
+    session.exec(update(VenueSource).filter_by(venue_id=duplicate.id).values(venue_id=survivor.id))
+    session.delete(duplicate)
     session.commit()
 
 
@@ -106,11 +106,11 @@ def test_museum_keeps_its_id_when_its_object_becomes_another_venue(import_elemen
 
 
 @pytest.mark.parametrize(
-    ("loser_name", "survivor_name"), [("Waxworks", MUSEUM_NAME), (MUSEUM_NAME, "Waxworks")]
+    ("duplicate_name", "survivor_name"), [("Waxworks", MUSEUM_NAME), (MUSEUM_NAME, "Waxworks")]
 )
-def test_merge_survives_an_import(import_elements, session, loser_name, survivor_name):
+def test_merge_survives_an_import(import_elements, session, duplicate_name, survivor_name):
     venues = import_elements(WAXWORKS)
-    merge_venues(session, venues[loser_name], venues[survivor_name])
+    merge_venues(session, venues[duplicate_name], venues[survivor_name])
 
     venues = import_elements(WAXWORKS)
 
@@ -118,7 +118,7 @@ def test_merge_survives_an_import(import_elements, session, loser_name, survivor
     assert session.exec(select(VenueHours.expression)).all() == [HOURS]
 
 
-def test_venue_added_by_hand_only_has_its_gaps_filled(import_elements, session):
+def test_import_sets_only_the_missing_values_of_a_manually_added_venue(import_elements, session):
     create_venue(session, "The Waxworks", lat=WAXWORKS["lat"], description="Wax figures.")
 
     venue = import_elements(build_element("Waxworks", 3000, fee="yes"))["The Waxworks"]

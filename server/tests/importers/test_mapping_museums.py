@@ -4,7 +4,7 @@ import pytest
 
 from portico.importers.mapping_museums import read_museums
 from portico.importers.museum_subjects import classify_subject_matter
-from portico.importers.spelling import parse_town, tidy_name
+from portico.importers.spelling import correct_name_case, parse_town
 from tests.support.datasets import format_museums
 
 CSV_VARIANTS = {
@@ -36,8 +36,8 @@ def test_spreadsheet_variant_reads_the_same(variant):
         ("On The Wing", "On The Wing"),
     ],
 )
-def test_tidy_name(name, expected):
-    assert tidy_name(name) == expected
+def test_correct_name_case(name, expected):
+    assert correct_name_case(name) == expected
 
 
 @pytest.mark.parametrize(

@@ -132,7 +132,7 @@ def test_pending_correction_applies_to_the_survivor(client, moderator_client, ve
     assert client.get(f"/venues/{venue.id}").json()["website"] == "https://new.example"
 
 
-def test_merge_settles_the_reverse_suggestion(client, moderator_client, venue, duplicate):
+def test_merge_resolves_the_reverse_suggestion(client, moderator_client, venue, duplicate):
     post_correction(client, "duplicate", venue, duplicateOfVenueId=str(duplicate.id))
 
     merge_venues(moderator_client, duplicate, venue)

@@ -67,7 +67,7 @@ def find_paths_showing(client, session, sign_in, venue, rows):
 
 
 @pytest.mark.parametrize("target_type", PATHS_BY_TARGET_TYPE)
-def test_hidden_content_leaves_every_list_page_and_feed(
+def test_hidden_content_is_absent_from_every_list_page_and_feed(
     moderator_client, rows, find_paths_showing, target_type
 ):
     post_visibility(moderator_client, "hide", target_type, rows[target_type])

@@ -17,8 +17,8 @@ class SignInRates(NamedTuple):
 PASSWORD_FAILURE_RATES = SignInRates(
     "password", per_client_and_email="10/15 minutes", per_client="200/hour", per_email="50/hour"
 )
-# The per-address windows are shorter than a link's lifetime. If strangers exhaust one, the links
-# that they requested are still valid in the user's inbox.
+# The per-address windows are shorter than a link's lifetime. If other clients exhaust one, the
+# links that they requested are still valid in the user's inbox.
 MAGIC_LINK_RATES = SignInRates(
     "link", per_client_and_email="5/10 minutes", per_client="300/hour", per_email="15/10 minutes"
 )

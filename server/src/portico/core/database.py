@@ -1,5 +1,5 @@
 from sqlalchemy import URL, Engine, create_engine, make_url
-from sqlmodel import Session
+from sqlmodel import Session, func, select
 
 CONNECT_TIMEOUT_SECONDS = 3
 
@@ -22,3 +22,8 @@ def create_database_engine(database_url: str, pool_size: int = 5) -> Engine:
 
 def open_session(engine: Engine) -> Session:
     return Session(engine, expire_on_commit=False)
+
+
+def acquire_advisory_lock(session: Session, key: str) -> None:
+    """Block other callers with the same `key` until the transaction ends."""
+    session.exec(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlmodel import Session, select
 
+from portico.core.database import acquire_advisory_lock
 from portico.core.errors import ConflictError, NotFoundError
 from portico.core.geography import Point
 from portico.corrections.models import Correction
@@ -18,7 +19,6 @@ from portico.corrections.schemas import (
     Report,
 )
 from portico.editor.fields import InvalidFieldError
-from portico.editor.writes import acquire_advisory_lock
 from portico.media.store import parse_image_id
 from portico.moderation.content import CONTENT, IS_HIDDEN
 from portico.places.boundary import require_uk_point

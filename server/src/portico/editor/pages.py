@@ -1,7 +1,7 @@
 """Builds the editor's responses, which include hidden and ended items."""
 
 from sqlalchemy import exists
-from sqlmodel import Session, col, func, select
+from sqlmodel import Session, col, select
 
 from portico.accounts.models import User
 from portico.core.clock import get_uk_today
@@ -16,7 +16,7 @@ from portico.media.store import MediaStore
 from portico.organisers.models import Organiser
 from portico.organisers.schemas import EditorOrganiser
 from portico.photos.service import build_editor_photos, list_photos
-from portico.saves.models import Save
+from portico.saves.service import count_followers
 from portico.venues.models import Venue, VenueOwner
 from portico.venues.schemas import VenueSummary
 from portico.venues.summaries import fetch_venue_summaries, select_venue_summaries
@@ -39,7 +39,7 @@ def get_venue_editor(session: Session, context: Context, venue: Venue) -> Editor
     return EditorVenue(
         **EditorVenueDetails.model_validate(venue).model_dump(),
         verified=session.exec(select(has_owner)).one(),
-        follower_count=session.exec(select(func.count()).where(Save.venue_id == venue.id)).one(),
+        follower_count=count_followers(session, venue.id),
         opening_rules=get_opening_rules(session, venue),
         photos=build_editor_photos(context, venue, list_photos(session, venue.id)),
         features=[EditorFeature.model_validate(row) for row in session.exec(features)],

@@ -9,6 +9,7 @@ from uuid import UUID
 
 from sqlmodel import Session, col, func, select
 
+from portico.core.database import acquire_advisory_lock
 from portico.core.errors import ConflictError, NotFoundError
 from portico.core.tables import Entity
 from portico.events.models import Event
@@ -22,11 +23,6 @@ VenueItem = Feature | Organiser | VenuePhoto
 EntityT = TypeVar("EntityT", bound=Entity)
 VersionedRowT = TypeVar("VersionedRowT", Venue, Event, Feature, Organiser)
 VenueItemT = TypeVar("VenueItemT", bound=VenueItem)
-
-
-def acquire_advisory_lock(session: Session, key: str) -> None:
-    """Block other callers with the same `key` until the transaction ends."""
-    session.exec(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))
 
 
 def lock_row(session: Session, row: Entity) -> None:

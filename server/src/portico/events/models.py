@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index, SmallInteger
+from sqlalchemy import CheckConstraint, Index, SmallInteger, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlmodel import Field
 
@@ -33,6 +33,7 @@ class Event(Entity, table=True):
         Index(None, "posted_by_venue_id", "end_date"),
         Index(None, "venue_id", "end_date"),
         Index(None, "organiser_id", "end_date"),
+        Index("ix_events_hidden", "id", postgresql_where=text("visibility = 'hidden'")),
     )
 
     posted_by_venue_id: UUID = Field(foreign_key="venues.id", ondelete="CASCADE")
@@ -43,7 +44,7 @@ class Event(Entity, table=True):
 
     title: str
     description: str = ""
-    image_id: UUID | None = None
+    image_id: UUID | None = Field(default=None, index=True)
     booking_url: str | None = None
 
     start_date: date

@@ -127,11 +127,7 @@ def pair_best_matches(
 ) -> Iterator[tuple[Cluster, NamedT]]:
     """Pair one-to-one: best first."""
     candidates = [
-        (
-            rank_match(cluster, similarity, metres),
-            cluster,
-            index,
-        )
+        (rank_match(cluster, similarity, metres), cluster, index)
         for cluster, index, similarity, metres in find_matches(clusters, items)
         if is_acceptable(cluster, items[index], similarity, metres)
     ]

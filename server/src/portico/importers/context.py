@@ -36,7 +36,7 @@ class ImportResult:
     skip_counts: Counter[str] = field(default_factory=Counter)
     """The number of skipped records, by reason."""
     conflicts: list[str] = field(default_factory=list)
-    """One line for each disagreement between sources, for a moderator to settle."""
+    """One line for each disagreement between sources, for a moderator to resolve."""
 
 
 def describe_validation_error(error: ValidationError) -> str:

@@ -11,7 +11,7 @@ from portico.importers.csv_records import Coordinate, CsvRecord, read_csv_record
 from portico.importers.models import Source, SourceKey
 from portico.importers.museum_subjects import classify_subject_matter
 from portico.importers.spatial_grid import is_in_uk_bounds
-from portico.importers.spelling import parse_town, tidy_name
+from portico.importers.spelling import correct_name_case, parse_town
 from portico.importers.venue_record import VenueRecord
 from portico.places.postcode_format import normalize_postcode
 from portico.places.regions import NATION_NAMES
@@ -124,7 +124,7 @@ def build_venue_record(museum: Museum, nation: Nation) -> VenueRecord:
     _, town = parse_town(museum.town)
     return VenueRecord(
         source_keys=[museum.source_key],
-        name=tidy_name(museum.name),
+        name=correct_name_case(museum.name),
         type=classification.type,
         subject=classification.subject,
         description=compose_description(museum),

@@ -1,4 +1,4 @@
-"""Where each dataset is published, and how to tell that a copy is whole."""
+"""Where each dataset is published, and how to validate a download."""
 
 import fnmatch
 from collections.abc import Callable

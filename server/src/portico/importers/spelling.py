@@ -13,7 +13,7 @@ MC_PREFIX_PATTERN = re.compile(r"(?<=\bMc)[a-z](?=[a-z]{2})")
 PROXIMITY_PATTERN = re.compile(r"^(nr\.?|near|by) ", re.I)
 
 
-def tidy_name(name: str) -> str:
+def correct_name_case(name: str) -> str:
     """Return "V&A Museum of Childhood" for "V&a Museum Of Childhood"."""
     name = CONNECTIVE_PATTERN.sub(lambda match: match.group().lower(), name)
     for pattern in (INITIALISM_PATTERN, MC_PREFIX_PATTERN):

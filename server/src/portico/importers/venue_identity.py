@@ -19,7 +19,7 @@ class Assignment:
 
     record: VenueRecord | None = None
     merged_records: list[VenueRecord] = field(default_factory=list)
-    """Those of the venues that a moderator merged into this one. They only fill gaps."""
+    """Those of the venues that a moderator merged into this one. They set only missing values."""
 
     @property
     def records(self) -> list[VenueRecord]:
@@ -29,20 +29,18 @@ class Assignment:
 def assign_by_link(
     records: list[VenueRecord], links: Links, venues: dict[UUID, Venue]
 ) -> dict[UUID, Assignment]:
-    """If a venue's sources now form several records, its museum or its namesake keeps it."""
-    claims = [
+    """If a venue's sources now form several records, prefer the museum, then the equal name."""
+
+    def rank_link(link: VenueSource, record: VenueRecord) -> tuple[bool, ...]:
+        has_other_name = record.name != venues[link.venue_id].name
+        return link.source != Source.MAPPING_MUSEUMS, link.is_merged, has_other_name
+
+    linked_records = [
         (links[key], record) for record in records for key in record.source_keys if key in links
     ]
-    claims.sort(
-        key=lambda claim: (
-            claim[0].source != Source.MAPPING_MUSEUMS,
-            claim[0].is_merged,
-            claim[1].name != venues[claim[0].venue_id].name,
-        )
-    )
     assignments: dict[UUID, Assignment] = {}
     assigned_keys: set[SourceKey] = set()
-    for link, record in claims:
+    for link, record in sorted(linked_records, key=lambda pair: rank_link(*pair)):
         if record.source_keys[0] in assigned_keys:
             continue
         assignment = assignments.setdefault(link.venue_id, Assignment())
@@ -57,7 +55,7 @@ def assign_by_link(
 
 
 def assign_by_name(records: list[VenueRecord], venues: Iterable[Venue]) -> dict[UUID, Assignment]:
-    """Recognise a venue that was added by hand, or whose object was redrawn with a new id."""
+    """Recognise a venue that a moderator added, or whose object was redrawn with a new id."""
     venue_ids = {
         Cluster.from_name(venue.name, venue.town, Point(venue.lat, venue.lng)): venue.id
         for venue in venues

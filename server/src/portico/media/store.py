@@ -42,7 +42,7 @@ class MediaStore:
         return image_id
 
     def copy_image(self, source_image_id: UUID) -> UUID:
-        """Each row owns its files, so that deleting one row's image leaves the other's."""
+        """Each row has its own files, so that deleting one row's image keeps the other's."""
         with self.delete_on_error(uuid4()) as image_id:
             shutil.copytree(self.directory / str(source_image_id), self.directory / str(image_id))
         return image_id

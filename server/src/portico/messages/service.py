@@ -12,7 +12,7 @@ from portico.feed.models import FeedItemKind
 from portico.feed.outbox import add_outbox_entry, enqueue_fan_out
 from portico.messages.models import Message
 from portico.messages.schemas import MessageCreate, MessageResponse, VenueMessageList
-from portico.saves.models import Save
+from portico.saves.service import count_followers
 from portico.venues.models import Venue
 
 DAILY_MESSAGE_LIMIT = 5
@@ -63,7 +63,7 @@ def list_venue_messages(session: Session, *, venue: Venue) -> VenueMessageList:
     )
     return VenueMessageList(
         items=[MessageResponse.model_validate(message) for message in messages],
-        follower_count=session.exec(select(func.count()).where(Save.venue_id == venue.id)).one(),
+        follower_count=count_followers(session, venue.id),
         daily_limit=DAILY_MESSAGE_LIMIT,
         remaining_count=count_remaining_messages(session, venue),
     )

@@ -9,9 +9,9 @@ from sqlmodel.sql.expression import SelectOfScalar
 
 from portico.claims.models import Claim
 from portico.core.clock import get_uk_today
+from portico.core.database import acquire_advisory_lock
 from portico.core.errors import ConflictError, NotFoundError
 from portico.corrections.models import Correction
-from portico.editor.writes import acquire_advisory_lock
 from portico.media.store import MediaStore
 from portico.venues.models import Venue
 from portico.venues.schemas import VenueSummary

@@ -71,6 +71,10 @@ def list_saved_venue_pages(
     return list_venue_pages(session, media, venue_ids)
 
 
+def count_followers(session: Session, venue_id: UUID) -> int:
+    return session.exec(select(func.count()).where(Save.venue_id == venue_id)).one()
+
+
 def resolve_target(session: Session, target: SaveTarget) -> SaveTarget:
     """A phone can still hold the id of a venue that has been merged into another."""
     if target.target_type != SaveTargetType.VENUE:

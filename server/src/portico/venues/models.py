@@ -84,7 +84,7 @@ class VenuePhoto(Entity, table=True):
     __tablename__ = "venue_photos"
 
     venue_id: UUID = Field(foreign_key="venues.id", ondelete="CASCADE", index=True)
-    image_id: UUID
+    image_id: UUID = Field(index=True)
     # The visible photo with the lowest index is the cover.
     sort_index: int
     status: Visibility = Field(default=Visibility.ACTIVE, sa_type=create_enum_type(Visibility))
