@@ -46,6 +46,8 @@ def test_rendition_has_no_metadata(owner_client, photos_path, rendition):
     [
         (lambda: b"\x00\x00\x00\x18ftypheic" + bytes(100), "invalid_image"),
         (lambda: encode_image((400, 300))[:-500], "invalid_image"),
+        (lambda: encode_image((1600, 1)), "invalid_image"),
+        (lambda: encode_image(image_format="PNG", exif=b"II*\x00\xff\xff"), "invalid_image"),
         (lambda: encode_image((5001, 5000), mode="1", image_format="PNG"), "too_many_pixels"),
         (lambda: bytes(5 * MEBIBYTE + 1), "too_large"),
         (lambda: bytes(12 * MEBIBYTE), "too_large"),

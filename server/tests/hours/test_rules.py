@@ -31,3 +31,12 @@ from tests.support.factories import build_daily_hours
 def test_invalid_rules_are_refused(rules, expected_message):
     with pytest.raises(ValidationError, match=expected_message):
         OpeningRules.model_validate({"hours": []} | rules)
+
+
+def test_invalid_season_start_is_reported_at_its_field():
+    season = {"start": "02-30", "end": "10-31", "hours": []}
+
+    with pytest.raises(ValidationError) as raised:
+        OpeningRules(hours=[], seasons=[season])
+
+    assert [error["loc"] for error in raised.value.errors()] == [("seasons", 0, "start")]

@@ -156,3 +156,12 @@ def test_long_list_is_compressed(client, session):
         post_save(client, create_venue(session))
 
     assert client.get("/saves").headers["Content-Encoding"] == "gzip"
+
+
+def test_event_with_the_id_of_a_venue_does_not_replace_it(client, session):
+    venue = create_venue(session)
+    post_save(client, venue)
+
+    post_save(client, create_event(session, venue, id=venue.id))
+
+    assert sorted(list_names(client)) == ["Test Event", "Test Museum"]

@@ -9,7 +9,7 @@ from pydantic import AfterValidator, Field, ValidationInfo, field_validator
 
 from portico.core.errors import UserInputError
 from portico.core.schemas import RequestModel, TimeOfDay
-from portico.hours.seasons import do_seasons_overlap, validate_month_day
+from portico.hours.seasons import EASTER, do_seasons_overlap, validate_month_day
 
 MonthDay = Annotated[str, Field(pattern=r"^[0-9]{2}-[0-9]{2}$"), AfterValidator(validate_month_day)]
 
@@ -80,6 +80,14 @@ class Season(RequestModel):
     """`MM-DD`, or `easter` for Good Friday."""
     end: MonthDay
     hours: Week
+
+    @field_validator("start", mode="before")
+    @classmethod
+    def validate_start(cls, start: object) -> object:
+        """Validate outside the union, which would append its members to the `fieldErrors` path."""
+        if isinstance(start, str) and start != EASTER:
+            return validate_month_day(start.strip())
+        return start
 
 
 class HoursException(DayHours):

@@ -1,3 +1,4 @@
+import struct
 from enum import StrEnum
 from typing import BinaryIO
 
@@ -7,6 +8,8 @@ from portico.core.errors import InvalidRequestError
 
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 MAX_PIXEL_COUNT = 25_000_000
+# Pillow would reduce the short edge of a much narrower image to no pixels.
+MAX_ASPECT_RATIO = 100
 
 
 class Rendition(StrEnum):
@@ -16,6 +19,15 @@ class Rendition(StrEnum):
 
 
 MAX_EDGE_PIXELS = {Rendition.HERO: 1600, Rendition.CARD: 1080, Rendition.ROW: 320}
+
+
+def validate_aspect_ratio(image: Image.Image) -> None:
+    if max(image.size) > MAX_ASPECT_RATIO * min(image.size):
+        raise InvalidRequestError(
+            f"aspect ratio exceeds {MAX_ASPECT_RATIO}, got {image.width} × {image.height} pixels",
+            code="invalid_image",
+            field_errors={"file": "This photo is too narrow. Choose another."},
+        )
 
 
 def decode_image(file: BinaryIO) -> Image.Image:
@@ -30,11 +42,12 @@ def decode_image(file: BinaryIO) -> Image.Image:
             # `Image.open` has read only the header so far.
             if source.width * source.height > MAX_PIXEL_COUNT:
                 raise too_many_pixels_error
+            validate_aspect_ratio(source)
             source.thumbnail((MAX_EDGE_PIXELS[Rendition.HERO],) * 2)
             upright_image = ImageOps.exif_transpose(source).convert("RGBA")
     except Image.DecompressionBombError as error:
         raise too_many_pixels_error from error
-    except (OSError, ValueError, SyntaxError) as error:
+    except (OSError, ValueError, SyntaxError, struct.error) as error:
         raise InvalidRequestError(
             f"file is not a complete image in one of {ACCEPTED_FORMATS}",
             code="invalid_image",

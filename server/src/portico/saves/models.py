@@ -18,7 +18,3 @@ class Save(Entity, table=True):
     user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", index=True)
     venue_id: UUID | None = Field(default=None, foreign_key="venues.id", ondelete="CASCADE")
     event_id: UUID | None = Field(default=None, foreign_key="events.id", ondelete="CASCADE")
-
-    @property
-    def target_id(self) -> UUID | None:
-        return self.venue_id or self.event_id

@@ -27,15 +27,18 @@ TargetSummary = VenueSummary | EventSummary
 def fetch_target_summaries(
     session: Session, media: MediaStore, saves: Sequence[Save]
 ) -> dict[UUID, TargetSummary]:
-    """Return the visible targets of `saves` by id."""
-    venue_ids = [save.venue_id for save in saves if save.venue_id]
-    event_ids = [save.event_id for save in saves if save.event_id]
+    """Return the visible targets by save id: a client can give an event the id of a venue."""
+    venue_save_ids = {save.venue_id: save.id for save in saves if save.venue_id}
+    event_save_ids = {save.event_id: save.id for save in saves if save.event_id}
     all_venues = select_venue_summaries(media, start_date=get_uk_today())
-    summaries: list[TargetSummary] = [
-        *fetch_venue_summaries(session, all_venues.where(col(Venue.id).in_(venue_ids))),
-        *list_event_summaries(session, media, event_ids),
-    ]
-    return {summary.id: summary for summary in summaries}
+    venues = fetch_venue_summaries(
+        session, all_venues.where(col(Venue.id).in_(list(venue_save_ids)))
+    )
+    events = list_event_summaries(session, media, list(event_save_ids))
+    return {
+        **{venue_save_ids[venue.id]: venue for venue in venues},
+        **{event_save_ids[event.id]: event for event in events},
+    }
 
 
 def build_save_response(save: Save, summary: TargetSummary) -> SaveResponse:
@@ -57,11 +60,7 @@ def list_saves(session: Session, media: MediaStore, *, user: User) -> list[SaveR
         .order_by(col(Save.created_at).desc(), col(Save.id))
     ).all()
     summaries = fetch_target_summaries(session, media, saves)
-    return [
-        build_save_response(save, summaries[save.target_id])
-        for save in saves
-        if save.target_id in summaries
-    ]
+    return [build_save_response(save, summaries[save.id]) for save in saves if save.id in summaries]
 
 
 def list_saved_venue_pages(
@@ -107,7 +106,7 @@ def create_save(
             if target.target_type == SaveTargetType.VENUE
             else Save(user_id=user.id, event_id=target.target_id)
         )
-    summary = fetch_target_summaries(session, media, [save]).get(target.target_id)
+    summary = fetch_target_summaries(session, media, [save]).get(save.id)
     if summary is None:
         raise NotFoundError(f"{target.target_type} {target.target_id} does not exist")
     session.add(save)
