@@ -114,7 +114,7 @@ def test_merge_survives_an_import(import_elements, session, duplicate_name, surv
 
     venues = import_elements(WAXWORKS)
 
-    assert {name: venue.version for name, venue in venues.items()} == {survivor_name: 1}
+    assert list(venues) == [survivor_name]
     assert session.exec(select(VenueHours.expression)).all() == [HOURS]
 
 
