@@ -88,5 +88,36 @@ test('message to followers', async ({app, page}) => {
   await app.enterText('Message', 'Open late. '.repeat(26));
   await app.enterText('Link (optional)', 'http://ouseriver.example');
   await app.pressControl('Send message');
+  await app.getText('1 follower').scrollIntoViewIfNeeded();
   await app.captureScreen('message-errors', app.getText('Some details need another look.'));
+});
+
+test('message states', async ({app, page}) => {
+  await app.openPath(`/v/${MUSEUM_ID}/message`);
+  await app.pressControl('Sign in');
+  await page.evaluate(() => {
+    const {messages} = porticoTestHooks.api.database;
+    messages.unshift(...[1, 2, 3, 4].map(id => ({...messages[0], id, isHidden: id === 1})));
+  });
+  await app.setFault('timeout', 'listVenueMessages');
+  await app.completeSignIn('owner@example.com');
+  await page.clock.fastForward(10_000);
+  await app.captureScreen('message-error', app.getControl('Try again'));
+
+  await app.setFault(null, 'listVenueMessages');
+  await app.setConnected(true);
+  await app.captureScreen('message-daily-limit', app.getText('0 of 5 daily messages left'));
+
+  await app.getText('Hidden by a moderator').scrollIntoViewIfNeeded();
+  await app.captureScreen('message-hidden', app.getText('Hidden by a moderator'));
+
+  await app.setFault('pending', 'listVenueMessages');
+  await page.evaluate(
+    path => {
+      history.pushState(null, '', path);
+      dispatchEvent(new PopStateEvent('popstate'));
+    },
+    `/v/${getDemoVenueId('Foss Bank Gallery')}/message`,
+  );
+  await app.captureScreen('message-loading', page.getByLabel('Loading').filter({visible: true}));
 });

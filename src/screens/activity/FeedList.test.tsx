@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
 import {VISITOR_EMAIL} from '../../../dev/testing/accounts';
 import {listPostTexts, postMuseumMessage, replaceFeed} from '../../../dev/testing/feed';
@@ -44,4 +44,15 @@ it('leaves no gap or duplicate when a new item shifts the pages', async () => {
 
   await screen.findByText('Post new');
   expect(listPostTexts()).toEqual(['Post new', ...ALL_POSTS]);
+});
+
+it('shows the offline banner when a refresh fails after a second page', async () => {
+  const {api, services} = await launchLongFeed();
+  await pressControl('Show older activity');
+  await screen.findByText('Post 22');
+  api.setFault('unreachable', 'listFeed');
+
+  await act(() => services.liveConnection.emitEvent({type: 'update', topics: ['feed']}));
+
+  expect(await screen.findByText('Offline – showing saved data')).toBeVisible();
 });

@@ -12,7 +12,7 @@ import {useRefreshControl} from '../../components/useRefreshControl';
 import {buildFeedRows, type FeedRow} from '../../features/feed/feedLabels';
 import type {Feed} from '../../features/feed/useFeed';
 import {useUkNow} from '../../features/time/useUkNow';
-import {SIZES, SPACING} from '../../theme/tokens';
+import {SPACING} from '../../theme/tokens';
 import {FeedListItem} from './FeedListItem';
 import {MessageOptionsSheet} from './MessageOptionsSheet';
 
@@ -44,7 +44,6 @@ export function FeedList({feed: {firstPageQuery, items, nextPage}}: {feed: Feed}
   const now = useUkNow();
   const rows = useMemo(() => buildFeedRows(items, now), [items, now]);
   const [optionsItem, setOptionsItem] = useState<FeedItemResponse | null>(null);
-  const [isAtTop, setIsAtTop] = useState(true);
   const listRef = useRef<FlashListRef<FeedRow>>(null);
   useScrollToTop(listRef);
   return (
@@ -58,9 +57,7 @@ export function FeedList({feed: {firstPageQuery, items, nextPage}}: {feed: Feed}
         onEndReached={nextPage?.hasFailed ? undefined : nextPage?.fetchPage}
         ListFooterComponent={nextPage && <NextPageFooter {...nextPage} />}
         ListFooterComponentStyle={styles.footer}
-        onScroll={({nativeEvent}) => setIsAtTop(nativeEvent.contentOffset.y < SIZES.touchTarget)}
-        // A new item comes into view at the top, and moves nothing once the user has scrolled.
-        maintainVisibleContentPosition={{disabled: isAtTop}}
+        maintainVisibleContentPosition={{disabled: true}}
         contentContainerStyle={contentStyle}
         refreshControl={refreshControl}
       />

@@ -18,8 +18,8 @@ export function MessageOptionsSheet({item, onClose}: MessageOptionsSheetProps): 
       <ListGroup>
         <ListRow
           icon="bank-outline"
-          title="Open the venue’s page"
-          subtitle={`Sent to people who saved ${item.venueName}`}
+          title={item.venueName}
+          subtitle="You got this because you saved it"
           onPress={() => {
             onClose();
             navigation.navigate('Venue', {venueId: item.venueId});

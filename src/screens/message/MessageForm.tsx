@@ -60,7 +60,7 @@ export function MessageForm({venue, messages}: MessageFormProps): ReactElement {
         <ListRow
           icon="account-heart-outline"
           title={followerCount === 0 ? 'No followers yet' : formatFollowerCount(followerCount)}
-          subtitle={`Up to ${dailyLimit} messages a day · ${remainingCount} left today`}
+          subtitle={`${remainingCount} of ${dailyLimit} daily messages left`}
         />
       </ListGroup>
       {remainingCount === 0 && <Notice message={DAILY_LIMIT_MESSAGE} />}
