@@ -57,18 +57,34 @@ def test_app_starts_with_https_or_loopback(monkeypatch, url):
         ("REDIS_URL", "redis://127.0.0.1:{port}"),
     ],
 )
-def test_invalid_variable_stops_start_up_in_one_line(monkeypatch, create_entry, name, value):
+def test_invalid_variable_stops_start_up_in_one_line(
+    monkeypatch, capsys, create_entry, name, value
+):
     with reserve_port() as port:
         monkeypatch.setenv(name, value.format(port=port))
 
-        with pytest.raises(SystemExit, match=rf"\A.*{name}.*\Z"):
+        with pytest.raises(SystemExit):
             create_entry()
+
+    [line] = capsys.readouterr().err.splitlines()
+    assert name in line
+
+
+def test_failed_start_up_has_the_status_that_stops_uvicorn(monkeypatch):
+    monkeypatch.setenv("SESSION_SECRET", "")
+
+    with pytest.raises(SystemExit) as raised:
+        create_production_app()
+
+    assert raised.value.code == 3
 
 
 @pytest.mark.usefixtures("development_mark")
-def test_development_database_stops_start_up():
-    with pytest.raises(SystemExit, match="DATABASE_URL names a development database"):
+def test_development_database_stops_start_up(capsys):
+    with pytest.raises(SystemExit):
         create_production_app()
+
+    assert "DATABASE_URL names a development database" in capsys.readouterr().err
 
 
 def test_access_log_flag_is_overridden():

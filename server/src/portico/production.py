@@ -10,6 +10,7 @@ from urllib.parse import urlsplit
 
 from celery import Celery
 from fastapi import FastAPI
+from uvicorn.config import STARTUP_FAILURE
 
 from portico.core.context import Context, create_context
 from portico.core.database import open_session
@@ -69,7 +70,9 @@ def create_context_or_exit() -> Context:
     try:
         return create_checked_context(read_settings())
     except ConfigurationError as error:
-        sys.exit(str(error))
+        print(error, file=sys.stderr)
+        # After any other status, `uvicorn --workers` restarts the process indefinitely.
+        sys.exit(STARTUP_FAILURE)
 
 
 def disable_request_logs() -> None:

@@ -44,13 +44,15 @@ def test_unmigrated_database_names_the_remedy(unmigrated_database_url, tmp_path)
 
 @pytest.mark.parametrize("create_entry", [create_production_app, create_production_worker])
 def test_production_refuses_an_unmigrated_database(
-    monkeypatch, unmigrated_database_url, create_entry
+    monkeypatch, capsys, unmigrated_database_url, create_entry
 ):
     monkeypatch.setenv("DATABASE_URL", unmigrated_database_url)
     monkeypatch.setenv("SESSION_SECRET", "abcdefghijklmnopqrstuvwxyz0123456789")
 
-    with pytest.raises(SystemExit, match="run `alembic upgrade head`"):
+    with pytest.raises(SystemExit):
         create_entry()
+
+    assert "run `alembic upgrade head`" in capsys.readouterr().err
 
 
 def test_malformed_database_url_names_the_variable(tmp_path):
