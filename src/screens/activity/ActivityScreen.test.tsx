@@ -102,3 +102,16 @@ it('removes the stored page at sign-out', async () => {
 
   expect(await dumpStorage(environment)).not.toContain('boat hall');
 });
+
+it('reports a message', async () => {
+  const {api} = await launchActivity();
+
+  await pressControl('Options for this message from Aldwark House');
+  await pressControl('Report this message');
+  await pressControl('Misleading', 'radio');
+  await pressControl('Send report');
+
+  expect(await screen.findByText(/^A moderator will look at this message/)).toBeVisible();
+  const {arg} = api.requests.find(request => request.name === 'createCorrection');
+  expect(Object.values(arg)).toMatchObject([{messageId: '0d5ef670-ef4b-4567-8f07-1fa3965b54b5'}]);
+});
