@@ -28,6 +28,6 @@ export function ProgressBar({ratio, accessibilityLabel}: ProgressBarProps): Reac
 }
 
 const useStyles = createThemedStyles(colors => ({
-  track: {alignSelf: 'stretch', borderRadius: RADII.round, backgroundColor: colors.border},
+  track: {alignSelf: 'stretch', borderRadius: RADII.round, backgroundColor: colors.track},
   fill: {height: 4, borderRadius: RADII.round, backgroundColor: colors.accentFill},
 }));

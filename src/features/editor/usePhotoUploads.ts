@@ -9,6 +9,8 @@ import {editorApi} from './editorApi';
 import {getUploadErrorMessage, MAX_PHOTO_COUNT} from './photos';
 import {pickPhotos} from './pickPhotos';
 
+const QUEUED_STATE = {progressRatio: 0, errorMessage: null};
+
 export interface PhotoUpload {
   /** Becomes the stored photo's id, so a retry creates no duplicate. */
   id: string;
@@ -32,8 +34,15 @@ export function usePhotoUploads(venue: EditorVenue): PhotoUploads {
   const {generateUuid, photoPicker} = useServices();
   const [sendVenuePhoto] = editorApi.useSendVenuePhotoMutation();
   const [uploads, setUploads] = useState<PhotoUpload[]>([]);
-  const activeUpload = uploads.find(upload => upload.errorMessage === null);
   const remainingCount = MAX_PHOTO_COUNT - venue.photos.length - uploads.length;
+
+  // A retried upload keeps its tile, but waits for the one in flight.
+  const [activeId, setActiveId] = useState<string>();
+  const pendingUploads = uploads.filter(upload => upload.errorMessage === null);
+  const activeUpload = pendingUploads.find(({id}) => id === activeId) ?? pendingUploads[0];
+  if (activeUpload?.id !== activeId) {
+    setActiveId(activeUpload?.id);
+  }
 
   // An upload is complete once the venue has its id, even if its response was lost.
   const isStored = ({id}: PhotoUpload) => venue.photos.some(photo => photo.id === id);
@@ -45,13 +54,6 @@ export function usePhotoUploads(venue: EditorVenue): PhotoUploads {
     setUploads(current =>
       current.map(upload => (upload.id === id ? {...upload, ...changes} : upload)),
     );
-  }
-
-  function enqueueUpload({id, photo}: Pick<PhotoUpload, 'id' | 'photo'>): void {
-    setUploads(current => [
-      ...current.filter(upload => upload.id !== id),
-      {id, photo, progressRatio: 0, errorMessage: null},
-    ]);
   }
 
   const startActiveUpload = useEffectEvent(() => {
@@ -68,16 +70,17 @@ export function usePhotoUploads(venue: EditorVenue): PhotoUploads {
   });
   useEffect(() => {
     startActiveUpload();
-  }, [activeUpload?.id]);
+  }, [activeId]);
 
   return {
     uploads,
     remainingCount,
     async addPhotos() {
       const photos = await dispatch(pickPhotos(remainingCount));
-      photos.forEach(photo => enqueueUpload({id: generateUuid(), photo}));
+      const newUploads = photos.map(photo => ({id: generateUuid(), photo, ...QUEUED_STATE}));
+      setUploads(current => [...current, ...newUploads]);
     },
-    retryUpload: enqueueUpload,
+    retryUpload: ({id}) => updateUpload(id, QUEUED_STATE),
     removeUpload: ({id}) => setUploads(current => current.filter(upload => upload.id !== id)),
   };
 }

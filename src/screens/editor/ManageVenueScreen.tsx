@@ -2,7 +2,6 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {Button} from '../../components/Button';
-import {FieldRow} from '../../components/form/FieldRow';
 import {ListGroup} from '../../components/ListGroup';
 import {ListRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
@@ -47,19 +46,22 @@ export function ManageVenueScreen({navigation, route}: ScreenProps<'ManageVenue'
               />
             )}
             <VenueProgressCard venue={venue} />
-            <FieldRow>
+            <View style={styles.actions}>
               <Button
                 label="New event"
                 icon="plus"
                 onPress={() => navigation.navigate('EditEvent', {venueId})}
+                style={styles.action}
               />
               <Button
                 label="Message"
                 icon="bullhorn-outline"
                 variant="secondary"
+                isDisabled={venue.status === 'hidden'}
                 onPress={() => navigation.navigate('Message', {venueId})}
+                style={styles.action}
               />
-            </FieldRow>
+            </View>
             <View style={styles.page}>
               <SeparatorLabel label="Your page" />
               <VenuePageRows venue={venue} />
@@ -90,5 +92,7 @@ export function ManageVenueScreen({navigation, route}: ScreenProps<'ManageVenue'
 
 const styles = StyleSheet.create({
   skeleton: {gap: SPACING.md, paddingHorizontal: SPACING.gutter},
+  actions: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md},
+  action: {flexGrow: 1},
   page: {marginTop: -SPACING.md},
 });

@@ -16,45 +16,30 @@ import {useAppNavigation} from '../../navigation/routes';
 export function VenuePageRows({venue}: {venue: EditorVenue}): ReactElement {
   const navigation = useAppNavigation();
   const today = useUkNow().date;
-  const params = {venueId: venue.id};
+  const rows = [
+    ['EditVenue', 'text-box-outline', 'Details', 'Description, admission, access'],
+    ['EditHours', 'clock-outline', 'Opening hours', summarizeHours(venue, today)],
+    ['ManagePhotos', 'image-multiple-outline', 'Photos', formatPhotoCount(venue.photos)],
+    ['ManageFeatures', 'image-frame', 'Tours and exhibitions', summarizeFeatures(venue, today)],
+    ['ManageEvents', 'calendar-blank-outline', 'Events', summarizeEvents(venue, today)],
+    [
+      'ManageOrganisers',
+      'account-multiple-outline',
+      'Organisers',
+      formatCount(venue.organisers.length, 'organiser'),
+    ],
+  ] as const;
   return (
     <ListGroup>
-      <ListRow
-        icon="text-box-outline"
-        title="Details"
-        subtitle="Description, admission, access"
-        onPress={() => navigation.navigate('EditVenue', params)}
-      />
-      <ListRow
-        icon="clock-outline"
-        title="Opening hours"
-        subtitle={summarizeHours(venue, today)}
-        onPress={() => navigation.navigate('EditHours', params)}
-      />
-      <ListRow
-        icon="image-multiple-outline"
-        title="Photos"
-        subtitle={formatPhotoCount(venue.photos)}
-        onPress={() => navigation.navigate('ManagePhotos', params)}
-      />
-      <ListRow
-        icon="image-frame"
-        title="Tours and exhibitions"
-        subtitle={summarizeFeatures(venue, today)}
-        onPress={() => navigation.navigate('ManageFeatures', params)}
-      />
-      <ListRow
-        icon="calendar-blank-outline"
-        title="Events"
-        subtitle={summarizeEvents(venue, today)}
-        onPress={() => navigation.navigate('ManageEvents', params)}
-      />
-      <ListRow
-        icon="account-multiple-outline"
-        title="Organisers"
-        subtitle={formatCount(venue.organisers.length, 'organiser')}
-        onPress={() => navigation.navigate('ManageOrganisers', params)}
-      />
+      {rows.map(([route, icon, title, subtitle]) => (
+        <ListRow
+          key={route}
+          icon={icon}
+          title={title}
+          subtitle={subtitle}
+          onPress={() => navigation.navigate(route, {venueId: venue.id})}
+        />
+      ))}
     </ListGroup>
   );
 }

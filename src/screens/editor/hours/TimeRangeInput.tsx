@@ -66,7 +66,7 @@ const useStyles = createThemedStyles(colors => ({
     minHeight: SIZES.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: SPACING.xxs,
     borderRadius: RADII.button,
     borderWidth: 1,
     borderColor: colors.border,

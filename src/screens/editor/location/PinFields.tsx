@@ -11,6 +11,7 @@ import {useAppDispatch} from '../../../store/hooks';
 import {PinCard} from './PinCard';
 
 interface LookupStatus extends PostcodeLookup {
+  isPending?: boolean;
   /** The pin that the lookup replaced, which may have been the more exact of the two. */
   previousPoint?: Coordinates | null;
 }
@@ -26,32 +27,37 @@ export function PinFields(): ReactElement {
   const {value: lng, onChange: setLng} = useController({control, name: 'lng'}).field;
   const [status, setStatus] = useState<LookupStatus | null>(null);
   const pendingPostcode = useRef<string | null>(null);
-  const point = lat === null || lng === null ? null : {lat, lng};
-  const previousPoint = status?.previousPoint;
+  const previousPoint = status?.previousPoint ?? null;
+  const isLookingUp = status?.isPending === true;
+  const point = lat === null || lng === null ? previousPoint : {lat, lng};
 
-  function movePin(nextPoint: Coordinates): void {
+  function movePin(nextPoint: Coordinates | null): void {
     pendingPostcode.current = null;
     setStatus(null);
-    setLng(nextPoint.lng);
-    setLat(nextPoint.lat);
+    setLng(nextPoint?.lng ?? null);
+    setLat(nextPoint?.lat ?? null);
   }
 
   async function movePinToPostcode(text: string): Promise<void> {
     const postcode = normalizePostcode(text);
-    pendingPostcode.current = postcode;
     if (postcode === null) {
-      setStatus(null);
+      movePin(point);
       return;
     }
-    setStatus({tone: 'neutral', message: `Looking up ${postcode}…`});
+    // The form has no point during the lookup, so it cannot save a new postcode with the old pin.
+    movePin(null);
+    pendingPostcode.current = postcode;
+    setStatus({
+      tone: 'neutral',
+      message: `Looking up ${postcode}…`,
+      isPending: true,
+      previousPoint: point,
+    });
     const lookup = await dispatch(lookUpPostcode(postcode));
-    if (pendingPostcode.current !== postcode) {
-      return;
+    if (pendingPostcode.current === postcode) {
+      movePin(lookup.place ?? point);
+      setStatus({...lookup, previousPoint: lookup.place && point});
     }
-    if (lookup.place) {
-      movePin(lookup.place);
-    }
-    setStatus({...lookup, previousPoint: lookup.place && point});
   }
 
   return (
@@ -69,13 +75,17 @@ export function PinFields(): ReactElement {
           tone={status.tone}
           message={status.message}
           action={
-            previousPoint
+            previousPoint && !isLookingUp
               ? {label: 'Put it back', onPress: () => movePin(previousPoint)}
               : undefined
           }
         />
       )}
-      <FieldFrame label="On the map" errorMessage={fieldState.error?.message}>
+      <FieldFrame
+        label="On the map"
+        errorMessage={
+          fieldState.error && (isLookingUp ? 'Wait for the pin to move.' : fieldState.error.message)
+        }>
         <PinCard point={point} onChange={movePin} />
       </FieldFrame>
     </>

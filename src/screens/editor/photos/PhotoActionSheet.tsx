@@ -1,6 +1,8 @@
 import type {ReactElement} from 'react';
 
 import type {EditorPhoto, EditorVenue} from '../../../api/generated';
+import {Card} from '../../../components/Card';
+import {CoverImage} from '../../../components/CoverImage';
 import {editorApi} from '../../../features/editor/editorApi';
 import {HIDDEN_LABEL} from '../../../features/editor/labels';
 import {movePhoto} from '../../../features/editor/photos';
@@ -58,7 +60,10 @@ export function PhotoActionSheet({venue, photo, onClose}: PhotoActionSheetProps)
           successMessage: 'Photo removed',
           onPress: () => deletePhoto({venueId, photoId: photo.id}).unwrap(),
         },
-      ]}
-    />
+      ]}>
+      <Card>
+        <CoverImage isWide id={venueId} subject={venue.subject} url={photo.url} height={160} />
+      </Card>
+    </ActionSheet>
   );
 }

@@ -1,4 +1,4 @@
-import {type ReactElement, useState, useTransition} from 'react';
+import {type ReactElement, type ReactNode, useState, useTransition} from 'react';
 import {ActivityIndicator} from 'react-native';
 
 import {getErrorMessage} from '../../../api/apiError';
@@ -28,10 +28,12 @@ export interface ActionSheetProps {
   /** False omits an action that does not apply. */
   actions: (SheetAction | false)[];
   onClose: () => void;
+  /** A preview of the item that the actions apply to. */
+  children?: ReactNode;
 }
 
 /** The confirmation replaces the list, since iOS cannot present a modal while it dismisses one. */
-export function ActionSheet({title, actions, onClose}: ActionSheetProps): ReactElement {
+export function ActionSheet({title, actions, onClose, children}: ActionSheetProps): ReactElement {
   const dispatch = useAppDispatch();
   const {colors} = useTheme();
   const [selectedAction, setSelectedAction] = useState<SheetAction | null>(null);
@@ -64,6 +66,7 @@ export function ActionSheet({title, actions, onClose}: ActionSheetProps): ReactE
 
   return (
     <Sheet isVisible title={selectedAction?.confirmation?.title ?? title} onClose={onClose}>
+      {children}
       {errorMessage !== null && <Notice tone="danger" message={errorMessage} />}
       {selectedAction?.confirmation ? (
         <>

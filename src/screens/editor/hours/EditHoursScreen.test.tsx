@@ -1,0 +1,69 @@
+import {screen} from '@testing-library/react-native';
+
+import {launchEditor, pickDateTime} from '../../../../dev/testing/editor';
+import {pressControl} from '../../../../dev/testing/launchApp';
+
+const TIME_ORDER_MESSAGE = 'Closing time must be after opening time.';
+
+async function openHours() {
+  const environment = await launchEditor();
+  await pressControl(/^Opening hours/);
+  return environment;
+}
+
+it('copies a midnight close to every open day as 24:00', async () => {
+  const {venue} = await openHours();
+
+  await pressControl('Open on Monday', 'switch');
+  await pickDateTime('Friday closing time', '00:00');
+  await pressControl('Copy Friday to all open days');
+  await pressControl('Save hours');
+
+  await screen.findByText('Tue – Sun');
+  expect(venue.openingRules.hours.map(({close}) => close)).toEqual(Array(6).fill('24:00'));
+});
+
+it('returns to the segment that has an error', async () => {
+  await openHours();
+  await pickDateTime('Thursday closing time', '09:00');
+  await pressControl('Seasons', 'tab');
+
+  await pressControl('Save hours');
+
+  expect(await screen.findByText(TIME_ORDER_MESSAGE)).toBeOnTheScreen();
+});
+
+it('saves the edits of all three segments together', async () => {
+  const {venue} = await openHours();
+
+  await pressControl(/^Bank holidays/);
+  await pressControl('Usual hours', 'radio');
+  await pressControl('Seasons', 'tab');
+  await pressControl('Add a season');
+  await pressControl('Starts at Easter', 'switch');
+  await pressControl('Special dates', 'tab');
+  await pressControl('Add a special date');
+  await pickDateTime('End date', '2027-01-20');
+  await pressControl('Weekly', 'tab');
+  await pressControl('Save hours');
+
+  await screen.findByText('Every day · 1 season · 1 special date');
+  expect(venue.openingRules).toMatchObject({
+    bankHolidays: null,
+    seasons: [{start: 'easter', end: '10-31'}],
+    exceptions: [{date: '2027-01-14', endDate: '2027-01-20', closed: true, open: null}],
+  });
+});
+
+it('does not conflict with the user’s own save while the refetch is pending', async () => {
+  const {api} = await openHours();
+  api.setFault('pending', 'getVenueEditor');
+  await pressControl('Open on Monday', 'switch');
+  await pressControl('Save hours');
+
+  await pressControl('Opening hours, Tue – Sun');
+  await pressControl('Open on Tuesday', 'switch');
+  await pressControl('Save hours');
+
+  expect(await screen.findByText('Wed – Sun')).toBeOnTheScreen();
+});
