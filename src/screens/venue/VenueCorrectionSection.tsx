@@ -22,7 +22,7 @@ export function VenueCorrectionSection({venue}: {venue: VenueResponse}): ReactEl
         <ListRow
           icon="shield-check-outline"
           title="Moderate venue"
-          subtitle="Owners, events, photos and messages"
+          subtitle="Its owners and content"
           onPress={() => navigation.navigate('VenueModeration', {venueId: venue.id})}
         />
       )}
