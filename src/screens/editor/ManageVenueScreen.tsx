@@ -76,8 +76,8 @@ export function ManageVenueScreen({navigation, route}: ScreenProps<'ManageVenue'
               )}
               {isModerator && (
                 <ListRow
-                  icon="shield-outline"
-                  title="Moderate this venue"
+                  icon="shield-check-outline"
+                  title="Moderate venue"
                   subtitle="Owners and hidden content"
                   onPress={() => navigation.navigate('VenueModeration', {venueId})}
                 />
