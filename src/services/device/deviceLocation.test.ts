@@ -1,5 +1,5 @@
 import Geolocation from '@react-native-community/geolocation';
-import {AppState} from 'react-native';
+import {AppState, PermissionsAndroid, Platform} from 'react-native';
 
 import {deviceLocation} from './deviceLocation';
 
@@ -17,6 +17,7 @@ function failNextRequest(code) {
 }
 
 beforeEach(() => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
   AppState.currentState = 'active';
 });
 
@@ -49,5 +50,19 @@ it.each([
 
   expect(Geolocation.setRNConfiguration).toHaveBeenLastCalledWith(
     expect.objectContaining({skipPermissionRequests}),
+  );
+});
+
+it.each([
+  ['skips the prompt on Android with', true],
+  ['prompts on Android without', false],
+])('%s permission for approximate location', async (_behavior, isGranted) => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(isGranted);
+
+  await deviceLocation.getCurrentLocation();
+
+  expect(Geolocation.setRNConfiguration).toHaveBeenLastCalledWith(
+    expect.objectContaining({skipPermissionRequests: isGranted}),
   );
 });

@@ -1,5 +1,5 @@
 import Geolocation from '@react-native-community/geolocation';
-import {AppState} from 'react-native';
+import {AppState, PermissionsAndroid, Platform} from 'react-native';
 
 import type {LocationResult, LocationService} from '../location';
 
@@ -33,7 +33,15 @@ function requestPosition({canPrompt}: {canPrompt: boolean}): Promise<LocationRes
   );
 }
 
+async function hasAndroidPermission(): Promise<boolean> {
+  return (
+    Platform.OS === 'android' &&
+    PermissionsAndroid.check('android.permission.ACCESS_COARSE_LOCATION')
+  );
+}
+
 export const deviceLocation: LocationService = {
-  getCurrentLocation: () => requestPosition({canPrompt: true}),
+  // On Android, the library would prompt again a user who has granted only approximate location.
+  getCurrentLocation: async () => requestPosition({canPrompt: !(await hasAndroidPermission())}),
   getLocationIfPermitted: () => requestPosition({canPrompt: false}),
 };
