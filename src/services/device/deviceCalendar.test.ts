@@ -58,3 +58,10 @@ it('rejects when no calendar app is installed', async () => {
 
   await expect(deviceCalendar.presentEntryForm(ENTRY)).rejects.toThrow('No activity found');
 });
+
+it('resolves when the form is cancelled', async () => {
+  setPlatform('ios', '17.0');
+  createEventInCalendarAsync.mockResolvedValueOnce({action: 'canceled', id: null});
+
+  await expect(deviceCalendar.presentEntryForm(ENTRY)).resolves.toBeUndefined();
+});

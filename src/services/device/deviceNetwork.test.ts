@@ -15,6 +15,14 @@ it('tests reachability against the API', () => {
   );
 });
 
+it('times out the reachability request after 10 seconds', () => {
+  createDeviceNetwork('https://portico.test');
+
+  expect(configure).toHaveBeenLastCalledWith(
+    expect.objectContaining({reachabilityRequestTimeout: 10_000}),
+  );
+});
+
 it.each([
   [{isConnected: true, isInternetReachable: true}, true],
   [{isConnected: null, isInternetReachable: null}, true],

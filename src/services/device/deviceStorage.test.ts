@@ -1,3 +1,5 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import {createDeviceStorage} from './deviceStorage';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -11,4 +13,10 @@ it('lists only the keys of its own namespace', async () => {
   await storage.setItem('area', 'York');
 
   expect(await storage.getAllKeys()).toEqual(['area']);
+});
+
+it('rejects when a write fails', async () => {
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('Disk is full'));
+
+  await expect(createDeviceStorage('app').setItem('area', 'York')).rejects.toThrow('Disk is full');
 });

@@ -1,4 +1,4 @@
-import {getGenericPassword, resetGenericPassword} from 'react-native-keychain';
+import {getGenericPassword, resetGenericPassword, setGenericPassword} from 'react-native-keychain';
 
 import {createFakeStorage} from '../../../dev/fakes/fakeStorage';
 import {createDeviceTokenStore} from './deviceTokenStore';
@@ -10,8 +10,9 @@ jest.mock('react-native-keychain', () => ({
   STORAGE_TYPE: {},
   getGenericPassword: jest.fn(async ({service}) => mockKeychain.get(service) ?? false),
   resetGenericPassword: jest.fn(async ({service}) => mockKeychain.delete(service)),
-  setGenericPassword: async (_username, password, {service}) =>
+  setGenericPassword: jest.fn(async (_username, password, {service}) =>
     mockKeychain.set(service, {password}),
+  ),
 }));
 
 let storage;
@@ -50,4 +51,12 @@ it('stays signed out when the keychain entry cannot be deleted', async () => {
   await tokenStore.clearToken();
 
   expect(await tokenStore.getToken()).toBeNull();
+});
+
+it('rejects when the keychain cannot be written', async () => {
+  setGenericPassword.mockRejectedValueOnce(new Error('Keychain unavailable'));
+
+  await expect(createDeviceTokenStore(storage).setToken('new-token')).rejects.toThrow(
+    'Keychain unavailable',
+  );
 });

@@ -5,7 +5,7 @@ import type {DateTimePickerProps} from '../../dateTimePicker';
 import {buildPickerOptions, formatPickerValue} from './pickerValues';
 
 /** Uses the imperative API, because the library's component resets its dialog when a callback changes. */
-export function AndroidDateTimePicker(props: DateTimePickerProps) {
+export function AndroidDateTimePicker(props: DateTimePickerProps): null {
   const [options] = useState(() => buildPickerOptions(props));
   const confirmDate = useEffectEvent((date: Date) =>
     props.onConfirm(formatPickerValue(date, options.mode)),

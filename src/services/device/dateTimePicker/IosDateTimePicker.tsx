@@ -1,12 +1,12 @@
 import NativeDateTimePicker from '@react-native-community/datetimepicker';
-import {useState} from 'react';
+import {type ReactElement, useState} from 'react';
 import {Modal, PlatformColor, Pressable, StyleSheet, Text, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import type {DateTimePickerProps} from '../../dateTimePicker';
 import {buildPickerOptions, formatPickerValue} from './pickerValues';
 
-function ToolbarButton({label, onPress}: {label: string; onPress: () => void}) {
+function ToolbarButton({label, onPress}: {label: string; onPress: () => void}): ReactElement {
   return (
     <Pressable
       role="button"
@@ -18,7 +18,7 @@ function ToolbarButton({label, onPress}: {label: string; onPress: () => void}) {
 }
 
 /** The iOS picker is an inline view, so this supplies its sheet, in system colours. */
-export function IosDateTimePicker(props: DateTimePickerProps) {
+export function IosDateTimePicker(props: DateTimePickerProps): ReactElement {
   const {mode, title, onConfirm, onCancel} = props;
   const options = buildPickerOptions(props);
   const [selectedDate, setSelectedDate] = useState(options.value);

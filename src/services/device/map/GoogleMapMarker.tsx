@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {type ReactElement, useEffect, useState} from 'react';
 import {View} from 'react-native';
 import {Marker} from 'react-native-maps';
 
@@ -7,7 +7,7 @@ import type {MapMarker} from '../../map';
 const CENTER_ANCHOR = {x: 0.5, y: 0.5};
 const TRACKING_DURATION_MS = 500;
 
-export function GoogleMapMarker({marker}: {marker: MapMarker}) {
+export function GoogleMapMarker({marker}: {marker: MapMarker}): ReactElement {
   // A tracked marker is rasterised on every frame, and one that is never tracked can stay blank.
   const [isTracking, setIsTracking] = useState(true);
   useEffect(() => {

@@ -1,4 +1,4 @@
-import {useImperativeHandle, useRef, useState} from 'react';
+import {type ReactElement, useImperativeHandle, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import NativeMapView, {PROVIDER_GOOGLE, type Region} from 'react-native-maps';
 import {useReducedMotion} from 'react-native-reanimated';
@@ -30,7 +30,7 @@ export function GoogleMapView({
   onRegionChangeComplete,
   onPress,
   onTilesLoaded,
-}: MapViewProps) {
+}: MapViewProps): ReactElement {
   const nativeMap = useRef<NativeMapView>(null);
   const [isReady, setIsReady] = useState(false);
   const animationDuration = useReducedMotion() ? 0 : ANIMATION_DURATION_MS;

@@ -1,10 +1,11 @@
+import type {ReactElement} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
 
 import type {MapViewProps} from '../../map';
 import {MAP_COLORS} from '../../mapColors';
 
 /** For a build without a maps key, where mounting a Google map would crash the app. */
-export function UnavailableMapView({colorScheme, style}: MapViewProps) {
+export function UnavailableMapView({colorScheme, style}: MapViewProps): ReactElement {
   const colors = MAP_COLORS[colorScheme];
   return (
     <View style={[styles.container, {backgroundColor: colors.land}, style]}>
