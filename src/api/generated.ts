@@ -1,6 +1,72 @@
 import { baseApi as api } from "./baseApi";
 const injectedRtkApi = api.injectEndpoints({
   endpoints: (build) => ({
+    searchVenues: build.query<SearchVenuesApiResponse, SearchVenuesApiArg>({
+      query: (queryArg) => ({
+        url: `/venues`,
+        params: {
+          lat: queryArg.lat,
+          lng: queryArg.lng,
+          miles: queryArg.miles,
+          q: queryArg.q,
+          type: queryArg["type"],
+          subject: queryArg.subject,
+          open: queryArg.open,
+          openDate: queryArg.openDate,
+          freeAdmission: queryArg.freeAdmission,
+          stepFree: queryArg.stepFree,
+          sort: queryArg.sort,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    createVenue: build.mutation<CreateVenueApiResponse, CreateVenueApiArg>({
+      query: (queryArg) => ({
+        url: `/venues`,
+        method: "POST",
+        body: queryArg.venueCreate,
+      }),
+    }),
+    suggestVenues: build.query<SuggestVenuesApiResponse, SuggestVenuesApiArg>({
+      query: (queryArg) => ({
+        url: `/venues/suggestions`,
+        params: {
+          q: queryArg.q,
+        },
+      }),
+    }),
+    getVenue: build.query<GetVenueApiResponse, GetVenueApiArg>({
+      query: (queryArg) => ({
+        url: `/venues/${encodeURIComponent(String(queryArg.venueId))}`,
+      }),
+    }),
+    updateVenue: build.mutation<UpdateVenueApiResponse, UpdateVenueApiArg>({
+      query: (queryArg) => ({
+        url: `/venues/${encodeURIComponent(String(queryArg.venueId))}`,
+        method: "PATCH",
+        body: queryArg.venueUpdate,
+      }),
+    }),
+    searchPlaces: build.query<SearchPlacesApiResponse, SearchPlacesApiArg>({
+      query: (queryArg) => ({
+        url: `/places`,
+        params: {
+          q: queryArg.q,
+        },
+      }),
+    }),
+    getNearestPlace: build.query<
+      GetNearestPlaceApiResponse,
+      GetNearestPlaceApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/places/nearest`,
+        params: {
+          lat: queryArg.lat,
+          lng: queryArg.lng,
+        },
+      }),
+    }),
     requestMagicLink: build.mutation<
       RequestMagicLinkApiResponse,
       RequestMagicLinkApiArg
@@ -149,50 +215,12 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: () => ({ url: `/me/venues` }),
     }),
-    createVenue: build.mutation<CreateVenueApiResponse, CreateVenueApiArg>({
-      query: (queryArg) => ({
-        url: `/venues`,
-        method: "POST",
-        body: queryArg.venueCreate,
-      }),
-    }),
-    searchVenues: build.query<SearchVenuesApiResponse, SearchVenuesApiArg>({
-      query: (queryArg) => ({
-        url: `/venues`,
-        params: {
-          lat: queryArg.lat,
-          lng: queryArg.lng,
-          miles: queryArg.miles,
-          q: queryArg.q,
-          type: queryArg["type"],
-          subject: queryArg.subject,
-          open: queryArg.open,
-          openDate: queryArg.openDate,
-          freeAdmission: queryArg.freeAdmission,
-          stepFree: queryArg.stepFree,
-          sort: queryArg.sort,
-          limit: queryArg.limit,
-        },
-      }),
-    }),
     getVenueEditor: build.query<
       GetVenueEditorApiResponse,
       GetVenueEditorApiArg
     >({
       query: (queryArg) => ({
         url: `/venues/${encodeURIComponent(String(queryArg.venueId))}/editor`,
-      }),
-    }),
-    updateVenue: build.mutation<UpdateVenueApiResponse, UpdateVenueApiArg>({
-      query: (queryArg) => ({
-        url: `/venues/${encodeURIComponent(String(queryArg.venueId))}`,
-        method: "PATCH",
-        body: queryArg.venueUpdate,
-      }),
-    }),
-    getVenue: build.query<GetVenueApiResponse, GetVenueApiArg>({
-      query: (queryArg) => ({
-        url: `/venues/${encodeURIComponent(String(queryArg.venueId))}`,
       }),
     }),
     updateVenueHours: build.mutation<
@@ -489,26 +517,6 @@ const injectedRtkApi = api.injectEndpoints({
         method: "DELETE",
       }),
     }),
-    searchPlaces: build.query<SearchPlacesApiResponse, SearchPlacesApiArg>({
-      query: (queryArg) => ({
-        url: `/places`,
-        params: {
-          q: queryArg.q,
-        },
-      }),
-    }),
-    getNearestPlace: build.query<
-      GetNearestPlaceApiResponse,
-      GetNearestPlaceApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/places/nearest`,
-        params: {
-          lat: queryArg.lat,
-          lng: queryArg.lng,
-        },
-      }),
-    }),
     registerPushToken: build.mutation<
       RegisterPushTokenApiResponse,
       RegisterPushTokenApiArg
@@ -551,18 +559,60 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: () => ({ url: `/saves/venue-pages` }),
     }),
-    suggestVenues: build.query<SuggestVenuesApiResponse, SuggestVenuesApiArg>({
-      query: (queryArg) => ({
-        url: `/venues/suggestions`,
-        params: {
-          q: queryArg.q,
-        },
-      }),
-    }),
   }),
   overrideExisting: false,
 });
 export { injectedRtkApi as generatedApi };
+export type SearchVenuesApiResponse =
+  /** status 200 Successful Response */ VenueSearchResponse;
+export type SearchVenuesApiArg = {
+  lat: number;
+  lng: number;
+  miles?: number;
+  /** Keeps the venues whose name contains every word. */
+  q?: string;
+  type?: VenueType[];
+  subject?: Subject[];
+  open?: OpenFilter;
+  /** Keeps the venues that open on this date, within the next year. */
+  openDate?: string | null;
+  freeAdmission?: boolean;
+  stepFree?: boolean;
+  sort?: VenueSort;
+  limit?: number;
+};
+export type CreateVenueApiResponse =
+  /** status 201 Successful Response */ EditorVenue;
+export type CreateVenueApiArg = {
+  venueCreate: VenueCreate;
+};
+export type SuggestVenuesApiResponse =
+  /** status 200 Successful Response */ VenueSummaryList;
+export type SuggestVenuesApiArg = {
+  q: string;
+};
+export type GetVenueApiResponse =
+  /** status 200 Successful Response */ VenueResponse;
+export type GetVenueApiArg = {
+  venueId: string;
+};
+export type UpdateVenueApiResponse =
+  /** status 200 Successful Response */ EditorVenue;
+export type UpdateVenueApiArg = {
+  venueId: string;
+  venueUpdate: VenueUpdate;
+};
+export type SearchPlacesApiResponse =
+  /** status 200 Successful Response */ PlaceSearchResponse;
+export type SearchPlacesApiArg = {
+  q: string;
+};
+export type GetNearestPlaceApiResponse =
+  /** status 200 Successful Response */ PlaceResponse;
+export type GetNearestPlaceApiArg = {
+  lat: number;
+  lng: number;
+};
 export type RequestMagicLinkApiResponse =
   /** status 202 Successful Response */ MagicLinkReceipt;
 export type RequestMagicLinkApiArg = {
@@ -653,43 +703,9 @@ export type DismissCorrectionApiArg = {
 export type ListOwnedVenuesApiResponse =
   /** status 200 Successful Response */ VenueSummaryList;
 export type ListOwnedVenuesApiArg = void;
-export type CreateVenueApiResponse =
-  /** status 201 Successful Response */ EditorVenue;
-export type CreateVenueApiArg = {
-  venueCreate: VenueCreate;
-};
-export type SearchVenuesApiResponse =
-  /** status 200 Successful Response */ VenueSearchResponse;
-export type SearchVenuesApiArg = {
-  lat: number;
-  lng: number;
-  miles?: number;
-  /** Keeps the venues whose name contains every word. */
-  q?: string;
-  type?: VenueType[];
-  subject?: Subject[];
-  open?: OpenFilter;
-  /** Keeps the venues that open on this date, within the next year. */
-  openDate?: string | null;
-  freeAdmission?: boolean;
-  stepFree?: boolean;
-  sort?: VenueSort;
-  limit?: number;
-};
 export type GetVenueEditorApiResponse =
   /** status 200 Successful Response */ EditorVenue;
 export type GetVenueEditorApiArg = {
-  venueId: string;
-};
-export type UpdateVenueApiResponse =
-  /** status 200 Successful Response */ EditorVenue;
-export type UpdateVenueApiArg = {
-  venueId: string;
-  venueUpdate: VenueUpdate;
-};
-export type GetVenueApiResponse =
-  /** status 200 Successful Response */ VenueResponse;
-export type GetVenueApiArg = {
   venueId: string;
 };
 export type UpdateVenueHoursApiResponse =
@@ -870,17 +886,6 @@ export type DeleteVenuePhotoApiArg = {
   photoId: string;
   venueId: string;
 };
-export type SearchPlacesApiResponse =
-  /** status 200 Successful Response */ PlaceSearchResponse;
-export type SearchPlacesApiArg = {
-  q: string;
-};
-export type GetNearestPlaceApiResponse =
-  /** status 200 Successful Response */ PlaceResponse;
-export type GetNearestPlaceApiArg = {
-  lat: number;
-  lng: number;
-};
 export type RegisterPushTokenApiResponse = unknown;
 export type RegisterPushTokenApiArg = {
   pushTokenCreate: PushTokenCreate;
@@ -903,13 +908,63 @@ export type DeleteSaveApiArg = {
 export type ListSavedVenuePagesApiResponse =
   /** status 200 Successful Response */ VenuePageList;
 export type ListSavedVenuePagesApiArg = void;
-export type SuggestVenuesApiResponse =
-  /** status 200 Successful Response */ VenueSummaryList;
-export type SuggestVenuesApiArg = {
-  q: string;
+export type VenueType = "museum" | "gallery" | "historicHouse" | "other";
+export type Subject =
+  | "archaeology"
+  | "art"
+  | "belief"
+  | "buildings"
+  | "general"
+  | "houses"
+  | "industry"
+  | "leisure"
+  | "localHistory"
+  | "maritime"
+  | "military"
+  | "nature"
+  | "people"
+  | "railways"
+  | "ruralLife"
+  | "science"
+  | "transport";
+export type Admission = "free" | "paid" | "unknown";
+export type OpeningIntervalResponse = {
+  date: string;
+  open: string;
+  close: string;
 };
-export type MagicLinkReceipt = {
-  expiresInMinutes: number;
+export type VenueSummary = {
+  id: string;
+  name: string;
+  type: VenueType;
+  subject: Subject;
+  town: string;
+  lat: number;
+  lng: number;
+  /** From the searched point, to one decimal. Null outside a search. */
+  distanceMiles: number | null;
+  verified: boolean;
+  /** By annual visits: 0 ordinary, 1 large, 2 huge. */
+  prominence: number;
+  isShop: boolean;
+  admission: Admission;
+  thumbnailUrl: string | null;
+  cardImageUrl: string | null;
+  hasOpeningHours: boolean;
+  /** Today, or the search's `openDate`. */
+  intervalsStartDate: string;
+  /** Covers `intervalsStartDate` and the next six days. */
+  openingIntervals: OpeningIntervalResponse[];
+  /** The first interval after `intervalsStartDate`. */
+  nextOpening: OpeningIntervalResponse | null;
+  isClosedForSeason: boolean;
+};
+export type VenueSearchResponse = {
+  items: VenueSummary[];
+  /** The number of matches before `limit`. */
+  totalCount: number;
+  /** The venues with no recorded hours that match every filter but `open` and `openDate`. */
+  unknownHoursCount: number;
 };
 export type ErrorResponse = {
   code: string;
@@ -919,6 +974,277 @@ export type ErrorResponse = {
   fieldErrors: {
     [key: string]: string;
   };
+};
+export type OpenFilter = "any" | "now" | "later";
+export type VenueSort = "distance" | "name";
+export type Availability = "yes" | "no" | "unknown";
+export type Visibility = "active" | "hidden";
+export type OpeningHours = {
+  /** 0 is Monday. */
+  weekday: number;
+  closedAllDay?: boolean;
+  open?: string | null;
+  close?: string | null;
+};
+export type Season = {
+  name?: string;
+  /** `MM-DD`, or `easter` for Good Friday. */
+  start: string | "easter";
+  end: string;
+  hours: OpeningHours[];
+};
+export type DayHours = {
+  closed: boolean;
+  open?: string | null;
+  close?: string | null;
+};
+export type HoursException = {
+  closed: boolean;
+  open?: string | null;
+  close?: string | null;
+  date: string;
+  /** The last day of a range, included. Null for a single day. */
+  endDate?: string | null;
+};
+export type OpeningRules = {
+  hours: OpeningHours[];
+  seasons?: Season[];
+  /** Null keeps the usual hours on bank holidays. */
+  bankHolidays?: DayHours | null;
+  /** Where several cover a date, the shortest applies. */
+  exceptions?: HoursException[];
+  /** Minutes before closing. */
+  lastEntryMinutes?: number | null;
+};
+export type EditorPhoto = {
+  id: string;
+  url: string;
+  thumbnailUrl: string;
+  visibility: Visibility;
+  /** True for the first photo that is not hidden. */
+  isCover: boolean;
+};
+export type FeatureKind = "tour" | "exhibition";
+export type EditorFeature = {
+  id: string;
+  venueId: string;
+  kind: FeatureKind;
+  title: string;
+  description: string;
+  startDate: string | null;
+  endDate: string | null;
+  visibility: Visibility;
+  version: number;
+};
+export type EditorOrganiser = {
+  id: string;
+  name: string;
+  about: string;
+  website: string | null;
+  version: number;
+};
+export type EventStatus = "scheduled" | "cancelled";
+export type EditorEvent = {
+  id: string;
+  title: string;
+  thumbnailUrl: string | null;
+  cardImageUrl: string | null;
+  startDate: string;
+  endDate: string;
+  /** 0 is Monday. Null is every day of the range. */
+  weekdays: number[] | null;
+  dailyStart: string | null;
+  dailyEnd: string | null;
+  status: EventStatus;
+  /** Null for an event held elsewhere. */
+  venueId: string | null;
+  postedByVenueId: string;
+  /** The venue's name, or where an event held elsewhere is. */
+  locationText: string;
+  /** The posting venue's, for cover art. */
+  subject: Subject;
+  lat: number;
+  lng: number;
+  createdAt: string;
+  description: string;
+  /** The URL of the largest rendition. */
+  image: string | null;
+  bookingUrl: string | null;
+  organiserId: string;
+  visibility: Visibility;
+  version: number;
+};
+export type EditorVenue = {
+  id: string;
+  name: string;
+  type: VenueType;
+  subject: Subject;
+  description: string;
+  website: string | null;
+  address: string;
+  town: string;
+  postcode: string;
+  lat: number;
+  lng: number;
+  admission: Admission;
+  priceNote: string | null;
+  stepFree: Availability;
+  accessibleToilet: Availability;
+  hearingLoop: Availability;
+  blueBadgeParking: Availability;
+  status: Visibility;
+  /** Covers the details and the hours. */
+  version: number;
+  verified: boolean;
+  /** The users who have saved the venue. */
+  followerCount: number;
+  /** Null until an owner or a moderator has entered hours. */
+  openingRules: OpeningRules | null;
+  photos: EditorPhoto[];
+  features: EditorFeature[];
+  organisers: EditorOrganiser[];
+  /** By start date. Includes those that ended in the last 90 days. */
+  events: EditorEvent[];
+};
+export type VenueCreate = {
+  id: string;
+  name: string;
+  type: VenueType;
+  subject?: Subject;
+  description?: string;
+  website?: string | null;
+  address?: string;
+  town: string;
+  postcode?: string;
+  lat: number;
+  lng: number;
+  admission?: Admission;
+  priceNote?: string | null;
+  stepFree?: Availability;
+  accessibleToilet?: Availability;
+  hearingLoop?: Availability;
+  blueBadgeParking?: Availability;
+};
+export type VenueSummaryList = {
+  items: VenueSummary[];
+};
+export type HoursSource = "owner" | "moderator" | "openStreetMap";
+export type HoursDetails = {
+  source: HoursSource;
+  updatedAt: string;
+  note: string | null;
+  lastEntryMinutes: number | null;
+};
+export type EventSummary = {
+  id: string;
+  title: string;
+  thumbnailUrl: string | null;
+  cardImageUrl: string | null;
+  startDate: string;
+  endDate: string;
+  /** 0 is Monday. Null is every day of the range. */
+  weekdays: number[] | null;
+  dailyStart: string | null;
+  dailyEnd: string | null;
+  status: EventStatus;
+  /** Null for an event held elsewhere. */
+  venueId: string | null;
+  postedByVenueId: string;
+  /** The venue's name, or where an event held elsewhere is. */
+  locationText: string;
+  /** The posting venue's, for cover art. */
+  subject: Subject;
+  lat: number;
+  lng: number;
+  createdAt: string;
+};
+export type FeatureResponse = {
+  id: string;
+  venueId: string;
+  kind: FeatureKind;
+  title: string;
+  description: string;
+  startDate: string | null;
+  endDate: string | null;
+};
+export type VenueResponse = {
+  id: string;
+  name: string;
+  type: VenueType;
+  subject: Subject;
+  town: string;
+  lat: number;
+  lng: number;
+  /** From the searched point, to one decimal. Null outside a search. */
+  distanceMiles: number | null;
+  verified: boolean;
+  /** By annual visits: 0 ordinary, 1 large, 2 huge. */
+  prominence: number;
+  isShop: boolean;
+  admission: Admission;
+  thumbnailUrl: string | null;
+  cardImageUrl: string | null;
+  hasOpeningHours: boolean;
+  /** Today, or the search's `openDate`. */
+  intervalsStartDate: string;
+  /** Covers `intervalsStartDate` and the next six days. */
+  openingIntervals: OpeningIntervalResponse[];
+  /** The first interval after `intervalsStartDate`. */
+  nextOpening: OpeningIntervalResponse | null;
+  isClosedForSeason: boolean;
+  description: string;
+  address: string;
+  postcode: string;
+  website: string | null;
+  photos: string[];
+  priceNote: string | null;
+  stepFree: Availability;
+  accessibleToilet: Availability;
+  hearingLoop: Availability;
+  blueBadgeParking: Availability;
+  hoursDetails: HoursDetails | null;
+  /** The first 20 current and upcoming events held at the venue, by start date. */
+  upcomingEvents: EventSummary[];
+  /** Tours and exhibitions that have not ended. Empty unless the venue is verified. */
+  features: FeatureResponse[];
+  updatedAt: string;
+};
+export type VenueUpdate = {
+  /** The `version` that the form loaded. If it is stale: 409, code `version_conflict`. */
+  expectedVersion?: number | null;
+  name?: string | null;
+  type?: VenueType | null;
+  subject?: Subject | null;
+  description?: string | null;
+  website?: string | null;
+  address?: string | null;
+  town?: string | null;
+  postcode?: string | null;
+  /** Sent together with `lng`. */
+  lat?: number | null;
+  lng?: number | null;
+  admission?: Admission | null;
+  priceNote?: string | null;
+  stepFree?: Availability | null;
+  accessibleToilet?: Availability | null;
+  hearingLoop?: Availability | null;
+  blueBadgeParking?: Availability | null;
+};
+export type PlaceKind = "place" | "postcode" | "district";
+export type PlaceResponse = {
+  label: string;
+  region: string;
+  kind: PlaceKind;
+  lat: number;
+  lng: number;
+};
+export type PlaceSearchResponse = {
+  items: PlaceResponse[];
+  /** The text names a place outside the UK. */
+  outsideUk: boolean;
+};
+export type MagicLinkReceipt = {
+  expiresInMinutes: number;
 };
 export type MagicLinkRequest = {
   email: string;
@@ -995,57 +1321,6 @@ export type ClaimCreate = {
   phone?: string;
   note?: string;
 };
-export type VenueType = "museum" | "gallery" | "historicHouse" | "other";
-export type Subject =
-  | "archaeology"
-  | "art"
-  | "belief"
-  | "buildings"
-  | "general"
-  | "houses"
-  | "industry"
-  | "leisure"
-  | "localHistory"
-  | "maritime"
-  | "military"
-  | "nature"
-  | "people"
-  | "railways"
-  | "ruralLife"
-  | "science"
-  | "transport";
-export type Admission = "free" | "paid" | "unknown";
-export type OpeningIntervalResponse = {
-  date: string;
-  open: string;
-  close: string;
-};
-export type VenueSummary = {
-  id: string;
-  name: string;
-  type: VenueType;
-  subject: Subject;
-  town: string;
-  lat: number;
-  lng: number;
-  /** From the searched point, to one decimal. Null outside a search. */
-  distanceMiles: number | null;
-  verified: boolean;
-  /** By annual visits: 0 ordinary, 1 large, 2 huge. */
-  prominence: number;
-  isShop: boolean;
-  admission: Admission;
-  thumbnailUrl: string | null;
-  cardImageUrl: string | null;
-  hasOpeningHours: boolean;
-  /** Today, or the search's `openDate`. */
-  intervalsStartDate: string;
-  /** Covers `intervalsStartDate` and the next six days. */
-  openingIntervals: OpeningIntervalResponse[];
-  /** The first interval after `intervalsStartDate`. */
-  nextOpening: OpeningIntervalResponse | null;
-  isClosedForSeason: boolean;
-};
 export type OwnerResponse = {
   userId: string;
   email: string;
@@ -1107,43 +1382,6 @@ export type EventReport = {
   text?: string;
   kind: "eventReport";
   eventId: string;
-};
-export type OpeningHours = {
-  /** 0 is Monday. */
-  weekday: number;
-  closedAllDay?: boolean;
-  open?: string | null;
-  close?: string | null;
-};
-export type Season = {
-  name?: string;
-  /** `MM-DD`, or `easter` for Good Friday. */
-  start: string | "easter";
-  end: string;
-  hours: OpeningHours[];
-};
-export type DayHours = {
-  closed: boolean;
-  open?: string | null;
-  close?: string | null;
-};
-export type HoursException = {
-  closed: boolean;
-  open?: string | null;
-  close?: string | null;
-  date: string;
-  /** The last day of a range, included. Null for a single day. */
-  endDate?: string | null;
-};
-export type OpeningRules = {
-  hours: OpeningHours[];
-  seasons?: Season[];
-  /** Null keeps the usual hours on bank holidays. */
-  bankHolidays?: DayHours | null;
-  /** Where several cover a date, the shortest applies. */
-  exceptions?: HoursException[];
-  /** Minutes before closing. */
-  lastEntryMinutes?: number | null;
 };
 export type HoursCorrection = {
   /** Generated by the client, so that a retry creates no duplicate. */
@@ -1342,231 +1580,6 @@ export type PendingCorrectionList = {
 export type AppliedCorrection = {
   /** The venue that was corrected or added, or that remains after a merge. */
   venueId: string;
-};
-export type VenueSummaryList = {
-  items: VenueSummary[];
-};
-export type Availability = "yes" | "no" | "unknown";
-export type Visibility = "active" | "hidden";
-export type EditorPhoto = {
-  id: string;
-  url: string;
-  thumbnailUrl: string;
-  visibility: Visibility;
-  /** True for the first photo that is not hidden. */
-  isCover: boolean;
-};
-export type FeatureKind = "tour" | "exhibition";
-export type EditorFeature = {
-  id: string;
-  venueId: string;
-  kind: FeatureKind;
-  title: string;
-  description: string;
-  startDate: string | null;
-  endDate: string | null;
-  visibility: Visibility;
-  version: number;
-};
-export type EditorOrganiser = {
-  id: string;
-  name: string;
-  about: string;
-  website: string | null;
-  version: number;
-};
-export type EventStatus = "scheduled" | "cancelled";
-export type EditorEvent = {
-  id: string;
-  title: string;
-  thumbnailUrl: string | null;
-  cardImageUrl: string | null;
-  startDate: string;
-  endDate: string;
-  /** 0 is Monday. Null is every day of the range. */
-  weekdays: number[] | null;
-  dailyStart: string | null;
-  dailyEnd: string | null;
-  status: EventStatus;
-  /** Null for an event held elsewhere. */
-  venueId: string | null;
-  postedByVenueId: string;
-  /** The venue's name, or where an event held elsewhere is. */
-  locationText: string;
-  /** The posting venue's, for cover art. */
-  subject: Subject;
-  lat: number;
-  lng: number;
-  createdAt: string;
-  description: string;
-  /** The URL of the largest rendition. */
-  image: string | null;
-  bookingUrl: string | null;
-  organiserId: string;
-  visibility: Visibility;
-  version: number;
-};
-export type EditorVenue = {
-  id: string;
-  name: string;
-  type: VenueType;
-  subject: Subject;
-  description: string;
-  website: string | null;
-  address: string;
-  town: string;
-  postcode: string;
-  lat: number;
-  lng: number;
-  admission: Admission;
-  priceNote: string | null;
-  stepFree: Availability;
-  accessibleToilet: Availability;
-  hearingLoop: Availability;
-  blueBadgeParking: Availability;
-  status: Visibility;
-  /** Covers the details and the hours. */
-  version: number;
-  verified: boolean;
-  /** The users who have saved the venue. */
-  followerCount: number;
-  /** Null until an owner or a moderator has entered hours. */
-  openingRules: OpeningRules | null;
-  photos: EditorPhoto[];
-  features: EditorFeature[];
-  organisers: EditorOrganiser[];
-  /** By start date. Includes those that ended in the last 90 days. */
-  events: EditorEvent[];
-};
-export type VenueCreate = {
-  id: string;
-  name: string;
-  type: VenueType;
-  subject?: Subject;
-  description?: string;
-  website?: string | null;
-  address?: string;
-  town: string;
-  postcode?: string;
-  lat: number;
-  lng: number;
-  admission?: Admission;
-  priceNote?: string | null;
-  stepFree?: Availability;
-  accessibleToilet?: Availability;
-  hearingLoop?: Availability;
-  blueBadgeParking?: Availability;
-};
-export type VenueSearchResponse = {
-  items: VenueSummary[];
-  /** The number of matches before `limit`. */
-  totalCount: number;
-  /** The venues with no recorded hours that match every filter but `open` and `openDate`. */
-  unknownHoursCount: number;
-};
-export type OpenFilter = "any" | "now" | "later";
-export type VenueSort = "distance" | "name";
-export type VenueUpdate = {
-  /** The `version` that the form loaded. If it is stale: 409, code `version_conflict`. */
-  expectedVersion?: number | null;
-  name?: string | null;
-  type?: VenueType | null;
-  subject?: Subject | null;
-  description?: string | null;
-  website?: string | null;
-  address?: string | null;
-  town?: string | null;
-  postcode?: string | null;
-  /** Sent together with `lng`. */
-  lat?: number | null;
-  lng?: number | null;
-  admission?: Admission | null;
-  priceNote?: string | null;
-  stepFree?: Availability | null;
-  accessibleToilet?: Availability | null;
-  hearingLoop?: Availability | null;
-  blueBadgeParking?: Availability | null;
-};
-export type HoursSource = "owner" | "moderator" | "openStreetMap";
-export type HoursDetails = {
-  source: HoursSource;
-  updatedAt: string;
-  note: string | null;
-  lastEntryMinutes: number | null;
-};
-export type EventSummary = {
-  id: string;
-  title: string;
-  thumbnailUrl: string | null;
-  cardImageUrl: string | null;
-  startDate: string;
-  endDate: string;
-  /** 0 is Monday. Null is every day of the range. */
-  weekdays: number[] | null;
-  dailyStart: string | null;
-  dailyEnd: string | null;
-  status: EventStatus;
-  /** Null for an event held elsewhere. */
-  venueId: string | null;
-  postedByVenueId: string;
-  /** The venue's name, or where an event held elsewhere is. */
-  locationText: string;
-  /** The posting venue's, for cover art. */
-  subject: Subject;
-  lat: number;
-  lng: number;
-  createdAt: string;
-};
-export type FeatureResponse = {
-  id: string;
-  venueId: string;
-  kind: FeatureKind;
-  title: string;
-  description: string;
-  startDate: string | null;
-  endDate: string | null;
-};
-export type VenueResponse = {
-  id: string;
-  name: string;
-  type: VenueType;
-  subject: Subject;
-  town: string;
-  lat: number;
-  lng: number;
-  /** From the searched point, to one decimal. Null outside a search. */
-  distanceMiles: number | null;
-  verified: boolean;
-  /** By annual visits: 0 ordinary, 1 large, 2 huge. */
-  prominence: number;
-  isShop: boolean;
-  admission: Admission;
-  thumbnailUrl: string | null;
-  cardImageUrl: string | null;
-  hasOpeningHours: boolean;
-  /** Today, or the search's `openDate`. */
-  intervalsStartDate: string;
-  /** Covers `intervalsStartDate` and the next six days. */
-  openingIntervals: OpeningIntervalResponse[];
-  /** The first interval after `intervalsStartDate`. */
-  nextOpening: OpeningIntervalResponse | null;
-  isClosedForSeason: boolean;
-  description: string;
-  address: string;
-  postcode: string;
-  website: string | null;
-  photos: string[];
-  priceNote: string | null;
-  stepFree: Availability;
-  accessibleToilet: Availability;
-  hearingLoop: Availability;
-  blueBadgeParking: Availability;
-  hoursDetails: HoursDetails | null;
-  /** The first 20 current and upcoming events held at the venue, by start date. */
-  upcomingEvents: EventSummary[];
-  /** Tours and exhibitions that have not ended. Empty unless the venue is verified. */
-  features: FeatureResponse[];
-  updatedAt: string;
 };
 export type VenueHoursUpdate = {
   /** The `version` that the form loaded. If it is stale: 409, code `version_conflict`. */
@@ -1838,19 +1851,6 @@ export type EditorPhotoList = {
 export type PhotoOrder = {
   /** These come first. Any other photo, such as a colleague's new one, follows in its order. */
   photoIds: string[];
-};
-export type PlaceKind = "place" | "postcode" | "district";
-export type PlaceResponse = {
-  label: string;
-  region: string;
-  kind: PlaceKind;
-  lat: number;
-  lng: number;
-};
-export type PlaceSearchResponse = {
-  items: PlaceResponse[];
-  /** The text names a place outside the UK. */
-  outsideUk: boolean;
 };
 export type PushTokenCreate = {
   token: string;

@@ -22,6 +22,9 @@ from portico.venues.router import router as venues_router
 from portico.web.router import router as web_router
 
 ROUTERS = (
+    # A request is matched against each router in turn, so those of the search come first.
+    venues_router,
+    places_router,
     accounts_router,
     areas_router,
     claims_router,
@@ -38,10 +41,8 @@ ROUTERS = (
     moderation_router,
     organisers_router,
     photos_router,
-    places_router,
     push_router,
     saves_router,
     sharing_router,
-    venues_router,
     web_router,
 )

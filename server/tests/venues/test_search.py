@@ -123,4 +123,4 @@ def test_search_output_equals_the_declared_response_model(client, session):
 def test_search_is_one_statement(client, context, session):
     create_venue(session, rules={"hours": build_daily_hours("10:00-17:00")})
 
-    assert count_queries(context.engine, lambda: search_venues(client, open="now")) == 1
+    assert count_queries(context.search_pool.engine, lambda: search_venues(client, open="now")) == 1

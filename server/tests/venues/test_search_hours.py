@@ -1,5 +1,6 @@
 import pytest
 
+from portico.hours.service import refresh_all_opening_intervals
 from tests.support.factories import build_daily_hours, create_venue
 from tests.support.search import search_venue_names, search_venues
 
@@ -81,3 +82,22 @@ def test_open_date_starts_the_intervals_on_that_date(client, session):
     summary = search_venues(client, openDate="2028-01-13").json()["items"][0]
 
     assert summary["intervalsStartDate"] == summary["openingIntervals"][0]["date"] == "2028-01-13"
+
+
+def test_summary_before_the_nightly_refresh_equals_the_one_after_it(client, session, clock):
+    create_venue(session, rules={"hours": build_daily_hours("10:00-13:00", "14:00-17:00")})
+    clock.move_to("2027-01-14T00:00:00Z")
+    response_before_refresh = search_venues(client).json()
+
+    refresh_all_opening_intervals(session)
+
+    assert search_venues(client).json() == response_before_refresh
+
+
+def test_limit_counts_only_the_open_venues(client, session):
+    create_venue(session, "Closed", rules={"hours": build_daily_hours("14:00-17:00")})
+    for distance_miles, name in enumerate(("Near", "Far"), start=1):
+        rules = {"hours": build_daily_hours("09:00-17:00")}
+        create_venue(session, name, distance_miles=distance_miles, rules=rules)
+
+    assert search_venue_names(client, open="now", limit=1) == ["Near"]

@@ -8,6 +8,7 @@ from sqlalchemy import Engine
 
 from portico.core.database import create_database_engine
 from portico.core.rate_limits import RateLimiter
+from portico.core.search_pool import SearchPool
 from portico.core.settings import Settings
 from portico.core.task_queue import create_task_queue
 from portico.mail.sender import MailSender
@@ -23,6 +24,7 @@ class Context:
 
     settings: Settings
     engine: Engine
+    search_pool: SearchPool
     redis: Redis
     task_queue: Celery
     rate_limiter: RateLimiter
@@ -48,6 +50,7 @@ def create_context(
     return Context(
         settings=settings,
         engine=create_database_engine(settings.database_url, settings.database_pool_size),
+        search_pool=SearchPool(settings.database_url),
         redis=redis,
         task_queue=create_task_queue(settings),
         rate_limiter=RateLimiter(settings, redis),

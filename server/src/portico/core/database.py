@@ -2,21 +2,24 @@ from sqlalchemy import URL, Engine, create_engine, make_url
 from sqlmodel import Session, func, select
 
 CONNECT_TIMEOUT_SECONDS = 3
+CONNECT_ARGUMENTS = {
+    "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+    # PostGIS's cost estimates trigger JIT compilation, which takes longer than the queries.
+    "options": "-c jit=off",
+}
 
 
 def parse_database_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-def create_database_engine(database_url: str, pool_size: int = 5) -> Engine:
+def create_database_engine(database_url: str, pool_size: int = 5, **overrides: object) -> Engine:
     return create_engine(
         parse_database_url(database_url),
         pool_size=pool_size,
-        pool_pre_ping=True,
         # Parameters hold coordinates, search text and addresses, which must not reach the logs.
         hide_parameters=True,
-        # PostGIS's cost estimates trigger JIT compilation, which takes longer than the queries.
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c jit=off"},
+        **{"pool_pre_ping": True, "connect_args": CONNECT_ARGUMENTS} | overrides,
     )
 
 

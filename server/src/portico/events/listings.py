@@ -5,18 +5,17 @@ from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import ColumnElement, or_, select, union_all
 from sqlalchemy.orm import aliased
 from sqlmodel import Session, col, func
 
-from portico.core.clock import get_utc_now
+from portico.core.clock import get_uk_today, get_utc_now
 from portico.core.errors import NotFoundError
 from portico.core.geography import is_within_miles
 from portico.events.models import Event
 from portico.events.schemas import AreaEventList, AreaEventsQuery, EventSummary
 from portico.events.summaries import (
     CHRONOLOGICAL_ORDER,
-    EventStatement,
     fetch_event_summaries,
     select_event_summaries,
 )
@@ -33,17 +32,16 @@ MAX_UPCOMING_EVENT_COUNT = 20
 MAX_ORGANISER_EVENT_COUNT = 50
 
 
-def select_events_in_range(media: MediaStore, query: RangeQuery) -> EventStatement:
+def build_range_conditions(query: RangeQuery) -> list[ColumnElement[bool]]:
+    """Return one condition for the events held at a venue, and one for those held elsewhere."""
     venue = aliased(Venue)
     venue_ids = select(col(venue.id)).where(
         is_within_miles(venue.location, query.point, query.miles)
     )
-    return select_event_summaries(media).where(
-        or_(
-            col(Event.venue_id).in_(venue_ids),
-            is_within_miles(Event.location, query.point, query.miles),
-        )
-    )
+    return [
+        col(Event.venue_id).in_(venue_ids),
+        is_within_miles(Event.location, query.point, query.miles),
+    ]
 
 
 def list_latest_events(
@@ -51,7 +49,8 @@ def list_latest_events(
 ) -> list[EventSummary]:
     require_uk_point(session, query.point)
     statement = (
-        select_events_in_range(media, query)
+        select_event_summaries(media)
+        .where(or_(*build_range_conditions(query)))
         .where(col(Event.created_at) >= get_utc_now() - LATEST_EVENT_MAX_AGE)
         .order_by(col(Event.created_at).desc(), col(Event.id))
         .limit(MAX_LATEST_EVENT_COUNT)
@@ -61,8 +60,12 @@ def list_latest_events(
 
 def list_area_events(session: Session, media: MediaStore, query: AreaEventsQuery) -> AreaEventList:
     require_uk_point(session, query.point)
+    current_ids = select(col(Event.id)).where(col(Event.end_date) >= get_uk_today())
+    # With OR, PostgreSQL reads every current event in the UK.
+    event_ids = union_all(*map(current_ids.where, build_range_conditions(query)))
     statement = (
-        select_events_in_range(media, query)
+        select_event_summaries(media)
+        .where(col(Event.id).in_(event_ids))
         .add_columns(func.count().over().label("total_count"))
         .order_by(*CHRONOLOGICAL_ORDER)
         .limit(query.limit)

@@ -4,6 +4,7 @@ Every expression here needs `Event` joined to `Venue` on `IS_POSTING_VENUE`.
 """
 
 from collections.abc import Sequence
+from datetime import date
 from typing import Any
 from uuid import UUID
 
@@ -29,12 +30,12 @@ CHRONOLOGICAL_ORDER = (
 )
 
 
-def is_event_visible() -> ColumnElement[bool]:
+def is_event_visible(today: date | None = None) -> ColumnElement[bool]:
     """A cancelled event stays visible until its end date."""
     return and_(
         col(Event.visibility) == Visibility.ACTIVE,
         col(Venue.status) == Visibility.ACTIVE,
-        col(Event.end_date) >= get_uk_today(),
+        col(Event.end_date) >= (today or get_uk_today()),
     )
 
 

@@ -1,8 +1,15 @@
+"""Reads a user's feed.
+
+The statements are built once a day, because building one takes longer than executing it.
+"""
+
 from collections.abc import Sequence
+from datetime import date
+from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, case, or_, select, tuple_
+from sqlalchemy import Select, bindparam, case, or_, select, tuple_
 from sqlmodel import Session, col, func, update
 
 from portico.accounts.models import User
@@ -26,7 +33,7 @@ PAGE_SIZE = 20
 FeedStatement = Select[*tuple[Any, ...]]
 
 
-def select_visible_items(user: User) -> FeedStatement:
+def select_visible_items(today: date) -> FeedStatement:
     # Clients choose the ids, so an event and a message can have the same one.
     is_message = col(FeedItem.kind) == FeedItemKind.MESSAGE
     return (
@@ -35,27 +42,28 @@ def select_visible_items(user: User) -> FeedStatement:
         .outerjoin(Event, ~is_message & (col(Event.id) == FeedItem.ref_id))
         .outerjoin(Message, is_message & (col(Message.id) == FeedItem.ref_id))
         .where(
-            col(FeedItem.user_id) == user.id,
+            col(FeedItem.user_id) == bindparam("user_id"),
             col(Venue.status) == Visibility.ACTIVE,
-            or_(col(Message.visibility) == Visibility.ACTIVE, is_event_visible()),
+            or_(col(Message.visibility) == Visibility.ACTIVE, is_event_visible(today)),
         )
     )
 
 
-def select_page(media: MediaStore, user: User, cursor: str | None) -> FeedStatement:
+@lru_cache(maxsize=2)
+def select_page(media: MediaStore, today: date, *, has_cursor: bool) -> FeedStatement:
     """Select the columns of `FeedItemResponse`, for one page and the item after it."""
     message = func.json_build_object("text", Message.text, "link", Message.link)
     items = (
-        select_visible_items(user)
+        select_visible_items(today)
         .add_columns(case((col(Message.id).is_not(None), message)).label("message"))
         .order_by(col(FeedItem.created_at).desc(), col(FeedItem.id).desc())
         .limit(PAGE_SIZE + 1)
     )
-    if cursor is not None:
+    if has_cursor:
         sort_key = tuple_(col(FeedItem.created_at), col(FeedItem.id))
-        items = items.where(sort_key < decode_cursor(cursor))
+        items = items.where(sort_key < tuple_(bindparam("cursor_time"), bindparam("cursor_id")))
     page = items.subquery()
-    venues = select_venue_summaries(media, start_date=get_uk_today()).subquery()
+    venues = select_venue_summaries(media, start_date=today).subquery()
     events = select_all_event_summaries(media).subquery()
     event = select(func.to_json(events.table_valued())).where(
         events.c.id == page.c.ref_id, page.c.kind != FeedItemKind.MESSAGE
@@ -73,14 +81,22 @@ def select_page(media: MediaStore, user: User, cursor: str | None) -> FeedStatem
     )
 
 
+@lru_cache(maxsize=1)
+def select_unread_count(today: date) -> Select[int]:
+    return select_visible_items(today).where(~col(FeedItem.read)).with_only_columns(func.count())
+
+
 def count_unread_items(session: Session, *, user: User) -> int:
-    items = select_visible_items(user).where(~col(FeedItem.read)).subquery()
-    return session.connection().execute(select(func.count()).select_from(items)).scalar_one()
+    statement = select_unread_count(get_uk_today())
+    return session.connection().execute(statement, {"user_id": user.id}).scalar_one()
 
 
 def list_feed(session: Session, media: MediaStore, *, user: User, cursor: str | None) -> FeedPage:
-    rows = session.connection().execute(select_page(media, user, cursor)).mappings().all()
-    items = [FeedItemResponse.model_validate(row) for row in rows[:PAGE_SIZE]]
+    statement = select_page(media, get_uk_today(), has_cursor=cursor is not None)
+    cursor_time, cursor_id = decode_cursor(cursor) if cursor else (None, None)
+    parameters = {"user_id": user.id, "cursor_time": cursor_time, "cursor_id": cursor_id}
+    rows = session.connection().execute(statement, parameters).all()
+    items = [FeedItemResponse.model_validate(row._asdict()) for row in rows[:PAGE_SIZE]]
     has_next_page = len(rows) > PAGE_SIZE
     return FeedPage(
         items=items,

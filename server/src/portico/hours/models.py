@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Text
+from sqlalchemy import JSON, CheckConstraint, Text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field, SQLModel
 
@@ -37,6 +37,10 @@ class VenueHours(SQLModel, table=True):
     # Set by `refresh_opening_intervals`.
     is_known: bool = False
     is_closed_for_season: bool = False
+    # A venue summary's intervals as of `summary_date`, which save a search two scans for each row.
+    summary_date: dt.date | None = None
+    summary_week: Any = Field(default=None, sa_type=JSON(none_as_null=True), nullable=True)
+    summary_next_opening: Any = Field(default=None, sa_type=JSON(none_as_null=True), nullable=True)
 
 
 class OpeningInterval(SQLModel, table=True):

@@ -4,12 +4,13 @@ from collections.abc import Sequence
 from datetime import date, timedelta
 from uuid import UUID
 
-from sqlmodel import Session, col, delete, select
+from sqlmodel import Session, col, delete, literal, select, update
 
 from portico.core.bulk import copy_rows
 from portico.core.clock import get_uk_today
 from portico.core.geography import Nation
 from portico.hours.expressions import resolve_opening_expression
+from portico.hours.interval_json import build_next_opening_json, build_week_json
 from portico.hours.models import HoursSource, OpeningInterval, VenueHours
 from portico.hours.resolution import ResolvedHours, resolve_opening_rules
 from portico.hours.rules import OpeningRules
@@ -31,6 +32,18 @@ def resolve_venue_hours(
     if hours.rules is None:
         return None
     return resolve_opening_rules(OpeningRules.model_validate(hours.rules), nation, dates)
+
+
+def store_summary_intervals(session: Session, venue_ids: Sequence[UUID], today: date) -> None:
+    session.connection().execute(
+        update(VenueHours)
+        .where(col(VenueHours.venue_id).in_(venue_ids))
+        .values(
+            summary_date=today,
+            summary_week=build_week_json(col(VenueHours.venue_id), literal(today)),
+            summary_next_opening=build_next_opening_json(col(VenueHours.venue_id), literal(today)),
+        )
+    )
 
 
 def refresh_opening_intervals(session: Session, venue_ids: Sequence[UUID]) -> None:
@@ -56,6 +69,7 @@ def refresh_opening_intervals(session: Session, venue_ids: Sequence[UUID]) -> No
 
     session.exec(delete(OpeningInterval).where(col(OpeningInterval.venue_id).in_(venue_ids)))
     copy_rows(session, "opening_intervals", ("venue_id", "date", "open", "close"), interval_rows)
+    store_summary_intervals(session, venue_ids, today)
 
 
 def split_into_batches(venue_ids: Sequence[UUID]) -> list[Sequence[UUID]]:

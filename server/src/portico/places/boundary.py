@@ -2,7 +2,7 @@ from sqlalchemy import ColumnElement, exists, insert
 from sqlmodel import Session, delete, func, select
 
 from portico.core.errors import InvalidRequestError
-from portico.core.geography import METRES_PER_MILE, Point, is_within_miles
+from portico.core.geography import METRES_PER_MILE, Point, PointExpression, is_within_miles
 from portico.places.models import BoundaryPart
 
 # The outline excludes tidal water, where piers and museum ships lie.
@@ -19,7 +19,7 @@ class OutsideUkError(InvalidRequestError):
         )
 
 
-def is_inside_uk(point: Point) -> ColumnElement[bool]:
+def is_inside_uk(point: Point | PointExpression) -> ColumnElement[bool]:
     return exists().where(is_within_miles(BoundaryPart.area, point, COASTAL_MARGIN_MILES))
 
 

@@ -20,7 +20,7 @@ from sqlalchemy import (
 from sqlmodel import Session, col, func
 
 from portico.places.models import Place, PlaceName
-from portico.places.prefixes import MAX_RESULT_COUNT, has_prefix
+from portico.places.prefixes import MAX_RESULT_COUNT, RESULT_LIMIT, has_prefix
 from portico.places.schemas import PlaceKind, PlaceResponse
 
 # A hamlet's complete name outranks the start of a small town's name, but not of a large one's.
@@ -39,7 +39,7 @@ PlaceStatement = Select[str, str, float, float]
 
 
 def select_matches(score: ColumnElement[Any], *, has_region: bool = False) -> Select[int, float]:
-    statement = select(col(PlaceName.place_id), score.label("score")).limit(MAX_RESULT_COUNT)
+    statement = select(col(PlaceName.place_id), score.label("score")).limit(RESULT_LIMIT)
     if has_region:
         is_in_region = literal(" ").concat(Place.search_region).like(bindparam("region_pattern"))
         return statement.join(Place).where(is_in_region)

@@ -1,6 +1,6 @@
 """Names the settlement that a point belongs to."""
 
-from sqlalchemy import ColumnElement, Double, SQLColumnExpression, bindparam
+from sqlalchemy import ColumnElement, Double, SQLColumnExpression, bindparam, literal_column
 from sqlalchemy.orm import aliased
 from sqlmodel import Session, col, func, select
 
@@ -21,7 +21,8 @@ def build_settlement_id(
     place = aliased(Place)
     geometry = func.ST_Point(lng, lat, WGS84_SRID)
     distance_metres = col(place.location).op("<->", return_type=Double)(func.geography(geometry))
-    first_id = select(place.id).correlate_except(place).limit(1)
+    # The limit is a literal for the same reason as `RESULT_LIMIT`.
+    first_id = select(place.id).correlate_except(place).limit(literal_column("1"))
     enclosing_town = first_id.where(
         col(place.extent).bool_op("&&")(geometry), distance_metres <= place.radius_metres
     ).order_by((distance_metres + CENTRE_OFFSET_METRES) / place.radius_metres)

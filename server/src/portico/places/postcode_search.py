@@ -1,13 +1,15 @@
+from collections.abc import Sequence
 from functools import cache
+from typing import Any
 
-from sqlalchemy import ColumnElement, Select, select
+from sqlalchemy import ARRAY, Select, SQLColumnExpression, Text, any_, bindparam, select
 from sqlmodel import Session, col, func
 
 from portico.core.geography import Nation
 from portico.places.models import Place, Postcode, PostcodeDistrict
 from portico.places.nearest import build_settlement_id
 from portico.places.postcode_format import PostcodePrefix
-from portico.places.prefixes import MAX_RESULT_COUNT, has_prefix
+from portico.places.prefixes import MAX_RESULT_COUNT, RESULT_LIMIT, has_prefix
 from portico.places.regions import format_region
 from portico.places.schemas import PlaceKind, PlaceResponse
 
@@ -15,27 +17,50 @@ from portico.places.schemas import PlaceKind, PlaceResponse
 MIN_DISTRICT_TOWN_POPULATION = 500
 
 
+def build_sort_key(
+    kind: PlaceKind, code: SQLColumnExpression[str]
+) -> list[SQLColumnExpression[Any]]:
+    # SW1A is part of SW1, so it precedes SW10.
+    digit_count = func.length(func.substring(code, "[0-9]+"))
+    return [digit_count, code] if kind is PlaceKind.DISTRICT else [code]
+
+
 @cache
-def select_postal_points(kind: PlaceKind) -> Select[str, float, float, str, Nation]:
+def select_postal_points(
+    kind: PlaceKind, *, is_prefix_search: bool
+) -> Select[str, float, float, str, Nation]:
     is_district = kind is PlaceKind.DISTRICT
     model = PostcodeDistrict if is_district else Postcode
-    code, lat, lng = col(model.code), col(model.lat), col(model.lng)
+    code = col(model.code)
+    condition = (
+        has_prefix(code, bindparam("prefix", type_=Text))
+        if is_prefix_search
+        else code == any_(bindparam("codes", type_=ARRAY(Text)))
+    )
+    points = (
+        select(code, col(model.lat), col(model.lng))
+        .where(condition)
+        .order_by(*build_sort_key(kind, code))
+        .limit(RESULT_LIMIT)
+        .subquery()
+    )
     town_id = build_settlement_id(
-        lat, lng, min_population=MIN_DISTRICT_TOWN_POPULATION if is_district else 0
+        points.c.lat,
+        points.c.lng,
+        min_population=MIN_DISTRICT_TOWN_POPULATION if is_district else 0,
     )
-    statement = select(code, lat, lng, col(Place.name), col(Place.nation)).outerjoin_from(
-        model, Place, col(Place.id) == town_id
+    return (
+        select(points.c.code, points.c.lat, points.c.lng, col(Place.name), col(Place.nation))
+        .outerjoin_from(points, Place, col(Place.id) == town_id)
+        .order_by(*build_sort_key(kind, points.c.code))
     )
-    if is_district:
-        # SW1A is part of SW1, so it precedes SW10.
-        statement = statement.order_by(func.length(func.substring(code, "[0-9]+")))
-    return statement.order_by(code).limit(MAX_RESULT_COUNT)
 
 
 def fetch_postal_points(
-    session: Session, kind: PlaceKind, condition: ColumnElement[bool]
+    session: Session, kind: PlaceKind, *, prefix: str = "", codes: Sequence[str] = ()
 ) -> list[PlaceResponse]:
-    rows = session.connection().execute(select_postal_points(kind).where(condition))
+    statement = select_postal_points(kind, is_prefix_search=bool(prefix))
+    rows = session.connection().execute(statement, {"prefix": prefix, "codes": codes})
     return [
         PlaceResponse(
             label=code,
@@ -50,16 +75,13 @@ def fetch_postal_points(
 
 def fetch_completions(session: Session, prefix: PostcodePrefix) -> list[PlaceResponse]:
     if prefix.inward:
-        condition = has_prefix(col(Postcode.code), str(prefix))
-        return fetch_postal_points(session, PlaceKind.POSTCODE, condition)
-    condition = has_prefix(col(PostcodeDistrict.code), prefix.outward)
-    return fetch_postal_points(session, PlaceKind.DISTRICT, condition)
+        return fetch_postal_points(session, PlaceKind.POSTCODE, prefix=str(prefix))
+    return fetch_postal_points(session, PlaceKind.DISTRICT, prefix=prefix.outward)
 
 
 def search_postcodes(session: Session, prefixes: list[PostcodePrefix]) -> list[PlaceResponse]:
     """Return the completions of `prefixes` or, if there is none, their districts."""
     completions = [item for prefix in prefixes for item in fetch_completions(session, prefix)]
-    is_district = col(PostcodeDistrict.code).in_([prefix.outward for prefix in prefixes])
     return completions[:MAX_RESULT_COUNT] or fetch_postal_points(
-        session, PlaceKind.DISTRICT, is_district
+        session, PlaceKind.DISTRICT, codes=[prefix.outward for prefix in prefixes]
     )

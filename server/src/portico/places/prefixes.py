@@ -1,6 +1,8 @@
-from sqlalchemy import ColumnElement, SQLColumnExpression
+from sqlalchemy import ColumnElement, Integer, SQLColumnExpression, literal_column
 
 MAX_RESULT_COUNT = 10
+# With a parameter as its limit, a generic plan expects a tenth of all matches.
+RESULT_LIMIT = literal_column(str(MAX_RESULT_COUNT), Integer)
 
 
 def has_prefix(

@@ -2,7 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from portico.core.dependencies import DatabaseSession
+from portico.core.dependencies import AppContext, DatabaseSession
 from portico.core.schemas import TextQuery
 from portico.places import service
 from portico.places.schemas import PlaceResponse, PlaceSearchResponse, PointQuery
@@ -11,11 +11,13 @@ router = APIRouter(tags=["places"])
 
 
 @router.get("/places")
-def search_places(
-    session: DatabaseSession, query: Annotated[TextQuery, Query()]
+async def search_places(
+    context: AppContext, query: Annotated[TextQuery, Query()]
 ) -> PlaceSearchResponse:
     """List the towns, postcodes and postcode districts that match the text, best first."""
-    return service.search_places(session, query.q)
+    return await context.search_pool.run_search(
+        lambda session: service.search_places(session, query.q)
+    )
 
 
 @router.get("/places/nearest")

@@ -4,9 +4,9 @@ from calendar import day_abbr
 from datetime import date, timedelta
 
 from portico.events.schemas import EventSummary
+from portico.hours.interval_json import SUMMARY_DAY_COUNT
 from portico.venues.enums import VenueType
 from portico.venues.schemas import VenueSummary
-from portico.venues.summaries import SUMMARY_DAY_COUNT
 
 VENUE_TYPE_LABELS = {
     VenueType.MUSEUM: "Museum",

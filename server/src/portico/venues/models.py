@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index, Text, event
+from sqlalchemy import CheckConstraint, Index, Text, event, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlmodel import Field, SQLModel
 
@@ -19,6 +19,7 @@ class Venue(Entity, table=True):
     __tablename__ = "venues"
     __table_args__ = (
         CheckConstraint("name <> ''", name="name_is_present"),
+        Index("ix_venues_hidden", "id", postgresql_where=text("status = 'hidden'")),
         Index(
             None,
             "search_name",
@@ -82,8 +83,9 @@ class VenueOwner(SQLModel, table=True):
 
 class VenuePhoto(Entity, table=True):
     __tablename__ = "venue_photos"
+    __table_args__ = (Index(None, "venue_id", "sort_index"),)
 
-    venue_id: UUID = Field(foreign_key="venues.id", ondelete="CASCADE", index=True)
+    venue_id: UUID = Field(foreign_key="venues.id", ondelete="CASCADE")
     image_id: UUID = Field(index=True)
     # The visible photo with the lowest index is the cover.
     sort_index: int

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query, Response
 
-from portico.core.dependencies import DatabaseSession, Media
+from portico.core.dependencies import AppContext, DatabaseSession, Media
 from portico.core.schemas import TextQuery
 from portico.venues import pages, search, suggestions
 from portico.venues.schemas import (
@@ -17,20 +17,23 @@ router = APIRouter(tags=["venues"])
 
 
 @router.get("/venues", response_model=VenueSearchResponse)
-def search_venues(
-    session: DatabaseSession, media: Media, query: Annotated[VenueSearchQuery, Query()]
+async def search_venues(
+    context: AppContext, query: Annotated[VenueSearchQuery, Query()]
 ) -> Response:
     """List every venue in range that matches the filters, in sort order, ties by name."""
-    response_json = search.search_venues_as_json(session, media, query)
+    response_json = await context.search_pool.run_search(
+        lambda session: search.search_venues_as_json(session, context.media, query)
+    )
     return Response(response_json, media_type="application/json")
 
 
-@router.get("/venues/suggestions")
-def suggest_venues(
-    session: DatabaseSession, media: Media, query: Annotated[TextQuery, Query()]
-) -> VenueSummaryList:
+@router.get("/venues/suggestions", response_model=VenueSummaryList)
+async def suggest_venues(context: AppContext, query: Annotated[TextQuery, Query()]) -> Response:
     """List the best name matches in the whole UK, tolerant of typing errors."""
-    return VenueSummaryList(items=suggestions.suggest_venues(session, media, query.q))
+    response_json = await context.search_pool.run_search(
+        lambda session: suggestions.suggest_venues_as_json(session, context.media, query.q)
+    )
+    return Response(response_json, media_type="application/json")
 
 
 @router.get("/venues/{venue_id}")
