@@ -21,7 +21,7 @@ from portico.live.schemas import LiveTopic
 from portico.push.models import PushToken
 from portico.push.service import send_push_or_log_failure
 
-RECIPIENT_BATCH_SIZE = 2000
+RECIPIENT_BATCH_SIZE = 5000
 PUSH_BATCH_SIZE = 500
 
 
@@ -43,6 +43,8 @@ def get_next_recipients(session: Session, entry: OutboxEntry) -> dict[str, list[
     )
     if entry.last_notified_user_id is not None:
         statement = statement.where(FeedItem.user_id > entry.last_notified_user_id)
+    # The statistics predate the post's items, so the planner could sort them all for each batch.
+    session.exec(select(func.set_config("enable_sort", "off", True)))
     return dict(session.exec(statement).all())
 
 
