@@ -12,11 +12,11 @@ from portico.venues.schemas import (
     VenueSearchResponse,
     VenueSummaryList,
 )
+from portico.venues.search_route import SearchRoute
 
 router = APIRouter(tags=["venues"])
 
 
-@router.get("/venues", response_model=VenueSearchResponse)
 async def search_venues(
     context: AppContext, query: Annotated[VenueSearchQuery, Query()]
 ) -> Response:
@@ -25,6 +25,11 @@ async def search_venues(
         lambda session: search.search_venues_as_json(session, context.media, query)
     )
     return Response(response_json, media_type="application/json")
+
+
+router.add_api_route(
+    "/venues", search_venues, response_model=VenueSearchResponse, route_class_override=SearchRoute
+)
 
 
 @router.get("/venues/suggestions", response_model=VenueSummaryList)
