@@ -7,8 +7,9 @@ import {pushBannerSlice} from '../features/push/pushBannerSlice';
 import {confirmedSavesSlice, persistedConfirmedSaves} from '../features/saves/confirmedSavesSlice';
 import {persistedSaveQueue, saveQueueSlice} from '../features/saves/saveQueueSlice';
 import {saveSyncSlice} from '../features/saves/saveSyncSlice';
+import {criteriaSlice, persistedCriteria} from '../features/search/criteriaSlice';
 import {persistedRecentSearches, recentSearchesSlice} from '../features/search/recentSearchesSlice';
-import {searchSlice} from '../features/search/searchSlice';
+import {searchViewSlice} from '../features/search/searchViewSlice';
 import {persistedSession, sessionSlice} from '../features/session/sessionSlice';
 import {signInPromptSlice} from '../features/session/signInPromptSlice';
 import {toastSlice} from '../features/toasts/toastSlice';
@@ -20,11 +21,12 @@ export const rootReducer = combineSlices(
   baseApi,
   cacheIndexSlice,
   confirmedSavesSlice,
+  criteriaSlice,
   pushBannerSlice,
   recentSearchesSlice,
   saveQueueSlice,
   saveSyncSlice,
-  searchSlice,
+  searchViewSlice,
   sessionSlice,
   signInPromptSlice,
   toastSlice,
@@ -35,6 +37,7 @@ export const PERSISTED_SLICES: readonly PersistedSlice[] = [
   persistedArea,
   persistedCacheIndex,
   persistedConfirmedSaves,
+  persistedCriteria,
   persistedRecentSearches,
   persistedSaveQueue,
   persistedSession,

@@ -2,9 +2,10 @@ import {generatedApi, type Subject, type VenueSummary} from '../../api/generated
 import type {AppThunk} from '../../store/types';
 import {type AreaSelection, setActiveArea} from '../area/areaSlice';
 import {DEFAULT_FILTERS} from './criteria';
-import {addRecentSearch, selectCriteria, updateCriteria} from './recentSearchesSlice';
+import {selectCriteria, updateCriteria} from './criteriaSlice';
+import {addRecentSearch} from './recentSearchesSlice';
 import {resolveSubmission} from './resolveSubmission';
-import {finishTyping, setViewMode} from './searchSlice';
+import {finishTyping, setViewMode} from './searchViewSlice';
 import {findNamedSubject} from './subjects';
 
 export function searchAroundPlace({label, lat, lng}: AreaSelection): AppThunk {

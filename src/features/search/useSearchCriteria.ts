@@ -3,7 +3,7 @@ import {useMemo} from 'react';
 import {useAppSelector} from '../../store/hooks';
 import {useUkNow} from '../time/useUkNow';
 import type {SearchCriteria} from './criteria';
-import {selectCriteria} from './recentSearchesSlice';
+import {selectCriteria} from './criteriaSlice';
 
 /** The stored criteria, without a `visitDate` that has passed. */
 export function useSearchCriteria(): SearchCriteria {

@@ -5,7 +5,7 @@ import {EmptyState} from '../../components/EmptyState';
 import type {ActiveArea} from '../../features/area/areaSlice';
 import {DEFAULT_FILTERS, hasFilters} from '../../features/search/criteria';
 import {describeEmptySearch} from '../../features/search/describeEmptySearch';
-import {updateCriteria} from '../../features/search/recentSearchesSlice';
+import {updateCriteria} from '../../features/search/criteriaSlice';
 import {useSearchCriteria} from '../../features/search/useSearchCriteria';
 import {useAppNavigation} from '../../navigation/routes';
 import {useAppDispatch} from '../../store/hooks';

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import type {InputHandle} from '../../components/InputBox';
 import {SearchField} from '../../components/SearchField';
-import {selectCriteria, updateCriteria} from '../../features/search/recentSearchesSlice';
+import {selectCriteria, updateCriteria} from '../../features/search/criteriaSlice';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {SPACING} from '../../theme/tokens';
 import {useSearchActions} from './useSearchActions';

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 
 import {Screen} from '../../components/Screen';
 import {type ActiveArea, selectActiveArea} from '../../features/area/areaSlice';
-import {selectViewMode} from '../../features/search/searchSlice';
+import {selectViewMode} from '../../features/search/searchViewSlice';
 import {useSearchCriteria} from '../../features/search/useSearchCriteria';
 import {useSearchResults} from '../../features/search/useSearchResults';
 import {useAppSelector} from '../../store/hooks';

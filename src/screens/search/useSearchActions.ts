@@ -2,17 +2,14 @@ import {Keyboard} from 'react-native';
 
 import type {Subject, VenueSummary} from '../../api/generated';
 import type {AreaSelection} from '../../features/area/areaSlice';
-import {
-  addRecentSearch,
-  type RecentSearch,
-  updateCriteria,
-} from '../../features/search/recentSearchesSlice';
+import {updateCriteria} from '../../features/search/criteriaSlice';
+import {addRecentSearch, type RecentSearch} from '../../features/search/recentSearchesSlice';
 import {
   filterBySubject,
   searchAroundPlace,
   submitSearchText,
 } from '../../features/search/searchActions';
-import {finishTyping} from '../../features/search/searchSlice';
+import {finishTyping} from '../../features/search/searchViewSlice';
 import {useAppNavigation} from '../../navigation/routes';
 import {useAppDispatch} from '../../store/hooks';
 

@@ -4,7 +4,7 @@ import type {VenueType} from '../../../api/generated';
 import {Chip} from '../../../components/Chip';
 import type {IconName} from '../../../components/Icon';
 import {toggleValue, VENUE_TYPES} from '../../../features/search/criteria';
-import {selectCriteria, updateCriteria} from '../../../features/search/recentSearchesSlice';
+import {selectCriteria, updateCriteria} from '../../../features/search/criteriaSlice';
 import {SUBJECT_LABELS, VENUE_TYPE_LABELS} from '../../../features/venues/labels';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 

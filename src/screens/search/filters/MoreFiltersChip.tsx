@@ -8,7 +8,7 @@ import {ListGroup} from '../../../components/ListGroup';
 import {Sheet} from '../../../components/Sheet';
 import {SwitchRow} from '../../../components/SwitchRow';
 import {countSheetFilters, SUBJECTS, toggleValue} from '../../../features/search/criteria';
-import {selectCriteria, updateCriteria} from '../../../features/search/recentSearchesSlice';
+import {selectCriteria, updateCriteria} from '../../../features/search/criteriaSlice';
 import {SUBJECT_LABELS} from '../../../features/venues/labels';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {SPACING} from '../../../theme/tokens';

@@ -3,7 +3,7 @@ import {type ReactElement, useState} from 'react';
 import type {VenueSort} from '../../../api/generated';
 import {Chip} from '../../../components/Chip';
 import {type Option, OptionSheet} from '../../../components/OptionSheet';
-import {selectCriteria, updateCriteria} from '../../../features/search/recentSearchesSlice';
+import {selectCriteria, updateCriteria} from '../../../features/search/criteriaSlice';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 
 const SORT_OPTIONS: Record<VenueSort, Option<VenueSort>> = {

@@ -4,7 +4,7 @@ import type {OpenFilter} from '../../../api/generated';
 import {Chip} from '../../../components/Chip';
 import {type Option, OptionSheet} from '../../../components/OptionSheet';
 import {hasHoursFilter} from '../../../features/search/criteria';
-import {updateCriteria} from '../../../features/search/recentSearchesSlice';
+import {updateCriteria} from '../../../features/search/criteriaSlice';
 import {useSearchCriteria} from '../../../features/search/useSearchCriteria';
 import {
   formatHoursFilter,

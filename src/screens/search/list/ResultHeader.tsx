@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import type {QueryState} from '../../../api/queryState';
 import {useIsKeyboardVisible} from '../../../components/useIsKeyboardVisible';
 import type {ActiveArea} from '../../../features/area/areaSlice';
-import {selectCriteria} from '../../../features/search/recentSearchesSlice';
+import {selectCriteria} from '../../../features/search/criteriaSlice';
 import type {SearchResults} from '../../../features/search/useSearchResults';
 import {useAppSelector} from '../../../store/hooks';
 import {SPACING} from '../../../theme/tokens';

@@ -10,7 +10,7 @@ import {OfflineBanner} from '../../../components/OfflineBanner';
 import {SeparatorLabel} from '../../../components/SeparatorLabel';
 import {useRefreshControl} from '../../../components/useRefreshControl';
 import {buildResultRows, type ResultRow} from '../../../features/search/resultRows';
-import {setViewMode} from '../../../features/search/searchSlice';
+import {setViewMode} from '../../../features/search/searchViewSlice';
 import {useSearchCriteria} from '../../../features/search/useSearchCriteria';
 import {useSuggestions} from '../../../features/search/useSuggestions';
 import {useAppDispatch} from '../../../store/hooks';

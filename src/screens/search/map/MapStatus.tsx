@@ -7,7 +7,7 @@ import {OfflineBanner} from '../../../components/OfflineBanner';
 import type {ActiveArea} from '../../../features/area/areaSlice';
 import {DEFAULT_FILTERS, hasFilters} from '../../../features/search/criteria';
 import {describeEmptySearch} from '../../../features/search/describeEmptySearch';
-import {updateCriteria} from '../../../features/search/recentSearchesSlice';
+import {updateCriteria} from '../../../features/search/criteriaSlice';
 import {useSearchCriteria} from '../../../features/search/useSearchCriteria';
 import type {SearchResults} from '../../../features/search/useSearchResults';
 import {useAppDispatch} from '../../../store/hooks';

@@ -9,7 +9,7 @@ import type {ActiveArea} from '../../../features/area/areaSlice';
 import {getCircleOf, getRegionAround, isSameCircle} from '../../../features/map/regions';
 import {searchRegion} from '../../../features/map/searchRegion';
 import {useTileTimeout} from '../../../features/map/useTileTimeout';
-import {setViewMode} from '../../../features/search/searchSlice';
+import {setViewMode} from '../../../features/search/searchViewSlice';
 import type {MapHandle, MapRegion} from '../../../services/map';
 import {useServices} from '../../../services/ServicesProvider';
 import {useAppDispatch} from '../../../store/hooks';

@@ -1,14 +1,14 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
-import {updateCriteria} from './recentSearchesSlice';
+import {updateCriteria} from './criteriaSlice';
 
-export type ViewMode = 'list' | 'map';
+type ViewMode = 'list' | 'map';
 
 const initialState: {viewMode: ViewMode; isTyping: boolean} = {viewMode: 'list', isTyping: false};
 
 /** The Search tab's view state, which a restart resets. */
-export const searchSlice = createSlice({
-  name: 'search',
+export const searchViewSlice = createSlice({
+  name: 'searchView',
   initialState,
   reducers: {
     setViewMode: (_state, {payload: viewMode}: PayloadAction<ViewMode>) => ({
@@ -32,5 +32,5 @@ export const searchSlice = createSlice({
   },
 });
 
-export const {finishTyping, setViewMode} = searchSlice.actions;
-export const {selectViewMode} = searchSlice.selectors;
+export const {finishTyping, setViewMode} = searchViewSlice.actions;
+export const {selectViewMode} = searchViewSlice.selectors;
