@@ -1,8 +1,8 @@
 import {type ReactElement, useEffect, useState} from 'react';
-import {KeyboardAvoidingView, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {IconButton} from '../../components/IconButton';
-import {Screen} from '../../components/Screen';
+import {KeyboardAvoidingScreen} from '../../components/KeyboardAvoidingScreen';
 import {ScrollBody} from '../../components/ScrollBody';
 import {discardPendingAction} from '../../features/session/sessionSlice';
 import type {SentLink} from '../../features/session/signIn';
@@ -58,8 +58,7 @@ export function SignInScreen({navigation, route}: ScreenProps<'SignIn'>): ReactE
   }
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.container}>
-      <Screen>
+    <KeyboardAvoidingScreen>
         <IconButton
           icon="close"
           accessibilityLabel="Close"
@@ -67,12 +66,10 @@ export function SignInScreen({navigation, route}: ScreenProps<'SignIn'>): ReactE
           style={styles.close}
         />
         <ScrollBody gap={SPACING.lg}>{renderStep()}</ScrollBody>
-      </Screen>
-    </KeyboardAvoidingView>
+      </KeyboardAvoidingScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  container: {flex: 1},
   close: {marginLeft: SPACING.gutter, marginVertical: SPACING.sm},
 });

@@ -1,8 +1,8 @@
 import {type ReactElement, useState} from 'react';
-import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {Button} from '../../components/Button';
-import {Screen} from '../../components/Screen';
+import {KeyboardAvoidingScreen} from '../../components/KeyboardAvoidingScreen';
 import {ScrollBody} from '../../components/ScrollBody';
 import {SearchField} from '../../components/SearchField';
 import {StackHeader} from '../../components/StackHeader';
@@ -50,8 +50,7 @@ export function AreaPickerScreen({navigation, route}: ScreenProps<'AreaPicker'>)
 
   const currentAreaSection = activeArea && <CurrentAreaSection area={activeArea} />;
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.container}>
-      <Screen>
+    <KeyboardAvoidingScreen>
         <StackHeader title="Choose an area" />
         <View style={styles.controls}>
           {locationProblem && <LocationProblemNotice problem={locationProblem} />}
@@ -79,12 +78,10 @@ export function AreaPickerScreen({navigation, route}: ScreenProps<'AreaPicker'>)
         ) : (
           <PlaceResults query={placeQuery} footer={currentAreaSection} onSelect={selectArea} />
         )}
-      </Screen>
-    </KeyboardAvoidingView>
+      </KeyboardAvoidingScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  container: {flex: 1},
   controls: {gap: SPACING.md, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.xs},
 });

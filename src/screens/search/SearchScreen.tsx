@@ -1,3 +1,4 @@
+import {KeyboardAvoidingScreen} from '../../components/KeyboardAvoidingScreen';
 import type {ReactElement} from 'react';
 
 import {Screen} from '../../components/Screen';
@@ -29,5 +30,8 @@ function AreaSearch({area}: {area: ActiveArea}): ReactElement {
 
 export function SearchScreen(): ReactElement {
   const area = useAppSelector(selectActiveArea);
-  return <Screen>{area === null ? <SearchWithoutArea /> : <AreaSearch area={area} />}</Screen>;
+  if (area === null) {
+return <KeyboardAvoidingScreen><SearchWithoutArea /></KeyboardAvoidingScreen>;
+}
+return <Screen><AreaSearch area={area} /></Screen>;
 }

@@ -1,5 +1,6 @@
+import {useIsKeyboardVisible} from '../../components/useIsKeyboardVisible';
 import {type ReactElement, useEffect} from 'react';
-import {AccessibilityInfo, View} from 'react-native';
+import {AccessibilityInfo, Keyboard, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {AppText} from '../../components/AppText';
@@ -17,6 +18,7 @@ export function ToastHost(): ReactElement | null {
   const insets = useSafeAreaInsets();
   const dispatch = useAppDispatch();
   const toast = useAppSelector(selectToast);
+  const isKeyboardVisible = useIsKeyboardVisible();
 
   useEffect(() => {
     if (toast !== null) {
@@ -30,8 +32,9 @@ export function ToastHost(): ReactElement | null {
     return null;
   }
   const {message, undoAction} = toast;
+  const keyboardHeight = isKeyboardVisible ? (Keyboard.metrics()?.height ?? 0) : 0;
   return (
-    <View style={[styles.toast, {bottom: insets.bottom + BOTTOM_BAR_CLEARANCE}]}>
+    <View style={[styles.toast, {bottom: insets.bottom + keyboardHeight + BOTTOM_BAR_CLEARANCE}]}>
       <AppText role="alert" variant="label" style={styles.message}>
         {message}
       </AppText>

@@ -1,4 +1,7 @@
-import type {ReactElement} from 'react';
+import {countSheetFilters} from '../../../features/search/criteria';
+import {selectCriteria} from '../../../features/search/criteriaSlice';
+import {useAppSelector} from '../../../store/hooks';
+import {type ReactElement, useState} from 'react';
 
 import {Chip} from '../../../components/Chip';
 import {HorizontalList} from '../../../components/HorizontalList';
@@ -7,7 +10,7 @@ import {formatRadiusMiles} from '../../../features/area/distance';
 import {useAppNavigation} from '../../../navigation/routes';
 import {SPACING} from '../../../theme/tokens';
 import {CategoryChips} from './CategoryChips';
-import {MoreFiltersChip} from './MoreFiltersChip';
+import {FilterSheet} from './FilterSheet';
 import {SortChip} from './SortChip';
 import {WhenChip} from './WhenChip';
 
@@ -19,9 +22,17 @@ interface FilterChipsProps {
 
 export function FilterChips({area, isCompact}: FilterChipsProps): ReactElement {
   const navigation = useAppNavigation();
+  const filterCount = countSheetFilters(useAppSelector(selectCriteria));
+  // The sheet closes the keyboard, which changes `isCompact` and remounts `attributeChips`.
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const attributeChips = (
     <>
-      <MoreFiltersChip />
+      <Chip
+        icon="tune-variant"
+        label={filterCount > 0 ? `Filters · ${filterCount}` : 'Filters'}
+        isSelected={filterCount > 0}
+        onPress={() => setIsSheetVisible(true)}
+      />
       <CategoryChips />
     </>
   );
@@ -39,6 +50,7 @@ export function FilterChips({area, isCompact}: FilterChipsProps): ReactElement {
         {isCompact ? attributeChips : <SortChip />}
       </HorizontalList>
       {!isCompact && <HorizontalList gap={SPACING.sm}>{attributeChips}</HorizontalList>}
+      <FilterSheet isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import {useDebouncedValue} from '../../../features/time/useDebouncedValue';
 import {type ReactElement, useState} from 'react';
 
 import type {OpenFilter} from '../../../api/generated';
@@ -55,6 +56,7 @@ export function WhenChip(): ReactElement {
   const criteria = useSearchCriteria();
   const today = useUkNow().date;
   const [modal, setModal] = useState<'sheet' | 'datePicker' | null>(null);
+  const hasSheetClosed = useDebouncedValue(modal, SHEET_CLOSE_DURATION_MS) === modal;
   const label = formatHoursFilter(criteria, today);
   const presets = listPresetOptions(today);
   const selectedPreset = presets.find(
@@ -64,7 +66,7 @@ export function WhenChip(): ReactElement {
   function selectOption(value: string): void {
     const preset = presets.find(option => option.value === value);
     if (preset === undefined) {
-      setTimeout(() => setModal('datePicker'), SHEET_CLOSE_DURATION_MS);
+      setModal('datePicker');
     } else {
       dispatch(updateCriteria(preset.filter));
     }
@@ -93,7 +95,7 @@ export function WhenChip(): ReactElement {
         onSelect={selectOption}
         onClose={() => setModal(null)}
       />
-      {modal === 'datePicker' && (
+      {modal === 'datePicker' && hasSheetClosed && (
         <DateTimePicker
           mode="date"
           title="Day of your visit"

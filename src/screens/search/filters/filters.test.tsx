@@ -1,9 +1,11 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
+import {DeviceEventEmitter} from 'react-native';
 
 import {
   advanceTime,
   enterText,
   launchApp,
+  openTab,
   pressControl,
   YORK_AREA,
 } from '../../../../dev/testing/launchApp';
@@ -13,6 +15,7 @@ import {
   flushDebounce,
   launchSearch,
   listResultNames,
+  typeSearchText,
 } from '../../../../dev/testing/searchScreen';
 
 const OPENS_AT_ELEVEN = 'Holgate Carriage Works';
@@ -150,4 +153,25 @@ it('opens Search filtered by a subject on Discover', async () => {
 
   await screen.findByText('Galleries · 2');
   expect(listResultNames()).toEqual(['The Lamplight Rooms', 'Foss Bank Gallery']);
+});
+
+it('keeps the sheet open when it closes the keyboard', async () => {
+  await launchSearch();
+  await act(() => DeviceEventEmitter.emit('keyboardDidShow', {endCoordinates: {height: 300}}));
+  await typeSearchText('museum');
+  await pressControl('Filters');
+
+  await act(() => DeviceEventEmitter.emit('keyboardDidHide'));
+
+  expect(screen.getByRole('button', {name: 'Show results'})).toBeVisible();
+});
+
+it('resets the filters on See all', async () => {
+  await launchSearch();
+  await pressControl('Gallery', 'checkbox');
+  await openTab('Discover');
+
+  await pressControl('See all: Nearby');
+
+  expect(await screen.findByText('Museums · 5')).toBeVisible();
 });

@@ -1,9 +1,9 @@
-import {type ReactElement, useState} from 'react';
+import {Chip} from '../../../components/Chip';
+import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
-import {Chip} from '../../../components/Chip';
 import {ListGroup} from '../../../components/ListGroup';
 import {Sheet} from '../../../components/Sheet';
 import {SwitchRow} from '../../../components/SwitchRow';
@@ -13,23 +13,19 @@ import {SUBJECT_LABELS} from '../../../features/venues/labels';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {SPACING} from '../../../theme/tokens';
 
-/** The less common filters, in one sheet. Each change applies at once. */
-export function MoreFiltersChip(): ReactElement {
+interface FilterSheetProps {
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+/** The less common filters. Each change applies at once. */
+export function FilterSheet({isVisible, onClose}: FilterSheetProps): ReactElement {
   const dispatch = useAppDispatch();
   const criteria = useAppSelector(selectCriteria);
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const filterCount = countSheetFilters(criteria);
   const {subjects} = criteria;
 
   return (
-    <>
-      <Chip
-        icon="tune-variant"
-        label={filterCount > 0 ? `Filters · ${filterCount}` : 'Filters'}
-        isSelected={filterCount > 0}
-        onPress={() => setIsSheetVisible(true)}
-      />
-      <Sheet title="Filters" isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)}>
+    <Sheet title="Filters" isVisible={isVisible} onClose={onClose}>
         <ListGroup>
           <SwitchRow
             icon="ticket-outline"
@@ -63,7 +59,7 @@ export function MoreFiltersChip(): ReactElement {
           <Button
             label="Clear"
             variant="secondary"
-            isDisabled={filterCount === 0}
+            isDisabled={countSheetFilters(criteria) === 0}
             onPress={() =>
               dispatch(updateCriteria({freeAdmission: false, stepFree: false, subjects: []}))
             }
@@ -71,12 +67,11 @@ export function MoreFiltersChip(): ReactElement {
           />
           <Button
             label="Show results"
-            onPress={() => setIsSheetVisible(false)}
+            onPress={onClose}
             style={styles.showButton}
           />
         </View>
-      </Sheet>
-    </>
+</Sheet>
   );
 }
 
