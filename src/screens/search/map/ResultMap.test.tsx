@@ -1,4 +1,5 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {DeviceEventEmitter, Platform} from 'react-native';
 
 import {FakeMapView} from '../../../../dev/fakes/map/FakeMapView';
 import {advanceTime, listVenueNames, pressControl} from '../../../../dev/testing/launchApp';
@@ -78,3 +79,31 @@ it('offers the list when no tile loads', async () => {
 
   expect(await screen.findByText('Museums · 5')).toBeVisible();
 });
+
+it('moves the area to the device with the locate button', async () => {
+  await launchMap(({services}) =>
+    services.location.setResult({status: 'located', coordinates: {lat: 60.155, lng: -1.145}}),
+  );
+
+  await pressControl('Search near me');
+
+  expect(await screen.findByRole('button', {name: 'Area: Lerwick, 5 miles'})).toBeVisible();
+});
+
+it('opens the Area picker when the locate button is denied', async () => {
+  await launchMap(({services}) => services.location.setResult({status: 'denied'}));
+
+  await pressControl('Search near me');
+
+  expect(await screen.findByText(/^Location is off/)).toBeVisible();
+});
+
+if (Platform.OS === 'android') {
+  it('returns to the list on the back button', async () => {
+    await launchMap();
+
+    await act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(await screen.findByText('Museums · 5')).toBeVisible();
+  });
+}

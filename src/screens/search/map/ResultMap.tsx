@@ -1,3 +1,4 @@
+import {useAndroidBack} from '../../../navigation/useAndroidBack';
 import {LinearGradient} from 'expo-linear-gradient';
 import {type ReactElement, useEffect, useEffectEvent, useRef, useState} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
@@ -51,6 +52,7 @@ export function ResultMap({area, query}: MapStatusProps): ReactElement {
     }
   });
   useEffect(() => showArea(area), [area]);
+  useAndroidBack(showList);
 
   function selectVenues(venueIds: string[]): void {
     Keyboard.dismiss();
