@@ -1,3 +1,4 @@
+import {useListRefresh} from '../offline/useListRefresh';
 import type {QueryState} from '../../api/queryState';
 import {useAppSelector} from '../../store/hooks';
 import {selectSavedItems} from '../saves/selectors';
@@ -7,6 +8,10 @@ import {type EventPage, useEvent} from './eventsApi';
 export function useEventPage(eventId: string): QueryState<EventPage> {
   const query = useEvent(eventId);
   const savedItem = useAppSelector(selectSavedItems).find(item => item.value.id === eventId);
-  const isUnavailable = query.data === undefined && query.error?.isTransient === true;
-  return isUnavailable && savedItem?.kind === 'event' ? {...query, data: savedItem.value} : query;
+  const savedEvent = savedItem?.kind === 'event' ? savedItem.value : undefined;
+  const {data, error} = query;
+  const hasStatusChanged =
+    data !== undefined && savedEvent !== undefined && data.status !== savedEvent.status;
+  useListRefresh(hasStatusChanged || error?.code === 'not_found');
+  return data === undefined && error?.isTransient ? {...query, data: savedEvent} : query;
 }

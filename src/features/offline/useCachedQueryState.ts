@@ -23,6 +23,10 @@ export function useCachedQueryState<Data>(
   const key = getCacheKey(request);
   const userId = request.userId ?? null;
   const isRefused = query.error?.isTransient === false;
+  if (isRefused && stored !== undefined) {
+    // A later transient error must not show the refused response again.
+    setStored(undefined);
+  }
 
   useEffect(() => {
     let isCurrentKey = true;

@@ -1,3 +1,4 @@
+import {generatedApi} from '../../api/generated';
 import {isAnyOf} from '@reduxjs/toolkit';
 
 import {type ApiError, getErrorMessage, normalizeError} from '../../api/apiError';
@@ -22,7 +23,19 @@ const INITIAL_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
 const {onFocus, onOnline} = baseApi.internalActions;
-const isRefreshTrigger = isAnyOf(onFocus, onOnline, requestSaveRefresh);
+const {endpoints} = generatedApi;
+
+/** Saves are outside the query cache, so a mutation's tags do not invalidate them. */
+const isContentChange = isAnyOf(
+  endpoints.applyCorrection.matchFulfilled,
+  endpoints.cancelEvent.matchFulfilled,
+  endpoints.hideContent.matchFulfilled,
+  endpoints.restoreContent.matchFulfilled,
+  endpoints.updateEvent.matchFulfilled,
+  endpoints.updateVenue.matchFulfilled,
+  endpoints.updateVenueHours.matchFulfilled,
+);
+const isRefreshTrigger = isAnyOf(onFocus, onOnline, requestSaveRefresh, isContentChange);
 
 function rollBackChange(change: QueuedChange, refusal: ApiError): AppThunk {
   return dispatch => {
@@ -65,7 +78,7 @@ export function startSaveSync(userId: string): AppThunk<() => void> {
       }
     }
 
-    async function synchronize(): Promise<void> {
+    async function synchronizeSaves(): Promise<void> {
       if (isRunning) {
         return;
       }
@@ -79,7 +92,7 @@ export function startSaveSync(userId: string): AppThunk<() => void> {
       if (isStopped) {
         return;
       }
-      retryTimeout = error && setTimeout(synchronize, retryDelayMs);
+      retryTimeout = error && setTimeout(synchronizeSaves, retryDelayMs);
       retryDelayMs = error
         ? Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS)
         : INITIAL_RETRY_DELAY_MS;
@@ -90,15 +103,15 @@ export function startSaveSync(userId: string): AppThunk<() => void> {
       subscribeToActions(action => {
         if (requestSaveChange.match(action)) {
           dispatch(enqueueChange({...action.payload, id: generateUuid(), userId}));
-          synchronize();
+          synchronizeSaves();
         } else if (isRefreshTrigger(action)) {
           needsRefresh = true;
           retryDelayMs = INITIAL_RETRY_DELAY_MS;
-          synchronize();
+          synchronizeSaves();
         }
       }),
     );
-    synchronize();
+    synchronizeSaves();
 
     return () => {
       isStopped = true;

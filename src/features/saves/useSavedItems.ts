@@ -1,3 +1,4 @@
+import {useUkNow} from '../time/useUkNow';
 import {useMemo} from 'react';
 
 import type {QueryState} from '../../api/queryState';
@@ -7,13 +8,18 @@ import type {SavedItem} from './savedItem';
 import {refreshSaves} from './saveSyncSlice';
 import {selectSavedItems} from './selectors';
 
+function hasEnded(item: SavedItem, today: string): boolean {
+  return item.kind === 'event' && item.value.endDate < today;
+}
+
 export function useSavedItems(kind: SavedItem['kind']): QueryState<SavedItem[]> {
   const dispatch = useAppDispatch();
   const allItems = useAppSelector(selectSavedItems);
   const isLoaded = useAppSelector(state => state.confirmedSaves.isLoaded);
   const error = useAppSelector(state => state.saveSync.error);
   const isConnected = useAppSelector(selectIsConnected);
-  const items = useMemo(() => allItems.filter(item => item.kind === kind), [allItems, kind]);
+  const today = useUkNow().date;
+  const items = useMemo(() => allItems.filter(item => item.kind === kind && !hasEnded(item, today)), [allItems, kind, today]);
   return {
     data: isLoaded || items.length > 0 ? items : undefined,
     error,

@@ -68,16 +68,30 @@ it('opens a saved venue offline that was never viewed', async () => {
   expect(await screen.findByRole('heading', {name: 'Aldwark House'})).toBeVisible();
 });
 
+function addSavedEvent({api: {database}}) {
+  const [{id, createdAt}] = listEventSummaries(database);
+  database.events.find(event => event.id === id).title = 'Lantern Walk';
+  database.users[0].saves.push({id, targetType: 'event', targetId: id, createdAt});
+}
+
 it('lists a saved event', async () => {
-  await launchSaved(({api: {database}}) => {
-    const [{id, createdAt}] = listEventSummaries(database);
-    database.events.find(event => event.id === id).title = 'Lantern Walk';
-    database.users[0].saves.push({id, targetType: 'event', targetId: id, createdAt});
-  });
+  await launchSaved(addSavedEvent);
 
   await pressControl('Events', 'tab');
 
   expect(await screen.findByText('Lantern Walk')).toBeVisible();
+});
+
+it('omits a saved event that has ended while offline', async () => {
+  const environment = await launchSaved(addSavedEvent);
+  await screen.findByText('No saved venues yet');
+  environment.api.setFault('unreachable');
+  jest.setSystemTime(new Date('2028-01-13T10:00:00Z'));
+  await restartApp(environment);
+
+  await pressControl('Events', 'tab');
+
+  expect(await screen.findByText('No saved events yet')).toBeVisible();
 });
 
 it('saves the current area with its radius after sign-in', async () => {

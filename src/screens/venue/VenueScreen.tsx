@@ -1,12 +1,11 @@
-import {type ReactElement, useEffect} from 'react';
+import type {ReactElement} from 'react';
 
 import {HeroPage} from '../../components/HeroPage';
 import {Notice} from '../../components/Notice';
 import {refreshOwnership, useVenueOwnership} from '../../features/claims/claimsApi';
 import {formatDailySchedule} from '../../features/events/scheduleLabels';
 import {useIsModerator} from '../../features/moderation/moderationApi';
-import {useVenue} from '../../features/venues/venuesApi';
-import {recordVenueView} from '../../features/venues/viewedVenuesSlice';
+import {useVenuePage} from '../../features/venues/useVenuePage';
 import type {ScreenProps} from '../../navigation/routes';
 import {useAppDispatch} from '../../store/hooks';
 import {ClaimDecision} from '../claim/ClaimDecision';
@@ -27,14 +26,9 @@ import {VenueVisitSection} from './VenueVisitSection';
 export function VenueScreen({navigation, route}: ScreenProps<'Venue'>): ReactElement {
   const {venueId} = route.params;
   const dispatch = useAppDispatch();
-  const query = useVenue(venueId);
-  // The id of a merged venue resolves to the surviving venue.
+  const query = useVenuePage(venueId);
   const ownership = useVenueOwnership(query.data?.id ?? venueId);
   const canEdit = useIsModerator() || ownership.isOwner;
-
-  useEffect(() => {
-    dispatch(recordVenueView({venueId, viewedAt: Date.now()}));
-  }, [dispatch, venueId]);
 
   function refreshPage(): Promise<unknown> {
     dispatch(refreshOwnership());
