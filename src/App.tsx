@@ -1,7 +1,8 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useMemo} from 'react';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 
+import {createLinkingOptions} from './navigation/linking';
 import {RootNavigator} from './navigation/RootNavigator';
 import {CrashBoundary} from './screens/shell/CrashBoundary';
 import type {Services} from './services/services';
@@ -9,13 +10,14 @@ import {ServicesProvider} from './services/ServicesProvider';
 import {StoreProvider} from './store/StoreProvider';
 
 export function App({services}: {services: Services}): ReactElement {
+  const linking = useMemo(() => createLinkingOptions(services), [services]);
   return (
     <ServicesProvider value={services}>
       <GestureHandlerRootView>
         <SafeAreaProvider>
           <StoreProvider>
             <CrashBoundary crashReporter={services.crashReporter}>
-              <RootNavigator />
+              <RootNavigator linking={linking} />
             </CrashBoundary>
           </StoreProvider>
         </SafeAreaProvider>

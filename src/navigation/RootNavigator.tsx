@@ -1,10 +1,11 @@
 import {
   DefaultTheme,
+  type LinkingOptions,
   NavigationContainer,
   type Theme,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import {type ReactElement, useMemo, useState} from 'react';
+import {type ReactElement, useState} from 'react';
 import {StatusBar} from 'react-native';
 
 import {PasswordScreen} from '../screens/account/PasswordScreen';
@@ -18,10 +19,8 @@ import {AboutScreen} from '../screens/settings/AboutScreen';
 import {FeedbackScreen} from '../screens/settings/FeedbackScreen';
 import {ToastHost} from '../screens/shell/ToastHost';
 import {VenueScreen} from '../screens/venue/VenueScreen';
-import {useServices} from '../services/ServicesProvider';
 import {useTheme} from '../theme/useTheme';
 import {editorScreens} from './editorScreens';
-import {createLinkingOptions} from './linking';
 import {moderationScreens} from './moderationScreens';
 import type {StackRoutes} from './routes';
 import {Stack} from './Stack';
@@ -45,9 +44,7 @@ function useNavigationTheme(): Theme {
 }
 
 /** One stack over the tabs, so that detail screens cover the tab bar. */
-export function RootNavigator(): ReactElement {
-  const services = useServices();
-  const linking = useMemo(() => createLinkingOptions(services), [services]);
+export function RootNavigator({linking}: {linking: LinkingOptions<StackRoutes>}): ReactElement {
   const theme = useNavigationTheme();
   const navigationRef = useNavigationContainerRef<StackRoutes>();
   const [isReady, setIsReady] = useState(false);

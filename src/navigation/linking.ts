@@ -1,12 +1,26 @@
 import type {LinkingOptions} from '@react-navigation/native';
+import {z} from 'zod';
 
 import type {Services} from '../services/services';
 import type {StackRoutes} from './routes';
 
+const NIL_UUID = '00000000-0000-0000-0000-000000000000';
+
+/** `id` becomes part of a request path, so any value but a UUID must resolve to no record. */
+function parseId(id: string): string {
+  return z.guid().safeParse(id).success ? id : NIL_UUID;
+}
+
 export function createLinkingOptions({httpClient, links}: Services): LinkingOptions<StackRoutes> {
+  let hasReadInitialUrl = false;
   return {
     prefixes: ['portico://', httpClient.getUri()],
-    getInitialURL: links.getInitialUrl,
+    // The navigator remounts after a crash, and must not reopen the page that caused it.
+    async getInitialURL() {
+      const url = hasReadInitialUrl ? null : await links.getInitialUrl();
+      hasReadInitialUrl = true;
+      return url;
+    },
     subscribe: links.subscribe,
     config: {
       // Puts the tabs under a screen that a link opens, so that Back has a destination.
@@ -21,10 +35,10 @@ export function createLinkingOptions({httpClient, links}: Services): LinkingOpti
             Settings: 'settings',
           },
         },
-        Event: 'e/:eventId',
-        Message: 'v/:venueId/message',
+        Event: {path: 'e/:eventId', parse: {eventId: parseId}},
+        Message: {path: 'v/:venueId/message', parse: {venueId: parseId}},
         SignIn: 'sign-in',
-        Venue: 'v/:venueId',
+        Venue: {path: 'v/:venueId', parse: {venueId: parseId}},
       },
     },
   };

@@ -23,7 +23,17 @@ export function EventFactsCard({event}: {event: EventPage}): ReactElement {
   const distanceLabel = useDistanceLabel(event);
   const nextDate = event.status === 'cancelled' ? null : findNextOccurrence(event, now);
   const isAtVenue = event.venueId !== null;
-  const openVenue = () => navigation.navigate('Venue', {venueId: event.postedByVenueId});
+
+  function openVenue(): void {
+    const venueId = event.postedByVenueId;
+    const {name, params} = navigation.getState().routes.at(-2) ?? {};
+    // A venue and its events link to each other, which would grow the stack without limit.
+    if (name === 'Venue' && params && 'venueId' in params && params.venueId === venueId) {
+      navigation.goBack();
+    } else {
+      navigation.navigate('Venue', {venueId});
+    }
+  }
 
   return (
     <ListGroup>

@@ -1,19 +1,19 @@
 import {screen} from '@testing-library/react-native';
 
-import {launchApp, pressControl} from '../../../dev/testing/launchApp';
+import {getDemoVenueId} from '../../../dev/testing/demoIds';
+import {launchAppAtPath, pressControl} from '../../../dev/testing/launchApp';
 
 const RENDER_ERROR = new Error('map failed to render');
 
 async function crashVenuePage() {
   jest.spyOn(console, 'error').mockImplementation(() => {});
-  const environment = await launchApp({
+  const environment = await launchAppAtPath(`v/${getDemoVenueId('Aldwark House')}`, {
     arrange({services}) {
       services.MapView = () => {
         throw RENDER_ERROR;
       };
     },
   });
-  await pressControl(/^Somewhere different/);
   await screen.findByText('Something went wrong');
   return environment;
 }
@@ -24,7 +24,7 @@ it('reports a rendering error', async () => {
   expect(services.crashReporter.capturedErrors).toEqual([RENDER_ERROR]);
 });
 
-it('restarts on Discover', async () => {
+it('restarts on Discover, not on the linked page that crashed', async () => {
   await crashVenuePage();
 
   await pressControl('Start again');

@@ -1,3 +1,4 @@
+import {ScrollBody} from '../../components/ScrollBody';
 import type {ReactElement} from 'react';
 
 import {baseApi} from '../../api/baseApi';
@@ -22,13 +23,13 @@ export function RecoveryScreen({onRestart}: {onRestart: () => void}): ReactEleme
   }
 
   return (
-    <Screen>
+    <Screen><ScrollBody>
       <EmptyState
         icon="lifebuoy"
         title="Something went wrong"
         message="Portico hit a problem. Everything you’ve saved is safe.">
         <Button label="Start again" icon="refresh" onPress={restartWithoutCache} />
       </EmptyState>
-    </Screen>
+    </ScrollBody></Screen>
   );
 }

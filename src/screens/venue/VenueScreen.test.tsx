@@ -129,3 +129,33 @@ it('opens an upcoming event', async () => {
 
   expect(await screen.findByRole('heading', {name: 'Lanterns on the Quay'})).toBeVisible();
 });
+
+it.each(['..%2Fhealth', 'truncated'])('treats the linked id %s as not found', async venueId => {
+  const {api} = await launchAppAtPath(`v/${venueId}`);
+
+  await screen.findByText('No longer listed');
+
+  expect(api.requests.find(({name}) => name === 'getVenue').arg).toEqual({
+    venueId: '00000000-0000-0000-0000-000000000000',
+  });
+});
+
+it('omits the tours of an unverified venue', async () => {
+  await launchAppAtPath(`v/${getDemoVenueId('Ouse River Museum')}`, {
+    arrange: ({api}) => Object.assign(api.database.venues[0], {ownerEmails: []}),
+  });
+
+  await screen.findByRole('heading', {name: 'Ouse River Museum'});
+
+  expect(screen.queryByText('Exhibitions and tours')).toBeNull();
+});
+
+it('returns to the open Venue page from one of its events', async () => {
+  await openVenue('Ouse River Museum');
+  await pressControl(/^Lanterns on the Quay/);
+  await pressControl(/^Ouse River Museum/);
+
+  await pressControl('Back');
+
+  expect(await screen.findByRole('heading', {name: 'Discover'})).toBeVisible();
+});
