@@ -31,7 +31,8 @@ function fetchAreaAt(
 
 /** Moves the active area to the device, prompting if necessary. Resolves to null on success. */
 export function locateDevice(): AppThunk<Promise<LocationProblem | null>> {
-  return async (dispatch, _getState, {location}) => {
+  return async (dispatch, getState, {location}) => {
+    const previousArea = getState().area.activeArea;
     const result = await location.getCurrentLocation();
     if (result.status !== 'located') {
       return result.status;
@@ -41,7 +42,12 @@ export function locateDevice(): AppThunk<Promise<LocationProblem | null>> {
     if (area === 'outsideUk') {
       return area;
     }
-    dispatch(setDeviceArea(area === 'failed' ? {...point, label: FALLBACK_LABEL} : area));
+    // A position can take seconds, during which the user can select another area.
+    const {activeArea, followsDevice} = getState().area;
+    const isSamePoint = activeArea?.lat === previousArea?.lat && activeArea?.lng === previousArea?.lng;
+    if (followsDevice || isSamePoint) {
+      dispatch(setDeviceArea(area === 'failed' ? {...point, label: FALLBACK_LABEL} : area));
+    }
     return null;
   };
 }

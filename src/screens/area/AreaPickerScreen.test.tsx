@@ -1,6 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
 import {
+  advanceTime,
   enterText,
   launchApp,
   listVenueNames,
@@ -108,4 +109,18 @@ it('selects the best match on the return key', async () => {
   await fireEvent(screen.getByLabelText(PLACE_FIELD), 'submitEditing');
 
   expect(await screen.findByText('Cardiff · 5 miles')).toBeVisible();
+});
+
+it('keeps a town that is chosen before the position arrives', async () => {
+  const {services} = await launchApp({area: null});
+  const result = await services.location.getCurrentLocation();
+  services.location.getCurrentLocation = () =>
+    new Promise(resolve => setTimeout(resolve, 5000, result));
+  await pressControl('Choose a town or postcode');
+  await pressControl('Use my location');
+
+  await pressControl(/^Cardiff/);
+  await advanceTime(6000);
+
+  expect(screen.getByText('Cardiff · 5 miles')).toBeVisible();
 });
