@@ -8,7 +8,7 @@ import {SectionHeader} from '../../components/SectionHeader';
 import {RowSeparator} from '../../components/ThumbnailRow';
 import {useRefreshControl} from '../../components/useRefreshControl';
 import {type ActiveArea, getRangeParameters} from '../../features/area/areaSlice';
-import {useDiscoverContent} from '../../features/events/useDiscoverContent';
+import {useDiscoverContent} from '../../features/discover/useDiscoverContent';
 import {browseVenues} from '../../features/search/searchActions';
 import {useAppNavigation} from '../../navigation/routes';
 import {useAppDispatch} from '../../store/hooks';
@@ -55,7 +55,7 @@ export function DiscoverList({area}: {area: ActiveArea}): ReactElement {
               <LatestEventsSection latestEvents={latestEvents} areaEvents={areaEvents} />
               <HighlightsSection venues={venues} />
               <SubjectsSection venues={venues} />
-              <SectionHeader title="Nearby" onSeeAll={openSearch} />
+              {venues.length > 0 && <SectionHeader title="Nearby" onSeeAll={openSearch} />}
             </>
           }
           ListFooterComponent={

@@ -3,12 +3,12 @@ import {StyleSheet} from 'react-native';
 
 import {Skeleton, SkeletonBlock, SkeletonRows} from '../../components/Skeleton';
 import {RADII, SPACING} from '../../theme/tokens';
-import {FEATURE_CARD_HEIGHT} from './SomewhereDifferentCard';
+import {SUGGESTION_CARD_HEIGHT} from './SomewhereDifferentCard';
 
 export function DiscoverSkeleton(): ReactElement {
   return (
     <Skeleton style={styles.content}>
-      <SkeletonBlock height={FEATURE_CARD_HEIGHT} radius={RADII.chip} />
+      <SkeletonBlock height={SUGGESTION_CARD_HEIGHT} radius={RADII.chip} />
       <SkeletonBlock height={22} width="35%" />
       <SkeletonRows count={4} />
     </Skeleton>

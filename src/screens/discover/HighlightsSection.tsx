@@ -1,3 +1,4 @@
+import {listHighlights} from '../../features/discover/listHighlights';
 import type {ReactElement} from 'react';
 
 import type {VenueSummary} from '../../api/generated';
@@ -7,24 +8,13 @@ import {SectionHeader} from '../../components/SectionHeader';
 import {formatDistanceOrTown, joinDetails, SUBJECT_LABELS} from '../../features/venues/labels';
 import {useAppNavigation} from '../../navigation/routes';
 
-const MAX_HIGHLIGHT_COUNT = 12;
-
-function compareHighlights(first: VenueSummary, second: VenueSummary): number {
-  return (
-    second.prominence - first.prominence || (first.distanceMiles ?? 0) - (second.distanceMiles ?? 0)
-  );
-}
-
 export function HighlightsSection({
   venues,
 }: {
   venues: readonly VenueSummary[];
 }): ReactElement | null {
   const navigation = useAppNavigation();
-  const highlights = venues
-    .filter(venue => venue.prominence > 0)
-    .sort(compareHighlights)
-    .slice(0, MAX_HIGHLIGHT_COUNT);
+  const highlights = listHighlights(venues);
   if (highlights.length === 0) {
     return null;
   }

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 
-import type {DiscoverContent} from '../../features/events/useDiscoverContent';
+import type {DiscoverContent} from '../../features/discover/useDiscoverContent';
 import {useAppNavigation} from '../../navigation/routes';
 import {EventCarousel} from '../event/EventCarousel';
 

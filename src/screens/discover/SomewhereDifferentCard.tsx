@@ -10,12 +10,12 @@ import {Touchable} from '../../components/Touchable';
 import {formatOpenStatus, getOpenStatus} from '../../features/hours/openStatus';
 import {useUkNow} from '../../features/time/useUkNow';
 import {formatDistanceOrTown, getKindLabel, joinDetails} from '../../features/venues/labels';
-import {useSomewhereDifferent} from '../../features/venues/useSomewhereDifferent';
+import {useSomewhereDifferent} from '../../features/discover/useSomewhereDifferent';
 import {useAppNavigation} from '../../navigation/routes';
 import {COLORS} from '../../theme/colors';
 import {RADII, SPACING} from '../../theme/tokens';
 
-export const FEATURE_CARD_HEIGHT = 216;
+export const SUGGESTION_CARD_HEIGHT = 216;
 
 const CAPTION_SCRIM = ['rgba(6, 8, 12, 0)', 'rgba(6, 8, 12, 0.62)', 'rgba(6, 8, 12, 0.9)'] as const;
 
@@ -27,7 +27,7 @@ export function SomewhereDifferentCard({
   const navigation = useAppNavigation();
   const now = useUkNow();
   const {fontScale} = useWindowDimensions();
-  const {venue, pickAnother} = useSomewhereDifferent(venues);
+  const {venue, pickAnotherVenue} = useSomewhereDifferent(venues);
   if (venue === undefined) {
     return null;
   }
@@ -51,7 +51,7 @@ export function SomewhereDifferentCard({
           id={venue.id}
           subject={venue.subject}
           url={venue.cardImageUrl}
-          height={hasPhoto ? FEATURE_CARD_HEIGHT * Math.max(1, fontScale * 0.75) : 128}
+          height={hasPhoto ? SUGGESTION_CARD_HEIGHT * Math.max(1, fontScale * 0.75) : 128}
         />
         <View style={hasPhoto ? styles.overlaidCaption : styles.caption}>
           {hasPhoto && (
@@ -72,12 +72,12 @@ export function SomewhereDifferentCard({
           </AppText>
         </View>
       </Touchable>
-      {pickAnother && (
+      {pickAnotherVenue && (
         <IconButton
           icon="shuffle-variant"
           variant="overlay"
           accessibilityLabel="Suggest somewhere else"
-          onPress={pickAnother}
+          onPress={pickAnotherVenue}
           style={styles.shuffle}
         />
       )}

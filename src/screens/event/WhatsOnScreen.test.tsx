@@ -42,10 +42,10 @@ describe('Latest events here', () => {
 
   it('delays the venues only until the events time out', async () => {
     await launchApp({arrange: ({api}) => api.setFault('pending', 'listLatestEvents')});
-    await advanceTime(500);
+    await advanceTime(200);
     expect(screen.queryByText('Nearby')).toBeNull();
 
-    await advanceTime(1500);
+    await advanceTime(500);
 
     expect(screen.getByText('Nearby')).toBeVisible();
   });

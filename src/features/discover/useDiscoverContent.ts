@@ -3,10 +3,10 @@ import type {QueryState} from '../../api/queryState';
 import {useDebouncedValue} from '../time/useDebouncedValue';
 import {useUkNow} from '../time/useUkNow';
 import {useVenueSearch} from '../venues/venuesApi';
-import {useAreaEvents, useLatestEvents} from './eventsApi';
-import {filterUnexpired} from './schedule';
+import {useAreaEvents, useLatestEvents} from '../events/eventsApi';
+import {filterUnexpired} from '../events/schedule';
 
-const EVENTS_TIMEOUT_MS = 1500;
+const EVENTS_TIMEOUT_MS = 500;
 
 export interface DiscoverContent {
   venues: VenueSummary[];

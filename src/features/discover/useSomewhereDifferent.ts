@@ -2,9 +2,9 @@ import {useState} from 'react';
 
 import type {VenueSummary} from '../../api/generated';
 import {useAppSelector} from '../../store/hooks';
-import {filterRecentViews, selectVenueViews, type VenueView} from './viewedVenuesSlice';
+import {filterRecentViews, selectVenueViews, type VenueView} from '../venues/viewedVenuesSlice';
 
-export function listSuggestionCandidates(
+function listSuggestionCandidates(
   venues: readonly VenueSummary[],
   views: readonly VenueView[],
   timestamp: number,
@@ -16,23 +16,23 @@ export function listSuggestionCandidates(
 interface SomewhereDifferent {
   venue: VenueSummary | undefined;
   /** Undefined when there is no other candidate. */
-  pickAnother: (() => void) | undefined;
+  pickAnotherVenue: (() => void) | undefined;
 }
 
 /** Picks a random venue that the user has not viewed in the last 30 days. */
 export function useSomewhereDifferent(venues: readonly VenueSummary[]): SomewhereDifferent {
   const views = useAppSelector(selectVenueViews);
   const [mountedAt] = useState(Date.now);
-  const [position, setPosition] = useState(() => Math.floor(Math.random() * 1_000_000));
+  const [randomIndex, setRandomIndex] = useState(() => Math.floor(Math.random() * 1_000_000));
   const candidates = listSuggestionCandidates(venues, views, mountedAt);
 
-  function pickAnother(): void {
+  function pickAnotherVenue(): void {
     const step = 1 + Math.floor(Math.random() * (candidates.length - 1));
-    setPosition(position + step);
+    setRandomIndex(randomIndex + step);
   }
 
   return {
-    venue: candidates[position % candidates.length],
-    pickAnother: candidates.length > 1 ? pickAnother : undefined,
+    venue: candidates[randomIndex % candidates.length],
+    pickAnotherVenue: candidates.length > 1 ? pickAnotherVenue : undefined,
   };
 }
