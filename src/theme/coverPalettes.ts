@@ -8,7 +8,7 @@ const SHADE_RATIOS = [0.06, 0.13, 0.2];
 
 function mixColors(first: string, second: string, ratio: number): string {
   const channels = [1, 3, 5].map(offset => {
-    const readChannel = (color: string) => parseInt(color.slice(offset, offset + 2), 16);
+    const readChannel = (color: string): number => parseInt(color.slice(offset, offset + 2), 16);
     return Math.round(readChannel(first) * (1 - ratio) + readChannel(second) * ratio);
   });
   return `rgb(${channels.join(', ')})`;

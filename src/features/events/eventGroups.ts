@@ -19,7 +19,7 @@ export interface EventGroup {
 type EventGrouper = (events: readonly EventSummary[], now: UkDateTime) => EventGroup[];
 
 function buildDayGroup(events: EventSummary[], date: string, today: string): EventGroup {
-  const getSortKey = (event: EventSummary) => `${event.dailyStart ?? '00:00'} ${event.title}`;
+  const getSortKey = (event: EventSummary): string => `${event.dailyStart ?? '00:00'} ${event.title}`;
   return {
     heading: formatRelativeDate(date, today, 'EEEE d MMM'),
     events: events.sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1)),
@@ -58,7 +58,7 @@ const GROUPERS: Record<Period, EventGrouper> = {
   // Daily runs that have started come last: under "Tomorrow" they would displace what is new.
   upcoming(events, {date: today}) {
     const tomorrow = addDaysToDate(today, 1);
-    const isOngoing = ({startDate, endDate, weekdays}: EventSummary) =>
+    const isOngoing = ({startDate, endDate, weekdays}: EventSummary): boolean =>
       weekdays === null && startDate <= today && endDate > today;
     const datedEvents = events.filter(event => !isOngoing(event));
     return [

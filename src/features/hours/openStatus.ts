@@ -6,7 +6,7 @@ import {formatDayHours, getIntervalsOn, listCoveredDates} from './weekHours';
 
 const CLOSING_SOON_MINUTES = 60;
 
-export type VenueHours = Pick<
+type VenueHours = Pick<
   VenueSummary,
   | 'hasOpeningHours'
   | 'intervalsStartDate'

@@ -10,7 +10,7 @@ const CLUSTER_RADIUS_POINTS = 40;
 /** From the centre, as a ratio of the viewport: beyond 0.5, so that a pin on the edge stays. */
 const MARKER_EXTENT_RATIO = 0.6;
 
-export type ClusterIndex = Supercluster<{venue: VenueSummary}, object>;
+type ClusterIndex = Supercluster<{venue: VenueSummary}, object>;
 
 export interface Cluster extends Coordinates {
   clusterId: number;

@@ -4,14 +4,14 @@ import {z} from 'zod';
 import type {PersistedSlice} from '../../store/persistence';
 import {isSessionEnd} from '../session/sessionSlice';
 
-export const MAX_ENTRY_COUNT = 150;
+const MAX_ENTRY_COUNT = 150;
 // AsyncStorage on Android holds 6 MB in all, and reads 2 MB at a time. Saves take up to 2 MB.
-export const MAX_TOTAL_LENGTH = 3_500_000;
+const MAX_TOTAL_LENGTH = 3_500_000;
 export const MAX_ENTRY_LENGTH = 1_800_000;
 
 const entrySchema = z.object({key: z.string(), length: z.number(), userId: z.string().nullable()});
 
-export type CacheEntry = z.infer<typeof entrySchema>;
+type CacheEntry = z.infer<typeof entrySchema>;
 
 /** Keeps the newest entries that fit the limits. A user's own data outranks public pages. */
 function evictEntries(entries: CacheEntry[]): CacheEntry[] {

@@ -40,7 +40,10 @@ export function writeSavedVenuePages(
   };
 }
 
-/** Caches the saved venues' pages, with at most one request after each synchronisation. Returns the stop function. */
+/**
+ * Caches the saved venues' pages, with at most one request after each synchronisation.
+ * Returns the stop function.
+ */
 export function watchSavedVenuePages(userId: string): AppThunk<() => void> {
   return (dispatch, getState) => {
     let fetchedVenueIds = new Set<string>();

@@ -45,7 +45,7 @@ export function findNamedSubject(text: string): Subject | undefined {
   return SUBJECTS.find(subject => listKeywords(subject).some(word => forms.includes(word)));
 }
 
-export interface SubjectCount {
+interface SubjectCount {
   subject: Subject;
   venueCount: number;
 }

@@ -1,6 +1,6 @@
 import type {OpenFilter} from '../../api/generated';
-import {formatDate} from '../time/formatters';
-import {addDaysToDate, countDaysBetween, getWeekday} from '../time/ukTime';
+import {formatRelativeDate} from '../time/formatters';
+import {addDaysToDate, getWeekday} from '../time/ukTime';
 import type {SearchCriteria} from './criteria';
 
 export const MAX_DAYS_AHEAD = 365;
@@ -31,5 +31,5 @@ export function formatHoursFilter({open, visitDate}: SearchCriteria, today: stri
   if (visitDate === null) {
     return OPEN_FILTER_LABELS[open];
   }
-  return ['Today', 'Tomorrow'][countDaysBetween(today, visitDate)] ?? formatDate(visitDate);
+  return formatRelativeDate(visitDate, today, 'EEE d MMM');
 }

@@ -39,11 +39,8 @@ export function renewSession(
       // Queries refetch in the background, and would reopen Sign in each time.
       return false;
     }
-    if (
-      await dispatch(
-        requestSignIn(isSignedIn ? 'Sign in again to continue' : 'Sign in to continue'),
-      )
-    ) {
+    const reason = isSignedIn ? 'Sign in again to continue' : 'Sign in to continue';
+    if (await dispatch(requestSignIn(reason))) {
       return isSameUser();
     }
     dispatch(expireSession());

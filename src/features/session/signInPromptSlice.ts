@@ -3,7 +3,7 @@ import {createSlice, type PayloadAction, type UnknownAction} from '@reduxjs/tool
 import {waitForAction} from '../../store/listeners';
 import type {AppThunk} from '../../store/types';
 
-export interface SignInPrompt {
+interface SignInPrompt {
   /** The screen's heading, such as "Sign in to save Aldwark House". */
   reason: string;
   /** Dispatched after sign-in. It must be serialisable, because it survives a restart. */

@@ -15,7 +15,10 @@ interface LinkRedemption {
   retryRedemption: () => void;
 }
 
-/** Signs in with a link. One that this device did not request can be another person's, so it waits for confirmation. */
+/**
+ * Signs in with a link. One that this device did not request can be another person's, so it waits
+ * for confirmation.
+ */
 export function useLinkRedemption(token: string, onSignedIn: () => void): LinkRedemption {
   const dispatch = useAppDispatch();
   const [state, setState] = useState<RedemptionState>({status: 'pending'});

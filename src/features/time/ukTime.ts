@@ -1,7 +1,7 @@
 import {tz, TZDate} from '@date-fns/tz';
 import {addDays, differenceInCalendarDays, format, getISODay, parseISO, setMinutes} from 'date-fns';
 
-export const UK_TIME_ZONE = 'Europe/London';
+const UK_TIME_ZONE = 'Europe/London';
 
 const DATE_FORMAT = 'yyyy-MM-dd';
 

@@ -2,7 +2,7 @@ import {createSlice, type PayloadAction, type UnknownAction} from '@reduxjs/tool
 
 import {isSessionEnd} from '../session/sessionSlice';
 
-export interface Toast {
+interface Toast {
   message: string;
   /** Dispatched when the user presses Undo. */
   undoAction?: UnknownAction;

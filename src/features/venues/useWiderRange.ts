@@ -9,7 +9,7 @@ const RADIUS_STEPS_MILES = [5, 20, MAX_RADIUS_MILES];
 
 export type RangeSearch = SearchVenuesApiArg & {miles: number};
 
-export interface WiderRange {
+interface WiderRange {
   miles: number;
   extraCount: number;
 }

@@ -6,7 +6,7 @@ import {ThumbnailRow, type ThumbnailRowProps} from '../../components/ThumbnailRo
 import {type EventLabel, getEventOverline} from '../../features/events/eventStatus';
 import {useUkNow} from '../../features/time/useUkNow';
 
-export interface EventRowProps extends Omit<
+interface EventRowProps extends Omit<
   ThumbnailRowProps,
   'cover' | 'accessibilityLabel' | 'children'
 > {

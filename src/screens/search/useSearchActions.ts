@@ -25,36 +25,39 @@ export function useSearchActions(): SearchActions {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
 
-  const actions: SearchActions = {
-    choosePlace(place) {
-      Keyboard.dismiss();
-      dispatch(searchAroundPlace(place));
-    },
-    chooseSubject(subject) {
-      Keyboard.dismiss();
-      dispatch(filterBySubject(subject));
-    },
-    openVenue({id, name}) {
-      Keyboard.dismiss();
-      dispatch(addRecentSearch({kind: 'venue', label: name, venueId: id}));
-      navigation.navigate('Venue', {venueId: id});
-    },
-    repeatSearch(search) {
-      if (search.kind === 'place') {
-        actions.choosePlace(search);
-      } else if (search.kind === 'venue') {
-        actions.openVenue({id: search.venueId, name: search.label});
-      } else {
-        dispatch(updateCriteria({text: search.label}));
-        dispatch(finishTyping());
-      }
-    },
-    async submitText(hasResults) {
-      const venue = await dispatch(submitSearchText(hasResults));
-      if (venue !== undefined && navigation.isFocused()) {
-        actions.openVenue(venue);
-      }
-    },
-  };
-  return actions;
+  function choosePlace(place: AreaSelection): void {
+    Keyboard.dismiss();
+    dispatch(searchAroundPlace(place));
+  }
+
+  function chooseSubject(subject: Subject): void {
+    Keyboard.dismiss();
+    dispatch(filterBySubject(subject));
+  }
+
+  function openVenue({id, name}: Pick<VenueSummary, 'id' | 'name'>): void {
+    Keyboard.dismiss();
+    dispatch(addRecentSearch({kind: 'venue', label: name, venueId: id}));
+    navigation.navigate('Venue', {venueId: id});
+  }
+
+  function repeatSearch(search: RecentSearch): void {
+    if (search.kind === 'place') {
+      choosePlace(search);
+    } else if (search.kind === 'venue') {
+      openVenue({id: search.venueId, name: search.label});
+    } else {
+      dispatch(updateCriteria({text: search.label}));
+      dispatch(finishTyping());
+    }
+  }
+
+  async function submitText(hasResults: boolean): Promise<void> {
+    const venue = await dispatch(submitSearchText(hasResults));
+    if (venue !== undefined && navigation.isFocused()) {
+      openVenue(venue);
+    }
+  }
+
+  return {choosePlace, chooseSubject, openVenue, repeatSearch, submitText};
 }

@@ -34,9 +34,10 @@ export function DeleteAccountRow({user}: {user: UserResponse}): ReactElement {
         message={`This removes ${user.email}, with its saves, areas and activity.${ownershipWarning} It can’t be undone.`}
         confirmLabel="Delete my account"
         isVisible={sheet !== null}
+        isBusy={sheet?.isBusy}
+        errorMessage={sheet?.errorMessage}
         onConfirm={confirmDeletion}
         onCancel={() => setSheet(null)}
-        {...sheet}
       />
     </>
   );

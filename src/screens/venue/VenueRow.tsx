@@ -10,7 +10,7 @@ import {OpenStatusText} from './OpenStatusText';
 
 const NO_BREAK_SPACE = '\u00A0';
 
-export interface VenueRowProps extends Omit<
+interface VenueRowProps extends Omit<
   ThumbnailRowProps,
   'cover' | 'accessibilityLabel' | 'children'
 > {
