@@ -54,3 +54,14 @@ test('About', async ({app}) => {
   await app.pressControl(/^About Portico/);
   await app.captureScreen('about', app.getText('Your location'));
 });
+
+test('recovery from a crash', async ({app, page}) => {
+  await app.launchInYork();
+  await page.evaluate(() => {
+    porticoTestHooks.services.MapView = () => {
+      throw new Error('map failed to render');
+    };
+  });
+  await app.pressControl(/^Somewhere different/);
+  await app.captureScreen('recovery', app.getControl('Start again'));
+});

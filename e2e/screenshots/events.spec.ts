@@ -53,3 +53,23 @@ test('a venue’s exhibitions, tours and events', async ({app}) => {
   await app.getText('Upcoming events').scrollIntoViewIfNeeded();
   await app.captureScreen('venue-events', app.getText('Exhibitions and tours'));
 });
+
+test('event while loading, failing and with a long title', async ({app, page}) => {
+  await app.launchInYork();
+  await app.setFault('pending', 'getEvent');
+  await app.pressControl(/^Linocut for Beginners/);
+  await app.captureScreen('event-loading', app.getControl('Loading', 'progressbar'));
+
+  await app.pressControl('Back');
+  await app.setFault('unreachable', 'getEvent');
+  await app.pressControl(/^Lanterns on the Quay/);
+  await app.captureScreen('event-error', app.getControl('Try again'));
+
+  await page.evaluate(() => {
+    porticoTestHooks.api.database.events[0].title =
+      'Lanterns on the Quay: an Evening of River Songs, Storytelling and Candlelit Tours of the Bonded Warehouse for All Ages';
+  });
+  await app.setFault(null, 'getEvent');
+  await app.pressControl('Try again');
+  await app.captureScreen('event-long-title', app.getControl(/for All Ages$/, 'heading'));
+});

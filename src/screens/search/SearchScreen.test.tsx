@@ -53,6 +53,24 @@ describe('search field', () => {
 
     expect(await screen.findByRole('button', {name: 'Recent search: Cardiff'})).toBeVisible();
   });
+
+  it('clears the recent searches', async () => {
+    await launchSearch({area: null});
+    await pressControl(/^Cardiff, /);
+    await screen.findByRole('button', {name: 'Recent search: Cardiff'});
+
+    await pressControl('Clear recent searches');
+
+    expect(screen.queryByRole('button', {name: /^Recent search/})).toBeNull();
+  });
+
+  it('explains postcodes after Try a postcode', async () => {
+    await launchSearch();
+
+    await pressControl('Try a postcode');
+
+    expect(screen.getByText('The first half is enough, like “YO1”.')).toBeVisible();
+  });
 });
 
 describe('requests', () => {

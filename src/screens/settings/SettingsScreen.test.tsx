@@ -85,15 +85,25 @@ it('deletes the account after confirmation', async () => {
   expect(api.database.users.map(user => user.email)).not.toContain(VISITOR_EMAIL);
 });
 
-it('sends feedback signed out, and requires an address only with consent', async () => {
-  const {api} = await launchAppAtPath('settings');
+async function enterFeedbackSignedOut() {
+  const environment = await launchAppAtPath('settings');
   await pressControl(/^Send feedback/);
   await enterText('Your feedback', 'More windmills');
-  await pressControl('You can e-mail me', 'switch');
-  await pressControl('Send');
-  await screen.findByText(/^Enter an e-mail address/);
+  return environment;
+}
+
+it('requires an address from a signed-out user who consents to a reply', async () => {
+  await enterFeedbackSignedOut();
 
   await pressControl('You can e-mail me', 'switch');
+  await pressControl('Send');
+
+  expect(await screen.findByText(/^Enter an e-mail address/)).toBeVisible();
+});
+
+it('sends feedback signed out', async () => {
+  const {api} = await enterFeedbackSignedOut();
+
   await pressControl('Send');
 
   await screen.findByText('Thank you');
