@@ -221,6 +221,17 @@ it('refreshes the user when the app returns to the foreground', async () => {
   expect(store.getState().session.user.role).toBe('moderator');
 });
 
+it('still refreshes the user after the query cache is reset', async () => {
+  store.dispatch(baseApi.util.resetApiState());
+  await advanceTimers();
+  environment.api.database.users[0].isModerator = true;
+
+  store.dispatch(baseApi.internalActions.onFocus());
+  await advanceTimers();
+
+  expect(store.getState().session.user.role).toBe('moderator');
+});
+
 it('fetches only the page of a newly saved venue', async () => {
   addServerSaves(environment, [findVenue(GALLERY).id]);
   await restartStore();

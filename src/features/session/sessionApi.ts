@@ -18,13 +18,16 @@ export const sessionApi = generatedApi.enhanceEndpoints({
 export function watchCurrentUser(): AppThunk<() => void> {
   return dispatch => {
     const {getMe, updateMe} = sessionApi.endpoints;
-    const query = dispatch(getMe.initiate(undefined, {forceRefetch: true}));
+    let query = dispatch(getMe.initiate(undefined, {forceRefetch: true}));
     const unsubscribe = dispatch(
       subscribeToActions(action => {
         if (getMe.matchFulfilled(action) || updateMe.matchFulfilled(action)) {
           dispatch(updateCurrentUser(action.payload));
         } else if (isForbiddenRequest(action) && !getMe.matchRejected(action)) {
           dispatch(getMe.initiate(undefined, UNCACHED_QUERY));
+        } else if (sessionApi.util.resetApiState.match(action)) {
+          // A reset removes every subscription.
+          query = dispatch(getMe.initiate());
         }
       }),
     );
