@@ -1,17 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement, ReactNode} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {SIZES, SPACING} from '../theme/tokens';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 
-interface StackHeaderProps {
-  title: string;
-  trailing?: ReactNode;
-}
-
-export function StackHeader({title, trailing}: StackHeaderProps): ReactElement {
+export function StackHeader({title}: {title: string}): ReactElement {
   const navigation = useNavigation();
   return (
     <View style={styles.header}>
@@ -19,7 +14,7 @@ export function StackHeader({title, trailing}: StackHeaderProps): ReactElement {
       <AppText role="heading" variant="rowTitle" numberOfLines={2} style={styles.title}>
         {title}
       </AppText>
-      <View style={styles.trailing}>{trailing}</View>
+      <View style={styles.spacer} />
     </View>
   );
 }
@@ -34,5 +29,5 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.lg,
   },
   title: {flex: 1, fontSize: 18, lineHeight: 23, textAlign: 'center'},
-  trailing: {minWidth: SIZES.touchTarget},
+  spacer: {width: SIZES.touchTarget},
 });
