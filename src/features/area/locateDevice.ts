@@ -44,7 +44,8 @@ export function locateDevice(): AppThunk<Promise<LocationProblem | null>> {
     }
     // A position can take seconds, during which the user can select another area.
     const {activeArea, followsDevice} = getState().area;
-    const isSamePoint = activeArea?.lat === previousArea?.lat && activeArea?.lng === previousArea?.lng;
+    const isSamePoint =
+      activeArea?.lat === previousArea?.lat && activeArea?.lng === previousArea?.lng;
     if (followsDevice || isSamePoint) {
       dispatch(setDeviceArea(area === 'failed' ? {...point, label: FALLBACK_LABEL} : area));
     }

@@ -1,10 +1,10 @@
 import type {EventSummary, ListLatestEventsApiArg, VenueSummary} from '../../api/generated';
 import type {QueryState} from '../../api/queryState';
+import {useAreaEvents, useLatestEvents} from '../events/eventsApi';
+import {filterUnexpired} from '../events/schedule';
 import {useDebouncedValue} from '../time/useDebouncedValue';
 import {useUkNow} from '../time/useUkNow';
 import {useVenueSearch} from '../venues/venuesApi';
-import {useAreaEvents, useLatestEvents} from '../events/eventsApi';
-import {filterUnexpired} from '../events/schedule';
 
 const EVENTS_TIMEOUT_MS = 500;
 

@@ -19,7 +19,8 @@ export interface EventGroup {
 type EventGrouper = (events: readonly EventSummary[], now: UkDateTime) => EventGroup[];
 
 function buildDayGroup(events: EventSummary[], date: string, today: string): EventGroup {
-  const getSortKey = (event: EventSummary): string => `${event.dailyStart ?? '00:00'} ${event.title}`;
+  const getSortKey = (event: EventSummary): string =>
+    `${event.dailyStart ?? '00:00'} ${event.title}`;
   return {
     heading: formatRelativeDate(date, today, 'EEEE d MMM'),
     events: events.sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1)),

@@ -1,6 +1,6 @@
-import {useListRefresh} from '../offline/useListRefresh';
 import type {QueryState} from '../../api/queryState';
 import {useAppSelector} from '../../store/hooks';
+import {useListRefresh} from '../offline/useListRefresh';
 import {selectSavedItems} from '../saves/selectors';
 import {type EventPage, useEvent} from './eventsApi';
 

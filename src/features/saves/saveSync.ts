@@ -1,8 +1,8 @@
-import {generatedApi} from '../../api/generated';
 import {isAnyOf} from '@reduxjs/toolkit';
 
 import {type ApiError, getErrorMessage, normalizeError} from '../../api/apiError';
 import {baseApi} from '../../api/baseApi';
+import {generatedApi} from '../../api/generated';
 import {subscribeToActions} from '../../store/listeners';
 import type {AppThunk} from '../../store/types';
 import {showToast} from '../toasts/toastSlice';

@@ -1,9 +1,9 @@
-import {useUkNow} from '../time/useUkNow';
 import {useMemo} from 'react';
 
 import type {QueryState} from '../../api/queryState';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectIsConnected} from '../offline/watchDeviceState';
+import {useUkNow} from '../time/useUkNow';
 import type {SavedItem} from './savedItem';
 import {refreshSaves} from './saveSyncSlice';
 import {selectSavedItems} from './selectors';
@@ -19,7 +19,10 @@ export function useSavedItems(kind: SavedItem['kind']): QueryState<SavedItem[]> 
   const error = useAppSelector(state => state.saveSync.error);
   const isConnected = useAppSelector(selectIsConnected);
   const today = useUkNow().date;
-  const items = useMemo(() => allItems.filter(item => item.kind === kind && !hasEnded(item, today)), [allItems, kind, today]);
+  const items = useMemo(
+    () => allItems.filter(item => item.kind === kind && !hasEnded(item, today)),
+    [allItems, kind, today],
+  );
   return {
     data: isLoaded || items.length > 0 ? items : undefined,
     error,

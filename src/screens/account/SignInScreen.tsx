@@ -59,14 +59,14 @@ export function SignInScreen({navigation, route}: ScreenProps<'SignIn'>): ReactE
 
   return (
     <KeyboardAvoidingScreen>
-        <IconButton
-          icon="close"
-          accessibilityLabel="Close"
-          onPress={navigation.goBack}
-          style={styles.close}
-        />
-        <ScrollBody gap={SPACING.lg}>{renderStep()}</ScrollBody>
-      </KeyboardAvoidingScreen>
+      <IconButton
+        icon="close"
+        accessibilityLabel="Close"
+        onPress={navigation.goBack}
+        style={styles.close}
+      />
+      <ScrollBody gap={SPACING.lg}>{renderStep()}</ScrollBody>
+    </KeyboardAvoidingScreen>
   );
 }
 

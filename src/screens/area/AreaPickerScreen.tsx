@@ -51,34 +51,34 @@ export function AreaPickerScreen({navigation, route}: ScreenProps<'AreaPicker'>)
   const currentAreaSection = activeArea && <CurrentAreaSection area={activeArea} />;
   return (
     <KeyboardAvoidingScreen>
-        <StackHeader title="Choose an area" />
-        <View style={styles.controls}>
-          {locationProblem && <LocationProblemNotice problem={locationProblem} />}
-          <SearchField
-            autoFocus
-            placeholder="Town, city or postcode"
-            value={text}
-            onChangeText={setText}
-            onSubmitEditing={selectBestMatch}
-          />
-          <Button
-            label="Use my location"
-            icon="crosshairs-gps"
-            variant="secondary"
-            isBusy={isLocating}
-            onPress={selectDeviceArea}
-          />
-        </View>
-        {text.trim() === '' ? (
-          <ScrollBody>
-            {currentAreaSection}
-            <SavedAreasSection onSelect={selectArea} />
-            <PlaceList title="Popular cities" places={MAJOR_CITIES} onSelect={selectArea} />
-          </ScrollBody>
-        ) : (
-          <PlaceResults query={placeQuery} footer={currentAreaSection} onSelect={selectArea} />
-        )}
-      </KeyboardAvoidingScreen>
+      <StackHeader title="Choose an area" />
+      <View style={styles.controls}>
+        {locationProblem && <LocationProblemNotice problem={locationProblem} />}
+        <SearchField
+          autoFocus
+          placeholder="Town, city or postcode"
+          value={text}
+          onChangeText={setText}
+          onSubmitEditing={selectBestMatch}
+        />
+        <Button
+          label="Use my location"
+          icon="crosshairs-gps"
+          variant="secondary"
+          isBusy={isLocating}
+          onPress={selectDeviceArea}
+        />
+      </View>
+      {text.trim() === '' ? (
+        <ScrollBody>
+          {currentAreaSection}
+          <SavedAreasSection onSelect={selectArea} />
+          <PlaceList title="Popular cities" places={MAJOR_CITIES} onSelect={selectArea} />
+        </ScrollBody>
+      ) : (
+        <PlaceResults query={placeQuery} footer={currentAreaSection} onSelect={selectArea} />
+      )}
+    </KeyboardAvoidingScreen>
   );
 }
 

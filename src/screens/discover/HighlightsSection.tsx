@@ -1,10 +1,10 @@
-import {listHighlights} from '../../features/discover/listHighlights';
 import type {ReactElement} from 'react';
 
 import type {VenueSummary} from '../../api/generated';
 import {ArchCard} from '../../components/ArchCard';
 import {HorizontalList} from '../../components/HorizontalList';
 import {SectionHeader} from '../../components/SectionHeader';
+import {listHighlights} from '../../features/discover/listHighlights';
 import {formatDistanceOrTown, joinDetails, SUBJECT_LABELS} from '../../features/venues/labels';
 import {useAppNavigation} from '../../navigation/routes';
 

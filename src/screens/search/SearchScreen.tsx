@@ -1,6 +1,6 @@
-import {KeyboardAvoidingScreen} from '../../components/KeyboardAvoidingScreen';
 import type {ReactElement} from 'react';
 
+import {KeyboardAvoidingScreen} from '../../components/KeyboardAvoidingScreen';
 import {Screen} from '../../components/Screen';
 import {type ActiveArea, selectActiveArea} from '../../features/area/areaSlice';
 import {selectViewMode} from '../../features/search/searchViewSlice';
@@ -31,7 +31,15 @@ function AreaSearch({area}: {area: ActiveArea}): ReactElement {
 export function SearchScreen(): ReactElement {
   const area = useAppSelector(selectActiveArea);
   if (area === null) {
-return <KeyboardAvoidingScreen><SearchWithoutArea /></KeyboardAvoidingScreen>;
-}
-return <Screen><AreaSearch area={area} /></Screen>;
+    return (
+      <KeyboardAvoidingScreen>
+        <SearchWithoutArea />
+      </KeyboardAvoidingScreen>
+    );
+  }
+  return (
+    <Screen>
+      <AreaSearch area={area} />
+    </Screen>
+  );
 }

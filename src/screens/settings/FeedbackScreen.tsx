@@ -10,6 +10,10 @@ export function FeedbackScreen({navigation}: ScreenProps<'Feedback'>): ReactElem
     return <FeedbackForm onSent={() => setIsSent(true)} />;
   }
   return (
-    <ConfirmationScreen title="Feedback" message="Your feedback is with our team." onDone={navigation.goBack} />
+    <ConfirmationScreen
+      title="Feedback"
+      message="Your feedback is with our team."
+      onDone={navigation.goBack}
+    />
   );
 }

@@ -1,10 +1,10 @@
-import {ScrollBody} from '../../components/ScrollBody';
 import type {ReactElement} from 'react';
 
 import {baseApi} from '../../api/baseApi';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
+import {ScrollBody} from '../../components/ScrollBody';
 import {clearCacheEntries} from '../../features/offline/cacheIndexSlice';
 import {clearConfirmedSaves} from '../../features/saves/confirmedSavesSlice';
 import {requestSaveRefresh} from '../../features/saves/saveSyncSlice';
@@ -23,13 +23,15 @@ export function RecoveryScreen({onRestart}: {onRestart: () => void}): ReactEleme
   }
 
   return (
-    <Screen><ScrollBody>
-      <EmptyState
-        icon="lifebuoy"
-        title="Something went wrong"
-        message="Portico hit a problem. Everything you’ve saved is safe.">
-        <Button label="Start again" icon="refresh" onPress={restartWithoutCache} />
-      </EmptyState>
-    </ScrollBody></Screen>
+    <Screen>
+      <ScrollBody>
+        <EmptyState
+          icon="lifebuoy"
+          title="Something went wrong"
+          message="Portico hit a problem. Everything you’ve saved is safe.">
+          <Button label="Start again" icon="refresh" onPress={restartWithoutCache} />
+        </EmptyState>
+      </ScrollBody>
+    </Screen>
   );
 }

@@ -1,10 +1,10 @@
-import {useIsKeyboardVisible} from '../../components/useIsKeyboardVisible';
 import {type ReactElement, useEffect} from 'react';
 import {AccessibilityInfo, Keyboard, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
+import {useIsKeyboardVisible} from '../../components/useIsKeyboardVisible';
 import {dismissToast, selectToast} from '../../features/toasts/toastSlice';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {FLOATING_SHADOW, RADII, SIZES, SPACING} from '../../theme/tokens';

@@ -65,12 +65,15 @@ it('does not show a cached page again after a 404', async () => {
   expect(await screen.findByText('No connection')).toBeVisible();
 });
 
-it.each(['activity', 'saved'])('shows the banner on %s when reopened with no connection', async path => {
-  const environment = await launchAppAtPath(path, {signedInAs: VISITOR_EMAIL});
-  await advanceTime(1000);
-  environment.api.setFault('unreachable');
+it.each(['activity', 'saved'])(
+  'shows the banner on %s when reopened with no connection',
+  async path => {
+    const environment = await launchAppAtPath(path, {signedInAs: VISITOR_EMAIL});
+    await advanceTime(1000);
+    environment.api.setFault('unreachable');
 
-  await restartApp(environment);
+    await restartApp(environment);
 
-  expect(await screen.findByText(BANNER)).toBeVisible();
-});
+    expect(await screen.findByText(BANNER)).toBeVisible();
+  },
+);

@@ -1,13 +1,13 @@
-import {countSheetFilters} from '../../../features/search/criteria';
-import {selectCriteria} from '../../../features/search/criteriaSlice';
-import {useAppSelector} from '../../../store/hooks';
 import {type ReactElement, useState} from 'react';
 
 import {Chip} from '../../../components/Chip';
 import {HorizontalList} from '../../../components/HorizontalList';
 import type {ActiveArea} from '../../../features/area/areaSlice';
 import {formatRadiusMiles} from '../../../features/area/distance';
+import {countSheetFilters} from '../../../features/search/criteria';
+import {selectCriteria} from '../../../features/search/criteriaSlice';
 import {useAppNavigation} from '../../../navigation/routes';
+import {useAppSelector} from '../../../store/hooks';
 import {SPACING} from '../../../theme/tokens';
 import {CategoryChips} from './CategoryChips';
 import {FilterSheet} from './FilterSheet';

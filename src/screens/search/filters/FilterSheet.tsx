@@ -1,9 +1,9 @@
-import {Chip} from '../../../components/Chip';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
+import {Chip} from '../../../components/Chip';
 import {ListGroup} from '../../../components/ListGroup';
 import {Sheet} from '../../../components/Sheet';
 import {SwitchRow} from '../../../components/SwitchRow';
@@ -26,52 +26,48 @@ export function FilterSheet({isVisible, onClose}: FilterSheetProps): ReactElemen
 
   return (
     <Sheet title="Filters" isVisible={isVisible} onClose={onClose}>
-        <ListGroup>
-          <SwitchRow
-            icon="ticket-outline"
-            title="Free admission"
-            value={criteria.freeAdmission}
-            onValueChange={freeAdmission => dispatch(updateCriteria({freeAdmission}))}
+      <ListGroup>
+        <SwitchRow
+          icon="ticket-outline"
+          title="Free admission"
+          value={criteria.freeAdmission}
+          onValueChange={freeAdmission => dispatch(updateCriteria({freeAdmission}))}
+        />
+        <SwitchRow
+          icon="wheelchair-accessibility"
+          title="Step-free access"
+          value={criteria.stepFree}
+          onValueChange={stepFree => dispatch(updateCriteria({stepFree}))}
+        />
+      </ListGroup>
+      <AppText role="heading" variant="overline" color="neutral" style={styles.heading}>
+        Subjects
+      </AppText>
+      <View style={styles.subjects}>
+        {SUBJECTS.map(subject => (
+          <Chip
+            key={subject}
+            role="checkbox"
+            label={SUBJECT_LABELS[subject]}
+            icon={subjects.includes(subject) ? 'check' : undefined}
+            isSelected={subjects.includes(subject)}
+            onPress={() => dispatch(updateCriteria({subjects: toggleValue(subjects, subject)}))}
           />
-          <SwitchRow
-            icon="wheelchair-accessibility"
-            title="Step-free access"
-            value={criteria.stepFree}
-            onValueChange={stepFree => dispatch(updateCriteria({stepFree}))}
-          />
-        </ListGroup>
-        <AppText role="heading" variant="overline" color="neutral" style={styles.heading}>
-          Subjects
-        </AppText>
-        <View style={styles.subjects}>
-          {SUBJECTS.map(subject => (
-            <Chip
-              key={subject}
-              role="checkbox"
-              label={SUBJECT_LABELS[subject]}
-              icon={subjects.includes(subject) ? 'check' : undefined}
-              isSelected={subjects.includes(subject)}
-              onPress={() => dispatch(updateCriteria({subjects: toggleValue(subjects, subject)}))}
-            />
-          ))}
-        </View>
-        <View style={styles.actions}>
-          <Button
-            label="Clear"
-            variant="secondary"
-            isDisabled={countSheetFilters(criteria) === 0}
-            onPress={() =>
-              dispatch(updateCriteria({freeAdmission: false, stepFree: false, subjects: []}))
-            }
-            style={styles.clearButton}
-          />
-          <Button
-            label="Show results"
-            onPress={onClose}
-            style={styles.showButton}
-          />
-        </View>
-</Sheet>
+        ))}
+      </View>
+      <View style={styles.actions}>
+        <Button
+          label="Clear"
+          variant="secondary"
+          isDisabled={countSheetFilters(criteria) === 0}
+          onPress={() =>
+            dispatch(updateCriteria({freeAdmission: false, stepFree: false, subjects: []}))
+          }
+          style={styles.clearButton}
+        />
+        <Button label="Show results" onPress={onClose} style={styles.showButton} />
+      </View>
+    </Sheet>
   );
 }
 

@@ -1,4 +1,3 @@
-import {useDebouncedValue} from '../../../features/time/useDebouncedValue';
 import {type ReactElement, useState} from 'react';
 
 import type {OpenFilter} from '../../../api/generated';
@@ -15,6 +14,7 @@ import {
 } from '../../../features/search/visitDates';
 import {formatDate} from '../../../features/time/formatters';
 import {addDaysToDate} from '../../../features/time/ukTime';
+import {useDebouncedValue} from '../../../features/time/useDebouncedValue';
 import {useUkNow} from '../../../features/time/useUkNow';
 import {useServices} from '../../../services/ServicesProvider';
 import {useAppDispatch} from '../../../store/hooks';

@@ -1,4 +1,3 @@
-import {useAndroidBack} from '../../../navigation/useAndroidBack';
 import {LinearGradient} from 'expo-linear-gradient';
 import {type ReactElement, useEffect, useEffectEvent, useRef, useState} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
@@ -11,6 +10,7 @@ import {getCircleOf, getRegionAround, isSameCircle} from '../../../features/map/
 import {searchRegion} from '../../../features/map/searchRegion';
 import {useTileTimeout} from '../../../features/map/useTileTimeout';
 import {setViewMode} from '../../../features/search/searchViewSlice';
+import {useAndroidBack} from '../../../navigation/useAndroidBack';
 import type {MapHandle, MapRegion} from '../../../services/map';
 import {useServices} from '../../../services/ServicesProvider';
 import {useAppDispatch} from '../../../store/hooks';
