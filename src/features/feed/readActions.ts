@@ -1,21 +1,32 @@
-import {getErrorMessage} from '../../api/apiError';
+import {isAnyOf} from '@reduxjs/toolkit';
+import {skipToken} from '@reduxjs/toolkit/query';
+
+import {type ApiError, normalizeError} from '../../api/apiError';
 import type {FeedItemResponse, PushPayload} from '../../api/generated';
 import {UNTRACKED_MUTATION} from '../../api/requestOptions';
-import type {AppThunk} from '../../store/types';
-import {selectCurrentUserId} from '../session/sessionSlice';
+import {waitForAction} from '../../store/listeners';
+import type {AppThunk, RootState} from '../../store/types';
+import {isSessionEnd, selectCurrentUserId} from '../session/sessionSlice';
 import {showToast} from '../toasts/toastSlice';
 import {feedApi} from './feedApi';
 
 const {listFeedPages, markFeedRead} = feedApi.endpoints;
 
-/** Optimistically marks the unread items in `ids`, or else every item. Rejects with an `ApiError`. */
-function sendReadRequest(ids?: string[]): AppThunk<Promise<void>> {
+const MAX_MARKED_ITEM_COUNT = 500;
+
+function selectLoadedItems(state: RootState): FeedItemResponse[] {
+  const feed = listFeedPages.select(selectCurrentUserId(state) ?? skipToken)(state).data;
+  return feed?.pages.flatMap(page => page.items) ?? [];
+}
+
+/** Optimistically marks the unread items in `ids`, or else every item. Resolves to any error. */
+function sendReadRequest(ids?: string[]): AppThunk<Promise<ApiError | undefined>> {
   return async (dispatch, getState) => {
     const userId = selectCurrentUserId(getState());
     if (userId === null) {
-      return;
+      return undefined;
     }
-    const patch = dispatch(
+    dispatch(
       feedApi.util.updateQueryData('listFeedPages', userId, ({pages}) => {
         for (const page of pages) {
           page.unreadCount = ids ? Math.max(0, page.unreadCount - ids.length) : 0;
@@ -25,28 +36,56 @@ function sendReadRequest(ids?: string[]): AppThunk<Promise<void>> {
         }
       }),
     );
-    try {
-      await dispatch(markFeedRead.initiate({feedReadRequest: {ids}}, UNTRACKED_MUTATION)).unwrap();
-    } catch (error) {
-      patch.undo();
-      throw error;
+    const {error} = await dispatch(
+      markFeedRead.initiate({feedReadRequest: {ids}}, UNTRACKED_MUTATION),
+    );
+    return error && normalizeError(error);
+  };
+}
+
+/** Resends `ids` when the feed next loads, which both proves a connection and resets the marks. */
+function resendReadMarks(ids: string[]): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const action = await dispatch(
+      waitForAction(isAnyOf(listFeedPages.matchFulfilled, isSessionEnd)),
+    );
+    const readIds = selectLoadedItems(getState())
+      .filter(item => item.read)
+      .map(item => item.id);
+    const unreadIds = ids.filter(id => !readIds.includes(id));
+    if (!isSessionEnd(action) && unreadIds.length > 0) {
+      await dispatch(markIdsRead(unreadIds));
     }
   };
 }
 
-export function markAllItemsRead(): AppThunk {
-  return dispatch => {
-    dispatch(sendReadRequest()).catch(error =>
-      dispatch(showToast({message: `Couldn’t mark these as read. ${getErrorMessage(error)}`})),
-    );
+function markIdsRead(ids: string[]): AppThunk<Promise<void>> {
+  return async dispatch => {
+    const error = await dispatch(sendReadRequest(ids));
+    if (error?.isTransient) {
+      await dispatch(resendReadMarks(ids));
+    }
+  };
+}
+
+/** A retry marks only `listedItems`, since newer items can arrive before it. */
+export function markAllItemsRead(
+  listedItems: readonly FeedItemResponse[],
+): AppThunk<Promise<void>> {
+  return async dispatch => {
+    const error = await dispatch(sendReadRequest());
+    if (error?.isTransient) {
+      dispatch(showToast({message: 'We’ll mark these as read once we can reach Portico.'}));
+      const unreadIds = listedItems.filter(item => !item.read).map(item => item.id);
+      await dispatch(resendReadMarks(unreadIds.slice(0, MAX_MARKED_ITEM_COUNT)));
+    }
   };
 }
 
 export function markItemRead(item: FeedItemResponse): AppThunk {
   return dispatch => {
     if (!item.read) {
-      // The user asked only to open the item, so a failure just leaves it unread.
-      dispatch(sendReadRequest([item.id])).catch(() => undefined);
+      dispatch(markIdsRead([item.id]));
     }
   };
 }
@@ -54,9 +93,7 @@ export function markItemRead(item: FeedItemResponse): AppThunk {
 /** One payload goes to every recipient, so it names the post and not the user's feed item. */
 export function markPushRead({venueId, eventId, body}: PushPayload): AppThunk {
   return (dispatch, getState) => {
-    const userId = selectCurrentUserId(getState());
-    const feed = userId === null ? undefined : listFeedPages.select(userId)(getState()).data;
-    const matchingItem = feed?.pages[0]?.items.find(item =>
+    const matchingItem = selectLoadedItems(getState()).find(item =>
       eventId === null
         ? item.venueId === venueId && item.message?.text === body
         : item.event?.id === eventId,

@@ -60,13 +60,47 @@ it('marks every item read on the server', async () => {
   expect(api.database.feedItems.filter(item => !item.read)).toEqual([]);
 });
 
-it('restores the unread marks when marking fails', async () => {
-  await launchActivity(({api}) => api.setFault('unreachable', 'markFeedRead'));
+describe('offline', () => {
+  async function launchOfflineActivity() {
+    const environment = await launchActivity(followMuseum);
+    await screen.findByLabelText('Activity, 3 unread');
+    await advanceTime(100);
+    await act(() => setAirplaneMode(environment, true));
+    return environment;
+  }
 
-  await pressControl('Mark all read');
+  it('shows an opened item as read', async () => {
+    await launchOfflineActivity();
 
-  expect(await screen.findByText(/^Couldn’t mark these as read/)).toBeVisible();
-  expect(await screen.findByLabelText('Activity, 3 unread')).toBeVisible();
+    await pressControl(/^Unread, From Ouse River Museum/);
+    await advanceTime(100);
+
+    expect(screen.getByLabelText('Activity, 2 unread')).toBeVisible();
+  });
+
+  it('sends a read mark on reconnection', async () => {
+    const environment = await launchOfflineActivity();
+    await pressControl(/^Unread, From Ouse River Museum/);
+
+    await act(() => setAirplaneMode(environment, false));
+    await advanceTime(100);
+
+    expect(environment.api.database.feedItems.filter(item => !item.read)).toHaveLength(2);
+    expect(screen.getByLabelText('Activity, 2 unread')).toBeVisible();
+  });
+
+  it('leaves an item unread that arrives after Mark all read', async () => {
+    const environment = await launchOfflineActivity();
+    await pressControl('Mark all read');
+    await screen.findByText(/^We’ll mark these as read/);
+
+    environment.api.setFault(null);
+    await postMuseumMessage(environment, 'Late opening tonight');
+    await advanceTime(100);
+
+    expect(environment.api.database.feedItems.filter(item => !item.read)).toHaveLength(1);
+    expect(screen.getByLabelText(/^Unread, .*Late opening tonight/)).toBeVisible();
+  });
 });
 
 it('shows a new message without a refresh', async () => {

@@ -25,7 +25,7 @@ export function ActivityScreen(): ReactElement {
     <Button
       label="Mark all read"
       variant="plain"
-      onPress={() => dispatch(markAllItemsRead())}
+      onPress={() => dispatch(markAllItemsRead(feed.items))}
       style={styles.markAllButton}
     />
   );
