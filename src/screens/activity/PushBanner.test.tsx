@@ -10,9 +10,9 @@ import {advanceTime, launchAppAtPath, pressControl} from '../../../dev/testing/l
 const BANNER_LABEL = 'Notification: New at Ouse River Museum, Lanterns on the Quay';
 const eventId = getDemoEventId('Lanterns on the Quay');
 
-async function launchWithPush() {
-  const environment = await launchAppAtPath('settings', {signedInAs: VISITOR_EMAIL});
-  await screen.findByLabelText('Activity, 3 unread');
+async function launchWithPush(path = 'settings') {
+  const environment = await launchAppAtPath(path, {signedInAs: VISITOR_EMAIL});
+  await advanceTime(100);
   await act(() =>
     environment.services.push.emitMessage({
       title: 'New at Ouse River Museum',
@@ -34,12 +34,27 @@ it('opens the event, and marks its feed item read', async () => {
   expect(api.database.feedItems.find(item => item.refId === eventId).read).toBe(true);
 });
 
-it('is announced, and can be dismissed', async () => {
+it('returns to the event page that was open', async () => {
+  await launchWithPush(`e/${getDemoEventId('Night Photography in the Roundhouse')}`);
+  await pressControl(BANNER_LABEL);
+  await screen.findByText(/^The warehouse opens after dark/);
+
+  await pressControl('Back');
+
+  expect(await screen.findByText(/^Three hours with the engines/)).toBeVisible();
+});
+
+it('is announced to a screen reader', async () => {
+  await launchWithPush();
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(BANNER_LABEL);
+});
+
+it('can be dismissed', async () => {
   await launchWithPush();
 
   await pressControl('Dismiss notification');
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(BANNER_LABEL);
   expect(screen.queryByLabelText(BANNER_LABEL)).toBeNull();
 });
 

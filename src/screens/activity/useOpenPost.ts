@@ -1,3 +1,5 @@
+import {StackActions} from '@react-navigation/native';
+
 import type {PushPayload} from '../../api/generated';
 import {openExternalUrl} from '../../features/links/externalLinks';
 import {useAppNavigation} from '../../navigation/routes';
@@ -11,11 +13,12 @@ export function useOpenPost(): (target: PostTarget) => void {
   const navigation = useAppNavigation();
   return function openPost({eventId, link, venueId}) {
     if (eventId !== null) {
-      navigation.navigate('Event', {eventId});
+      // `navigate` would replace an open page of the same route, and Back would skip that page.
+      navigation.dispatch(StackActions.push('Event', {eventId}));
     } else if (link !== null) {
       dispatch(openExternalUrl(link));
     } else {
-      navigation.navigate('Venue', {venueId});
+      navigation.dispatch(StackActions.push('Venue', {venueId}));
     }
   };
 }

@@ -1,3 +1,5 @@
+import {StackActions} from '@react-navigation/native';
+
 import {showToast} from '../../../features/toasts/toastSlice';
 import {useAppNavigation} from '../../../navigation/routes';
 import {useAppDispatch} from '../../../store/hooks';
@@ -8,6 +10,7 @@ export function useCloseWithToast(): (message: string) => void {
   const navigation = useAppNavigation();
   return message => {
     dispatch(showToast({message}));
-    navigation.goBack();
+    // Without `target`, this would close a screen that opened above the form during the save.
+    navigation.dispatch({...StackActions.pop(), target: navigation.getState().key});
   };
 }
