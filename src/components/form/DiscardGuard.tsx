@@ -1,5 +1,6 @@
 import {type NavigationAction, useNavigation, usePreventRemove} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
+import {Keyboard} from 'react-native';
 
 import {ConfirmSheet} from '../ConfirmSheet';
 
@@ -15,7 +16,10 @@ export function DiscardGuard({
 }: DiscardGuardProps): ReactElement {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(hasUnsavedChanges, ({data}) => setBlockedAction(data.action));
+  usePreventRemove(hasUnsavedChanges, ({data}) => {
+    Keyboard.dismiss();
+    setBlockedAction(data.action);
+  });
 
   function discardChanges(): void {
     setBlockedAction(null);

@@ -58,6 +58,8 @@ export function TextField<Values extends FieldValues, Output>({
           onChangeText?.(text);
         }}
         onBlur={onBlur}
+        // iOS scrolls a multiline input above the keyboard only if the input itself cannot scroll.
+        scrollEnabled={false}
         {...INPUT_PROPS_BY_KIND[kind]}
         {...inputProps}
       />

@@ -1,4 +1,5 @@
 import {type ReactNode, useState} from 'react';
+import {Keyboard} from 'react-native';
 
 import type {DateTimePickerProps} from '../../services/dateTimePicker';
 import {useServices} from '../../services/ServicesProvider';
@@ -29,5 +30,11 @@ export function useDateTimePicker({kind, title, value, onConfirm}: PickerOptions
       onCancel={() => setIsOpen(false)}
     />
   );
-  return {picker, openPicker: () => setIsOpen(true)};
+
+  function openPicker(): void {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
+  return {picker, openPicker};
 }
