@@ -11,13 +11,13 @@ const SERVER_COMMAND = 'poetry -C server run python -m dev';
 
 function createMetroCommand(
   name: string,
-  cwd: string,
+  workingDirectory: string,
   port: string,
   apiBaseUrl: string,
 ): ConcurrentlyCommandInput {
   return {
     name,
-    cwd,
+    cwd: workingDirectory,
     command: `npx expo start --offline --port ${port}`,
     env: {
       EXPO_NO_TELEMETRY: '1',

@@ -1,5 +1,5 @@
 import {isMatch} from 'date-fns';
-import {useState} from 'react';
+import {type ReactElement, useState} from 'react';
 import {Modal, Pressable, StyleSheet, Text, TextInput, useColorScheme, View} from 'react-native';
 
 import type {DateTimePickerProps} from '../../src/services/dateTimePicker';
@@ -31,14 +31,14 @@ function validateText(
   return null;
 }
 
-export function FakeDateTimePicker(props: DateTimePickerProps) {
+export function FakeDateTimePicker(props: DateTimePickerProps): ReactElement {
   const {mode, title, value, onConfirm, onCancel} = props;
   const palette = PALETTES[useColorScheme() === 'dark' ? 'dark' : 'light'];
   const [text, setText] = useState(value);
   const [error, setError] = useState<string | null>(null);
   const {label} = FIELDS[mode];
 
-  function submitText() {
+  function submitText(): void {
     const validationError = validateText(text.trim(), props);
     setError(validationError);
     if (validationError === null) {

@@ -1,16 +1,16 @@
 import type {AxiosInstance} from 'axios';
 
 import type {Services} from '../../src/services/services';
-import {createFakeCalendar} from './fakeCalendar';
-import {createFakeCrashReporter} from './fakeCrashReporter';
+import {createFakeCalendar, type FakeCalendar} from './fakeCalendar';
+import {createFakeCrashReporter, type FakeCrashReporter} from './fakeCrashReporter';
 import {FakeDateTimePicker} from './FakeDateTimePicker';
-import {createFakeHaptics} from './fakeHaptics';
-import {createFakeLinks} from './fakeLinks';
-import {createFakeLiveConnection} from './fakeLiveConnection';
-import {createFakeLocation} from './fakeLocation';
-import {createFakeNetwork} from './fakeNetwork';
-import {createFakePhotoPicker} from './fakePhotoPicker';
-import {createFakePush} from './fakePush';
+import {createFakeHaptics, type FakeHaptics} from './fakeHaptics';
+import {createFakeLinks, type FakeLinks} from './fakeLinks';
+import {createFakeLiveConnection, type FakeLiveConnection} from './fakeLiveConnection';
+import {createFakeLocation, type FakeLocation} from './fakeLocation';
+import {createFakeNetwork, type FakeNetwork} from './fakeNetwork';
+import {createFakePhotoPicker, type FakePhotoPicker} from './fakePhotoPicker';
+import {createFakePush, type FakePush} from './fakePush';
 import {createFakeStorage} from './fakeStorage';
 import {createFakeTokenStore} from './fakeTokenStore';
 import {generateFakeUuid} from './generateFakeUuid';
@@ -22,9 +22,22 @@ interface FakeServicesOptions {
   photoUris?: readonly string[];
 }
 
-export type FakeServices = ReturnType<typeof createFakeServices>;
+export interface FakeServices extends Services {
+  calendar: FakeCalendar;
+  crashReporter: FakeCrashReporter;
+  haptics: FakeHaptics;
+  links: FakeLinks;
+  liveConnection: FakeLiveConnection;
+  location: FakeLocation;
+  network: FakeNetwork;
+  photoPicker: FakePhotoPicker;
+  push: FakePush;
+}
 
-export function createFakeServices({httpClient, photoUris = []}: FakeServicesOptions) {
+export function createFakeServices({
+  httpClient,
+  photoUris = [],
+}: FakeServicesOptions): FakeServices {
   return {
     calendar: createFakeCalendar(),
     crashReporter: createFakeCrashReporter(),
@@ -42,5 +55,5 @@ export function createFakeServices({httpClient, photoUris = []}: FakeServicesOpt
     getPushToken: async () => generateFakeUuid(),
     DateTimePicker: FakeDateTimePicker,
     MapView: FakeMapView,
-  } satisfies Services;
+  };
 }

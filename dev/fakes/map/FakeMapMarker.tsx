@@ -1,3 +1,4 @@
+import type {ReactElement} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
 
 import type {MapMarker} from '../../../src/services/map';
@@ -7,7 +8,13 @@ import {convertToPixels, overlapsViewport, projectCoordinates, type Viewport} fr
 const FRAME_SIZE = 200;
 const OVERSCAN_PIXELS = 24;
 
-export function FakeMapMarker({marker, viewport}: {marker: MapMarker; viewport: Viewport}) {
+export function FakeMapMarker({
+  marker,
+  viewport,
+}: {
+  marker: MapMarker;
+  viewport: Viewport;
+}): ReactElement | null {
   const {accessibilityLabel, content, zIndex, onPress} = marker;
   const position = convertToPixels(projectCoordinates(marker), viewport);
   if (!overlapsViewport([position], viewport, OVERSCAN_PIXELS)) {

@@ -1,4 +1,4 @@
-import {memo} from 'react';
+import {memo, type ReactElement} from 'react';
 import Svg, {G, Path, Rect} from 'react-native-svg';
 
 import {MAP_COLORS} from '../../../src/services/mapColors';
@@ -14,7 +14,7 @@ interface FakeMapTerrainProps {
 export const FakeMapTerrain = memo(function FakeMapTerrain({
   viewport,
   colorScheme,
-}: FakeMapTerrainProps) {
+}: FakeMapTerrainProps): ReactElement {
   const colors = MAP_COLORS[colorScheme];
   const layers = generateStreets(viewport);
   const rivers = generateRivers(viewport);

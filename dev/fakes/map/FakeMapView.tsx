@@ -1,4 +1,11 @@
-import {useEffect, useEffectEvent, useImperativeHandle, useMemo, useState} from 'react';
+import {
+  type ReactElement,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useMemo,
+  useState,
+} from 'react';
 import {type LayoutChangeEvent, StyleSheet, View} from 'react-native';
 
 import type {MapViewProps} from '../../../src/services/map';
@@ -29,18 +36,18 @@ export function FakeMapView({
   onRegionChangeComplete,
   onPress,
   onTilesLoaded,
-}: MapViewProps) {
+}: MapViewProps): ReactElement {
   const [region, setRegion] = useState(initialRegion);
   const [size, setSize] = useState<Size | null>(null);
   const viewport = useMemo(() => fitViewport(region, size ?? DEFAULT_SIZE), [region, size]);
 
-  function completeMove(nextViewport: Viewport, isGesture: boolean) {
+  function completeMove(nextViewport: Viewport, isGesture: boolean): void {
     const visibleRegion = getVisibleRegion(nextViewport);
     setRegion(visibleRegion);
     onRegionChangeComplete?.(visibleRegion, isGesture);
   }
 
-  function handleLayout({nativeEvent: {layout}}: LayoutChangeEvent) {
+  function handleLayout({nativeEvent: {layout}}: LayoutChangeEvent): void {
     // A screen that another one covers reports an empty layout.
     if (layout.width === 0 || layout.height === 0) {
       return;

@@ -1,4 +1,5 @@
 import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-icons/static';
+import type {ReactElement} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
 
 import {MAP_COLORS} from '../../../src/services/mapColors';
@@ -9,7 +10,7 @@ interface FakeMapZoomButtonsProps {
 }
 
 /** A mouse cannot pinch. */
-export function FakeMapZoomButtons({colorScheme, onZoom}: FakeMapZoomButtonsProps) {
+export function FakeMapZoomButtons({colorScheme, onZoom}: FakeMapZoomButtonsProps): ReactElement {
   const colors = MAP_COLORS[colorScheme];
   return (
     <View style={[styles.group, {backgroundColor: colors.street}]}>

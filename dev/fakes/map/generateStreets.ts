@@ -2,7 +2,7 @@ import {formatPolyline, interpolatePoint, measureDistance, METRE, sumWaves} from
 import {convertToPixels, overlapsViewport, type Point, type Viewport} from './viewport';
 
 /** SVG path data for each layer. */
-export type StreetLayers = Record<'parks' | 'blocks' | RoadClass, string>;
+type StreetLayers = Record<'parks' | 'blocks' | RoadClass, string>;
 type RoadClass = 'streets' | 'roads' | 'mainRoads';
 
 /** A corner of a tile, and the full length of the road that runs from it to the next corner. */
@@ -70,16 +70,16 @@ function classifyRoad(lengthInPixels: number): RoadClass {
  */
 export function generateStreets(viewport: Viewport): StreetLayers {
   const layers: StreetLayers = {parks: '', blocks: '', streets: '', roads: '', mainRoads: ''};
-  const locatePoint = (point: Point) => convertToPixels(bendPoint(point), viewport);
+  const locatePoint = (point: Point): Point => convertToPixels(bendPoint(point), viewport);
 
-  function drawRoads(tile: Tile) {
+  function drawRoads(tile: Tile): void {
     tile.forEach((corner, index) => {
       const edge = [corner, tile[index + 1] ?? tile[0]].map(locatePoint);
       layers[classifyRoad(corner.roadLength * viewport.scale)] += formatPolyline(edge);
     });
   }
 
-  function drawTile(tile: Tile, seed: number) {
+  function drawTile(tile: Tile, seed: number): void {
     const length = Math.max(measureDistance(tile[0], tile[2]), measureDistance(tile[1], tile[3]));
     const lengthInPixels = length * viewport.scale;
     const outline = tile.map(locatePoint);

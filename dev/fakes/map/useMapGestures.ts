@@ -28,7 +28,7 @@ function readTouchState({nativeEvent}: GestureResponderEvent): TouchState {
 /** Responder props that pan and pinch `viewport`, and leave taps to the view's children. */
 export function useMapGestures({viewport, onMove, onEnd}: MapGestureOptions): ViewProps {
   const gesture = useRef({viewport, touch: {center: {x: 0, y: 0}, span: 0}});
-  const endGesture = () => onEnd(gesture.current.viewport);
+  const endGesture = (): void => onEnd(gesture.current.viewport);
 
   return {
     onStartShouldSetResponderCapture(event) {
