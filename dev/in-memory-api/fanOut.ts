@@ -80,7 +80,7 @@ export function deliverNewPosts(
   database: Database,
   cancelledAt = new Date().toISOString(),
 ): Delivery[] {
-  const getKey = ({kind, refId}: Post) => `${kind}:${refId}`;
+  const getKey = ({kind, refId}: Post): string => `${kind}:${refId}`;
   const posts = [...listMessagePosts(database), ...listEventPosts(database, cancelledAt)].filter(
     post => !database.deliveredPostKeys.includes(getKey(post)),
   );

@@ -1,7 +1,9 @@
 import {act, screen, userEvent, within} from '@testing-library/react-native';
 
+import type {InMemoryApi} from '../in-memory-api/createInMemoryApi';
 import {handlers} from '../in-memory-api/handlers';
 import {createSession} from '../in-memory-api/records/accounts';
+import type {VenueRecord} from '../in-memory-api/records/venues';
 import type {EndpointArg, EndpointName} from '../in-memory-api/types';
 import {getDemoVenueId} from './demoIds';
 import {launchAppAtPath, pressControl, type TestEnvironment} from './launchApp';
@@ -9,6 +11,10 @@ import {launchAppAtPath, pressControl, type TestEnvironment} from './launchApp';
 export const MODERATOR_EMAIL = 'moderator@example.com';
 
 type LaunchOptions = Parameters<typeof launchAppAtPath>[1];
+
+export function findVenue({database}: InMemoryApi, name: string): VenueRecord | undefined {
+  return database.venues.find(venue => venue.name === name);
+}
 
 export async function launchVenuePage(
   name: string,
@@ -31,7 +37,7 @@ export function callAsModerator<Name extends EndpointName>(
   name: Name,
   arg: EndpointArg<Name>,
 ): void {
-  handlers[name]?.(arg, {database, sessionToken: createSession(database, MODERATOR_EMAIL).token});
+  handlers[name](arg, {database, sessionToken: createSession(database, MODERATOR_EMAIL).token});
 }
 
 /** Presses a button on the queue's card that contains `cardText`. */

@@ -223,6 +223,11 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/venues/${encodeURIComponent(String(queryArg.venueId))}/editor`,
       }),
     }),
+    getVenueHours: build.query<GetVenueHoursApiResponse, GetVenueHoursApiArg>({
+      query: (queryArg) => ({
+        url: `/venues/${encodeURIComponent(String(queryArg.venueId))}/hours`,
+      }),
+    }),
     updateVenueHours: build.mutation<
       UpdateVenueHoursApiResponse,
       UpdateVenueHoursApiArg
@@ -708,6 +713,11 @@ export type GetVenueEditorApiResponse =
 export type GetVenueEditorApiArg = {
   venueId: string;
 };
+export type GetVenueHoursApiResponse =
+  /** status 200 Successful Response */ VenueHoursResponse;
+export type GetVenueHoursApiArg = {
+  venueId: string;
+};
 export type UpdateVenueHoursApiResponse =
   /** status 200 Successful Response */ EditorVenue;
 export type UpdateVenueHoursApiArg = {
@@ -977,8 +987,6 @@ export type ErrorResponse = {
 };
 export type OpenFilter = "any" | "now" | "later";
 export type VenueSort = "distance" | "name";
-export type Availability = "yes" | "no" | "unknown";
-export type Visibility = "active" | "hidden";
 export type OpeningHours = {
   /** 0 is Monday. */
   weekday: number;
@@ -1016,6 +1024,8 @@ export type OpeningRules = {
   /** Minutes before closing. */
   lastEntryMinutes?: number | null;
 };
+export type Availability = "yes" | "no" | "unknown";
+export type Visibility = "active" | "hidden";
 export type EditorPhoto = {
   id: string;
   url: string;
@@ -1075,6 +1085,10 @@ export type EditorEvent = {
   version: number;
 };
 export type EditorVenue = {
+  /** Null until an owner or a moderator has entered hours. */
+  openingRules: OpeningRules | null;
+  /** The usual week of imported hours, which have no stored rules. Null for other hours. */
+  importedRules: OpeningRules | null;
   id: string;
   name: string;
   type: VenueType;
@@ -1093,13 +1107,12 @@ export type EditorVenue = {
   hearingLoop: Availability;
   blueBadgeParking: Availability;
   status: Visibility;
-  /** Covers the details and the hours. */
+  /** Covers the details and the hours, as does `updatedAt`. */
   version: number;
+  updatedAt: string;
   verified: boolean;
   /** The users who have saved the venue. */
   followerCount: number;
-  /** Null until an owner or a moderator has entered hours. */
-  openingRules: OpeningRules | null;
   photos: EditorPhoto[];
   features: EditorFeature[];
   organisers: EditorOrganiser[];
@@ -1580,6 +1593,12 @@ export type PendingCorrectionList = {
 export type AppliedCorrection = {
   /** The venue that was corrected or added, or that remains after a merge. */
   venueId: string;
+};
+export type VenueHoursResponse = {
+  /** Null until an owner or a moderator has entered hours. */
+  openingRules: OpeningRules | null;
+  /** The usual week of imported hours, which have no stored rules. Null for other hours. */
+  importedRules: OpeningRules | null;
 };
 export type VenueHoursUpdate = {
   /** The `version` that the form loaded. If it is stale: 409, code `version_conflict`. */

@@ -1,6 +1,6 @@
-import {HttpError} from '../HttpError';
 import {requireUser} from '../records/accounts';
 import {buildEditorVenue, requireEditableVenue, updateRow} from '../records/editor';
+import {authorizeModerator} from '../records/moderation';
 import {requireUkPoint} from '../records/places';
 import {
   applyRuleDefaults,
@@ -9,13 +9,8 @@ import {
   listVisibleVenues,
 } from '../records/venues';
 import type {Handlers} from '../types';
-import {editorEventHandlers} from './editorEvents';
-import {editorItemHandlers} from './editorItems';
 
 export const editorHandlers = {
-  ...editorEventHandlers,
-  ...editorItemHandlers,
-
   listOwnedVenues(_arg, context) {
     const {email} = requireUser(context);
     const venues = listVisibleVenues(context.database)
@@ -25,10 +20,7 @@ export const editorHandlers = {
   },
 
   createVenue({venueCreate}, context) {
-    const {database} = context;
-    if (!requireUser(context).isModerator) {
-      throw new HttpError(403, 'forbidden');
-    }
+    const database = authorizeModerator(context);
     requireUkPoint(venueCreate);
     if (!database.venues.some(({id}) => id === venueCreate.id)) {
       database.venues.push(createVenueRecord(venueCreate));
@@ -43,12 +35,18 @@ export const editorHandlers = {
   updateVenue({venueId, venueUpdate}, context) {
     const venue = requireEditableVenue(context, venueId);
     requireUkPoint({lat: venueUpdate.lat ?? venue.lat, lng: venueUpdate.lng ?? venue.lng});
-    return buildEditorVenue(context.database, updateRow(venue, venueUpdate));
+    updateRow(venue, venueUpdate);
+    venue.updatedAt = new Date().toISOString();
+    return buildEditorVenue(context.database, venue);
   },
 
   updateVenueHours({venueId, venueHoursUpdate: {expectedVersion, ...rules}}, context) {
     const venue = requireEditableVenue(context, venueId);
-    updateRow(venue, {expectedVersion, openingRules: applyRuleDefaults(rules)});
+    updateRow(venue, {
+      expectedVersion,
+      openingRules: applyRuleDefaults(rules),
+      hasImportedHours: false,
+    });
     venue.updatedAt = new Date().toISOString();
     return buildEditorVenue(context.database, venue);
   },

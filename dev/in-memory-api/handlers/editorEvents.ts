@@ -67,7 +67,8 @@ function resolveReferences(
 export const editorEventHandlers = {
   createEvent({venueId, eventCreate: {imageSourceEventId, ...fields}}, context) {
     const {database} = context;
-    const findImage = (eventId: unknown) => database.events.find(({id}) => id === eventId)?.image;
+    const findImage = (eventId: unknown): string | null | undefined =>
+      database.events.find(({id}) => id === eventId)?.image;
     const event = upsertRow<EventRecord>(database.events, {
       ...EVENT_DEFAULTS,
       ...fields,

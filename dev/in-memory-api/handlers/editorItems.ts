@@ -28,7 +28,7 @@ export const editorItemHandlers = {
 
   reorderVenuePhotos({venueId, photoOrder: {photoIds}}, context) {
     const venue = requireEditableVenue(context, venueId);
-    const getSortKey = (id: string) =>
+    const getSortKey = (id: string): number =>
       photoIds.includes(id) ? photoIds.indexOf(id) : photoIds.length;
     venue.photoRecords.sort((first, second) => getSortKey(first.id) - getSortKey(second.id));
     return {items: buildEditorPhotos(venue)};

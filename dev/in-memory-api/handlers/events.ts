@@ -40,7 +40,10 @@ export const eventHandlers = {
     const address = [venue.address, venue.town, venue.postcode].filter(Boolean).join(', ');
     return {
       ...buildEventSummary(database, event),
-      ...{description, image, bookingUrl, organiserId},
+      description,
+      image,
+      bookingUrl,
+      organiserId,
       address: event.venueId === null ? null : address,
       postedByVenueName: venue.name,
       organiser: {id, name, about, website},

@@ -2,7 +2,7 @@ import type {FeedItemResponse, MessageResponse} from '../../../src/api/generated
 import {getUkDateTime} from '../../../src/features/time/ukTime';
 import type {Database} from '../database';
 import {HttpError} from '../HttpError';
-import {requireUser} from '../records/accounts';
+import {findSession, requireUser} from '../records/accounts';
 import {requireEditableVenue} from '../records/editor';
 import {listEventSummaries} from '../records/events';
 import type {MessageRecord} from '../records/feed';
@@ -115,4 +115,9 @@ export const feedHandlers = {
       }
     }
   },
+  unregisterPushToken(_arg, context) {
+    requireUser(context);
+    delete findSession(context)?.pushToken;
+  },
+  declareLiveFrames: () => undefined,
 } satisfies Partial<Handlers>;

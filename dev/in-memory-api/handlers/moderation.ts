@@ -4,8 +4,6 @@ import {findByIdOrThrow} from '../HttpError';
 import {listContent} from '../records/content';
 import {authorizeModerator, buildQueue, listOwners, listUndecided} from '../records/moderation';
 import type {Handlers} from '../types';
-import {claimHandlers} from './claims';
-import {correctionHandlers} from './corrections';
 
 function listFeedback(
   {feedback, resolutionTimes, users}: Database,
@@ -26,9 +24,6 @@ function listHiddenContent(database: Database): ContentSummary[] {
 }
 
 export const moderationHandlers = {
-  ...claimHandlers,
-  ...correctionHandlers,
-
   getModerationCounts(_arg, context) {
     const database = authorizeModerator(context);
     return {

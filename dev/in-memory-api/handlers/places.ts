@@ -11,7 +11,7 @@ function buildPostcodePlace({postcode, ...point}: (typeof demoPostcodes)[number]
 
 export const placeHandlers = {
   searchPlaces({q}) {
-    const isMatch = (name: string) => normalizeText(name).startsWith(normalizeText(q));
+    const isMatch = (name: string): boolean => normalizeText(name).startsWith(normalizeText(q));
     const places = demoPlaces
       .filter(place => [place.name, ...place.alternateNames].some(isMatch))
       .sort((first, second) => second.population - first.population)

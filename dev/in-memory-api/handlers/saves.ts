@@ -6,7 +6,7 @@ import {requireUser, type SaveRecord} from '../records/accounts';
 import {listEventSummaries} from '../records/events';
 import {buildVenueSummary, listVisibleVenues} from '../records/venues';
 import type {Handlers} from '../types';
-import {venuePageHandlers} from './venuePages';
+import {buildVenuePage} from './venuePages';
 
 /** Omits the saves whose target is hidden or has ended. */
 function buildSaveResponses(database: Database, saves: SaveRecord[]): SaveResponse[] {
@@ -26,7 +26,7 @@ export const saveHandlers = {
   listSavedVenuePages(_arg, context) {
     const savedIds = new Set(requireUser(context).saves.map(save => save.targetId));
     const venues = listVisibleVenues(context.database).filter(venue => savedIds.has(venue.id));
-    return {items: venues.map(venue => venuePageHandlers.getVenue({venueId: venue.id}, context))};
+    return {items: venues.map(venue => buildVenuePage(context.database, venue))};
   },
   createSave({saveTarget}, context) {
     const {saves} = requireUser(context);

@@ -2,13 +2,18 @@ import type {VenueResponse} from '../../../src/api/generated';
 import type {Database} from '../database';
 import {findByIdOrThrow} from '../HttpError';
 import {listEventSummaries, listVisibleFeatures} from '../records/events';
-import {buildVenueSummary, listVisibleVenues, type VenueRecord} from '../records/venues';
+import {
+  buildVenueHours,
+  buildVenueSummary,
+  listVisibleVenues,
+  type VenueRecord,
+} from '../records/venues';
 import type {Handlers} from '../types';
 
 export function buildVenuePage(database: Database, venue: VenueRecord): VenueResponse {
   const {openingRules, updatedAt} = venue;
   const summary = buildVenueSummary(venue);
-  const isAtVenue = ({venueId}: {venueId: string | null}) => venueId === venue.id;
+  const isAtVenue = ({venueId}: {venueId: string | null}): boolean => venueId === venue.id;
   return {
     ...venue,
     ...summary,
@@ -26,4 +31,6 @@ export function buildVenuePage(database: Database, venue: VenueRecord): VenueRes
 export const venuePageHandlers = {
   getVenue: ({venueId}, {database}) =>
     buildVenuePage(database, findByIdOrThrow(listVisibleVenues(database), venueId)),
+  getVenueHours: ({venueId}, {database}) =>
+    buildVenueHours(findByIdOrThrow(listVisibleVenues(database), venueId)),
 } satisfies Partial<Handlers>;

@@ -42,7 +42,7 @@ export const venueSearchHandlers = {
     requireUkPoint(search);
 
     const startDate = search.openDate ?? getUkDateTime(Date.now()).date;
-    const getSortKey = (venue: VenueRecord) =>
+    const getSortKey = (venue: VenueRecord): number =>
       sort === 'distance' ? getDistanceMiles(search, venue) : 0;
     const summaries = listVisibleVenues(database)
       .filter(venue => getDistanceMiles(search, venue) <= miles && matchesAttributes(venue, search))

@@ -31,7 +31,7 @@ export interface UserRecord {
   areas: AreaResponse[];
 }
 
-export interface SessionRecord {
+interface SessionRecord {
   token: string;
   userId: string;
   createdAt: number;
@@ -62,7 +62,7 @@ export interface AccountTables {
   feedback: FeedbackRecord[];
 }
 
-export function createUserRecord(email: string): UserRecord {
+function createUserRecord(email: string): UserRecord {
   return {
     id: generateFakeUuid(),
     email,
@@ -134,7 +134,10 @@ export function buildUserResponse(database: Database, user: UserRecord): UserRes
   const ownedVenues = database.venues.filter(venue => venue.ownerEmails.includes(email));
   const ownershipRole = ownedVenues.length > 0 ? 'owner' : 'visitor';
   return {
-    ...{id, email, notificationsOn, createdAt},
+    id,
+    email,
+    notificationsOn,
+    createdAt,
     role: user.isModerator ? 'moderator' : ownershipRole,
     hasPassword: user.password !== null,
     ownedVenueIds: ownedVenues.map(venue => venue.id),

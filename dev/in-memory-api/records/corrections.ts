@@ -93,7 +93,10 @@ export function applyCorrection(database: Database, correction: CorrectionRecord
   const venue = findByIdOrThrow(database.venues, correction.venueId);
   switch (correction.kind) {
     case 'hours':
-      return updateRow(venue, {openingRules: applyRuleDefaults(correction.openingRules)}).id;
+      return updateRow(venue, {
+        openingRules: applyRuleDefaults(correction.openingRules),
+        hasImportedHours: false,
+      }).id;
     case 'website':
       return updateRow(venue, {website: correction.website}).id;
     case 'closed':

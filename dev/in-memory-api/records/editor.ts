@@ -15,7 +15,7 @@ import {
   type EventRecord,
   type FeatureRecord,
 } from './events';
-import {listVisibleVenues, type VenueRecord} from './venues';
+import {buildVenueHours, listVisibleVenues, type VenueRecord} from './venues';
 
 /** The venue, for its owners and for moderators. Only moderators reach a hidden one. */
 export function requireEditableVenue(context: RequestContext, venueId: string): VenueRecord {
@@ -101,6 +101,7 @@ export function buildEditorVenue(database: Database, venue: VenueRecord): Editor
   );
   return {
     ...fields,
+    ...buildVenueHours(venue),
     status: getVisibility(venue),
     verified: ownerEmails.length > 0,
     followerCount: followers.length,

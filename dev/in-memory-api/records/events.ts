@@ -69,7 +69,7 @@ export function createEventTables(getImageUri: ImageUriResolver): EventTables {
 }
 
 export function compareEventsByStart(first: EventRecord, second: EventRecord): number {
-  const getSortKey = ({startDate, dailyStart, title}: EventRecord) =>
+  const getSortKey = ({startDate, dailyStart, title}: EventRecord): string =>
     `${startDate} ${dailyStart ?? '24:00'} ${title}`;
   return getSortKey(first).localeCompare(getSortKey(second));
 }
@@ -83,7 +83,8 @@ export function listVisibleEvents(database: Database): EventRecord[] {
 }
 
 export function listVisibleFeatures({features}: Database): FeatureRecord[] {
-  const getSortKey = ({startDate, title}: FeatureRecord) => `${startDate ?? '9999'} ${title}`;
+  const getSortKey = ({startDate, title}: FeatureRecord): string =>
+    `${startDate ?? '9999'} ${title}`;
   return filterUnexpired(features, getUkDateTime(Date.now()).date)
     .filter(feature => !feature.isHidden)
     .sort((first, second) => getSortKey(first).localeCompare(getSortKey(second)));
@@ -91,11 +92,19 @@ export function listVisibleFeatures({features}: Database): FeatureRecord[] {
 
 export function buildEventSummary(database: Database, event: EventRecord): EventSummary {
   const {id, title, startDate, endDate, weekdays, dailyStart, dailyEnd} = event;
-  const {status, venueId, postedByVenueId, createdAt} = event;
-  const venue = findByIdOrThrow(database.venues, postedByVenueId);
+  const venue = findByIdOrThrow(database.venues, event.postedByVenueId);
   return {
-    ...{id, title, startDate, endDate, weekdays, dailyStart, dailyEnd},
-    ...{status, venueId, postedByVenueId, createdAt},
+    id,
+    title,
+    startDate,
+    endDate,
+    weekdays,
+    dailyStart,
+    dailyEnd,
+    status: event.status,
+    venueId: event.venueId,
+    postedByVenueId: venue.id,
+    createdAt: event.createdAt,
     thumbnailUrl: event.image,
     cardImageUrl: event.image,
     subject: venue.subject,

@@ -2,6 +2,7 @@ import type {
   OpeningIntervalResponse,
   OpeningRules,
   VenueCreate,
+  VenueHoursResponse,
   VenueResponse,
   VenueSummary,
 } from '../../../src/api/generated';
@@ -38,7 +39,7 @@ interface DemoVenue extends VenueFields {
   openingRules: OpeningRules | null;
 }
 
-export interface PhotoRecord {
+interface PhotoRecord {
   id: string;
   url: string;
   isHidden: boolean;
@@ -46,6 +47,8 @@ export interface PhotoRecord {
 
 export interface VenueRecord extends VenueFields {
   openingRules: Required<OpeningRules> | null;
+  /** `openingRules` stands in for an OpenStreetMap expression. */
+  hasImportedHours: boolean;
   photoRecords: PhotoRecord[];
   /** The URLs of the visible `photoRecords`. */
   readonly photos: string[];
@@ -75,6 +78,7 @@ export function createVenueRecord(fields: VenueCreate): VenueRecord {
     hearingLoop: 'unknown',
     blueBadgeParking: 'unknown',
     openingRules: null,
+    hasImportedHours: false,
     photoRecords: [],
     get photos() {
       return this.photoRecords.filter(photo => !photo.isHidden).map(photo => photo.url);
@@ -107,6 +111,12 @@ export function listVisibleVenues(database: Database): VenueRecord[] {
   return database.venues.filter(venue => !venue.isHidden);
 }
 
+export function buildVenueHours({openingRules, hasImportedHours}: VenueRecord): VenueHoursResponse {
+  return openingRules && hasImportedHours
+    ? {openingRules: null, importedRules: {hours: openingRules.hours}}
+    : {openingRules, importedRules: null};
+}
+
 /** Applies the week and the exceptions: seasons and bank holidays need the real server. */
 function listWeekIntervals(venue: VenueRecord, startDate: string): OpeningIntervalResponse[] {
   const dates = Array.from({length: 7}, (_, index) => addDaysToDate(startDate, index));
@@ -128,7 +138,16 @@ export function buildVenueSummary(
 ): VenueSummary {
   const {id, name, type, subject, town, lat, lng, prominence, isShop, admission} = venue;
   return {
-    ...{id, name, type, subject, town, lat, lng, prominence, isShop, admission},
+    id,
+    name,
+    type,
+    subject,
+    town,
+    lat,
+    lng,
+    prominence,
+    isShop,
+    admission,
     distanceMiles: null,
     verified: venue.ownerEmails.length > 0,
     thumbnailUrl: venue.photos[0] ?? null,

@@ -1,4 +1,4 @@
-from datetime import date
+from datetime import UTC, date, datetime
 from uuid import uuid4
 
 import pytest
@@ -43,6 +43,14 @@ def test_editor_counts_followers(owner_client, venue, venue_path):
     owner_client.post("/saves", json={"targetType": "venue", "targetId": str(venue.id)})
 
     assert owner_client.get(f"{venue_path}/editor").json()["followerCount"] == 1
+
+
+def test_edit_renews_updated_at(moderator_client, session):
+    venue = create_venue(session, updated_at=datetime(2026, 1, 1, tzinfo=UTC))
+
+    response = moderator_client.patch(f"/venues/{venue.id}", json={"stepFree": "yes"})
+
+    assert response.json()["updatedAt"] == "2027-01-13T10:00:00Z"
 
 
 def test_only_changed_fields_are_marked_edited(owner_client, session, venue, venue_path):

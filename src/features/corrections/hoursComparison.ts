@@ -6,15 +6,16 @@ import type {
   Season,
   VenueSummary,
 } from '../../api/generated';
+import {formatSeasonTitle} from '../editor/hoursLabels';
+import {formatDates} from '../editor/labels';
 import {formatDayHours, listCoveredDates} from '../hours/weekHours';
-import {formatDate, formatTimeRange, WEEKDAY_NAMES} from '../time/formatters';
+import {formatTimeRange, WEEKDAY_NAMES} from '../time/formatters';
 import {getWeekday} from '../time/ukTime';
 
-const LEAP_YEAR = 2024;
 const IMPORTED_RULES_TEXT = 'Any seasons or holidays imported from OpenStreetMap';
 const SHORT_WEEKDAY_NAMES = WEEKDAY_NAMES.map(name => name.slice(0, 3));
 
-export interface HoursComparison {
+interface HoursComparison {
   days: {label: string; before: string; after: string}[];
   /** Seasons, bank holidays, special dates and last entry, where the two sides differ. */
   removedRules: string[];
@@ -46,15 +47,12 @@ function formatSpecialHours({closed, open, close}: DayHours): string {
   return !closed && open && close ? formatTimeRange(open, close) : 'closed';
 }
 
-function formatSeason({name, start, end, hours}: Season): string {
-  const dates = [start, end].map(monthDay =>
-    monthDay === 'easter' ? 'Easter' : formatDate(`${LEAP_YEAR}-${monthDay}`, 'd MMM'),
-  );
+function formatSeason(season: Season): string {
   const openDays = SHORT_WEEKDAY_NAMES.flatMap((label, weekday) => {
-    const ranges = listTimeRanges(hours, weekday);
+    const ranges = listTimeRanges(season.hours, weekday);
     return ranges.length > 0 ? `${label} ${ranges.join(' and ')}` : [];
   });
-  return `${name || 'Season'}, ${dates.join(' – ')}: ${openDays.join(', ') || 'closed'}`;
+  return `${formatSeasonTitle(season)}: ${openDays.join(', ') || 'closed'}`;
 }
 
 function describeOtherRules(rules: OpeningRules | null): string[] {
@@ -62,10 +60,10 @@ function describeOtherRules(rules: OpeningRules | null): string[] {
   return [
     ...seasons.map(formatSeason),
     ...(bankHolidays ? [`Bank holidays: ${formatSpecialHours(bankHolidays)}`] : []),
-    ...exceptions.map(({date, endDate, ...hours}) => {
-      const dates = (endDate ? [date, endDate] : [date]).map(day => formatDate(day, 'd MMM yyyy'));
-      return `${dates.join(' – ')}: ${formatSpecialHours(hours)}`;
-    }),
+    ...exceptions.map(
+      ({date, endDate = null, ...hours}) =>
+        `${formatDates(date, endDate)}: ${formatSpecialHours(hours)}`,
+    ),
     ...(lastEntryMinutes ? [`Last entry ${lastEntryMinutes} minutes before closing`] : []),
   ];
 }

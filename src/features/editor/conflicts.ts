@@ -7,7 +7,7 @@ export interface FieldGroup<Values> {
 }
 
 /** The values that a form opened with, that it holds now, and that the server holds now. */
-export interface Revisions<Values> {
+interface Revisions<Values> {
   base: Values;
   local: Values;
   remote: Values;

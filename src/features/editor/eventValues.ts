@@ -48,15 +48,22 @@ export function listOrganiserOptions(venue: EditorVenue): {value: string; label:
 }
 
 export function buildEventValues(event: EditorEvent, venue: EditorVenue): EventValues {
-  const {title, description, startDate, weekdays, dailyStart, dailyEnd} = event;
-  const {locationText, lat, lng, organiserId} = event;
+  const isElsewhere = event.venueId === null;
   return {
     ...EMPTY_EVENT,
-    ...{title, description, startDate, weekdays, dailyStart, dailyEnd},
-    ...(event.venueId === null && {locationKind: 'elsewhere', locationText, lat, lng}),
+    title: event.title,
+    description: event.description,
     bookingUrl: event.bookingUrl ?? '',
-    endDate: event.endDate === startDate ? null : event.endDate,
-    organiserId: organiserId === findDefaultOrganiser(venue)?.id ? '' : organiserId,
+    startDate: event.startDate,
+    endDate: event.endDate === event.startDate ? null : event.endDate,
+    weekdays: event.weekdays,
+    dailyStart: event.dailyStart,
+    dailyEnd: event.dailyEnd,
+    locationKind: isElsewhere ? 'elsewhere' : 'venue',
+    locationText: isElsewhere ? event.locationText : '',
+    lat: isElsewhere ? event.lat : null,
+    lng: isElsewhere ? event.lng : null,
+    organiserId: event.organiserId === findDefaultOrganiser(venue)?.id ? '' : event.organiserId,
   };
 }
 

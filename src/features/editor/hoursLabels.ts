@@ -1,3 +1,4 @@
+import type {Season} from '../../api/generated';
 import {formatDate, formatTimeRange, WEEKDAY_NAMES} from '../time/formatters';
 import type {FieldGroup} from './conflicts';
 import {
@@ -33,11 +34,16 @@ function formatWeek(week: readonly WeekdayInterval[]): string {
   }).join('\n');
 }
 
-function formatSeason({name, start, end, hours}: SeasonValues): string {
+/** "Summer, Easter – 31 Oct" */
+export function formatSeasonTitle({name, start, end}: Season): string {
   const bounds = [start, end].map(bound =>
     bound === EASTER ? 'Easter' : formatDate(`${LEAP_YEAR}-${bound}`, 'd MMM'),
   );
-  return `${name || 'Season'}, ${bounds.join(' – ')}\n${formatWeek(hours)}`;
+  return `${name || 'Season'}, ${bounds.join(' – ')}`;
+}
+
+function formatSeason(season: SeasonValues): string {
+  return `${formatSeasonTitle(season)}\n${formatWeek(season.hours)}`;
 }
 
 function formatException(exception: ExceptionValues): string {

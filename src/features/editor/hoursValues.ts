@@ -1,5 +1,5 @@
-import type {DayHours, OpeningHours, OpeningRules, VenueResponse} from '../../api/generated';
-import {addDaysToDate, getWeekday} from '../time/ukTime';
+import type {DayHours, OpeningHours, OpeningRules} from '../../api/generated';
+import {addDaysToDate} from '../time/ukTime';
 import {
   type DayValues,
   type ExceptionValues,
@@ -45,21 +45,6 @@ export function buildHoursValues(rules: OpeningRules | null, today: string): Hou
       .filter(exception => getLastDate(exception) >= today)
       .sort((first, second) => first.date.localeCompare(second.date))
       .map(({date, endDate = null, ...day}) => ({...buildDayValues(day), date, endDate})),
-  };
-}
-
-/** Reads a week from the page's dated intervals, which is all that imported hours provide. */
-export function buildRulesFromIntervals(venue: VenueResponse): OpeningRules | null {
-  if (!venue.hasOpeningHours) {
-    return null;
-  }
-  return {
-    hours: venue.openingIntervals.map(({date, open, close}) => ({
-      weekday: getWeekday(date),
-      open,
-      close,
-    })),
-    lastEntryMinutes: venue.hoursDetails?.lastEntryMinutes,
   };
 }
 

@@ -49,7 +49,8 @@ export function useEventForm({venue, eventId, isDuplicate}: EventFormOptions): E
     null,
   );
 
-  const findRow = ({events}: EditorVenue) => events.find(({id}) => id === eventId);
+  const findRow = ({events}: EditorVenue): EditorEvent | undefined =>
+    events.find(({id}) => id === eventId);
   const [sourceEvent] = useState(() => findRow(venue));
   const editedEvent = isDuplicate ? undefined : sourceEvent;
   const form = useForm({

@@ -45,7 +45,7 @@ export function usePhotoUploads(venue: EditorVenue): PhotoUploads {
   }
 
   // An upload is complete once the venue has its id, even if its response was lost.
-  const isStored = ({id}: PhotoUpload) => venue.photos.some(photo => photo.id === id);
+  const isStored = ({id}: PhotoUpload): boolean => venue.photos.some(photo => photo.id === id);
   if (uploads.some(isStored)) {
     setUploads(uploads.filter(upload => !isStored(upload)));
   }
@@ -61,7 +61,7 @@ export function usePhotoUploads(venue: EditorVenue): PhotoUploads {
       return;
     }
     const {id, photo} = activeUpload;
-    const onProgress = (progressRatio: number) => updateUpload(id, {progressRatio});
+    const onProgress = (progressRatio: number): void => updateUpload(id, {progressRatio});
     photoPicker
       .createUploadBody(photo)
       .then(body => sendVenuePhoto({venueId: venue.id, id, body, onProgress}).unwrap())

@@ -22,7 +22,7 @@ interface VersionedUpdateOptions<Row, Values> {
   fieldGroups: readonly FieldGroup<Values>[];
 }
 
-export interface VersionedUpdate<Row> {
+interface VersionedUpdate<Row> {
   sendUpdate: (sendRequest: (expectedVersion: number) => Promise<Row>) => Promise<Row>;
   conflict: Conflict | null;
 }

@@ -46,6 +46,7 @@ export const EMPTY_VENUE: VenueValues = {
 
 export function buildVenueValues({
   openingRules,
+  importedRules,
   photos,
   features,
   organisers,

@@ -1,7 +1,9 @@
 import {generatedApi, type VenueMessageList} from '../../api/generated';
 import type {QueryState} from '../../api/queryState';
 import {useQueryState} from '../offline/useQueryState';
-import {DAILY_LIMIT_MESSAGE} from './messageLabels';
+
+export const DAILY_LIMIT_MESSAGE =
+  'You’ve sent all of today’s messages. You can send more tomorrow.';
 
 export const messagesApi = generatedApi.enhanceEndpoints({
   endpoints: {

@@ -6,9 +6,10 @@ import type {
   MessageResponse,
   Visibility,
 } from '../../api/generated';
+import {FEATURE_KINDS} from '../events/featureLabels';
+import {formatDaysAgo} from '../time/formatDaysAgo';
 import {formatDate} from '../time/formatters';
 import {joinDetails} from '../venues/labels';
-import {formatSubmissionDay} from './labels';
 
 export const CONTENT_TYPE_LABELS: Record<ContentType, string> = {
   venue: 'Venue',
@@ -82,14 +83,14 @@ export function listContentRows(
       targetType: 'feature',
       targetId: feature.id,
       title: feature.title,
-      subtitle: feature.kind === 'tour' ? 'Tour' : 'Exhibition',
+      subtitle: FEATURE_KINDS[feature.kind].label,
       visibility: feature.visibility,
     })),
     Messages: messages.map(message => ({
       targetType: 'message',
       targetId: message.id,
       title: message.text,
-      subtitle: joinDetails(`Sent ${formatSubmissionDay(message.createdAt, today)}`, message.link),
+      subtitle: joinDetails(`Sent ${formatDaysAgo(message.createdAt, today)}`, message.link),
       visibility: message.visibility,
     })),
   };

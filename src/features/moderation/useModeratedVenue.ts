@@ -1,3 +1,4 @@
+import {combineQueries} from '../../api/combineQueries';
 import type {EditorVenue, MessageResponse, OwnerResponse} from '../../api/generated';
 import type {QueryState} from '../../api/queryState';
 import {useQueryState} from '../offline/useQueryState';
@@ -15,17 +16,14 @@ export function useModeratedVenue(venueId: string): QueryState<ModeratedVenue> {
   const venue = useQueryState(moderationApi.useGetVenueEditorQuery(...args));
   const owners = useQueryState(moderationApi.useListVenueOwnersQuery(...args));
   const messages = useQueryState(moderationApi.useListVenueMessagesQuery(...args));
-  const queries = [venue, owners, messages];
-  return {
-    data: venue.data &&
+  return combineQueries(
+    [venue, owners, messages],
+    venue.data &&
       owners.data &&
       messages.data && {
         venue: venue.data,
         owners: owners.data.items,
         messages: messages.data.items,
       },
-    error: queries.find(query => query.error)?.error,
-    isOffline: queries.some(query => query.isOffline),
-    refetch: () => Promise.all(queries.map(query => query.refetch())),
-  };
+  );
 }

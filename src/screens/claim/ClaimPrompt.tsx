@@ -4,8 +4,8 @@ import type {VenueSummary} from '../../api/generated';
 import {Card} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
 import type {VenueOwnership} from '../../features/claims/claimsApi';
-import {formatSubmissionDay} from '../../features/moderation/labels';
 import {useSignInGate} from '../../features/session/useSignInGate';
+import {formatDaysAgo} from '../../features/time/formatDaysAgo';
 import {useUkNow} from '../../features/time/useUkNow';
 import {useAppNavigation} from '../../navigation/routes';
 import {ClaimStatusCard} from './ClaimStatusCard';
@@ -22,7 +22,7 @@ export function ClaimPrompt({venue, claim, isOwner}: ClaimPromptProps): ReactEle
     return (
       <ClaimStatusCard
         state="pending"
-        message={`Sent ${formatSubmissionDay(claim.createdAt, today)}. We’ll e-mail you once we’ve checked your details.`}
+        message={`Sent ${formatDaysAgo(claim.createdAt, today)}. We’ll e-mail you once we’ve checked your details.`}
       />
     );
   }

@@ -4,6 +4,7 @@ import {OWNER_EMAIL, submitPassword, VISITOR_EMAIL} from '../../../dev/testing/a
 import {enterText, pressControl} from '../../../dev/testing/launchApp';
 import {
   callAsModerator,
+  findVenue,
   launchVenuePage,
   triggerPageRefresh,
 } from '../../../dev/testing/moderation';
@@ -86,7 +87,7 @@ it.each([
 
 it('removes Edit after a 403', async () => {
   const {api} = await launchVenuePage('Ouse River Museum', {signedInAs: OWNER_EMAIL});
-  api.database.venues.find(venue => venue.name === 'Ouse River Museum').ownerEmails = [];
+  findVenue(api, 'Ouse River Museum').ownerEmails = [];
 
   await pressControl('Edit');
   await screen.findByText('No access');

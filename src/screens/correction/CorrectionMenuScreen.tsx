@@ -2,13 +2,14 @@ import type {ReactElement} from 'react';
 
 import {ListGroup} from '../../components/ListGroup';
 import {ListRow} from '../../components/ListRow';
+import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
 import {ScrollBody} from '../../components/ScrollBody';
 import {SeparatorLabel} from '../../components/SeparatorLabel';
 import {StackHeader} from '../../components/StackHeader';
+import {useVenue} from '../../features/venues/venuesApi';
 import type {ScreenProps} from '../../navigation/routes';
 import {CompactVenueCard} from '../venue/CompactVenueRow';
-import {VenueLoader} from '../venue/VenueLoader';
 import {CORRECTION_KINDS, type CorrectionKind} from './correctionKinds';
 
 const TITLE = 'Suggest a correction';
@@ -20,10 +21,10 @@ export function CorrectionMenuScreen({
 }: ScreenProps<'CorrectionMenu'>): ReactElement {
   const {venueId} = route.params;
   return (
-    <VenueLoader title={TITLE} venueId={venueId}>
-      {venue => (
-        <Screen>
-          <StackHeader title={TITLE} />
+    <Screen>
+      <StackHeader title={TITLE} />
+      <QueryView query={useVenue(venueId)}>
+        {venue => (
           <ScrollBody>
             <CompactVenueCard venue={venue} />
             <SeparatorLabel label="What needs fixing?" />
@@ -37,8 +38,8 @@ export function CorrectionMenuScreen({
               ))}
             </ListGroup>
           </ScrollBody>
-        </Screen>
-      )}
-    </VenueLoader>
+        )}
+      </QueryView>
+    </Screen>
   );
 }

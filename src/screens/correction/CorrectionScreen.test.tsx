@@ -4,7 +4,7 @@ import {Dimensions} from 'react-native';
 import {getDemoEventId} from '../../../dev/testing/demoEventIds';
 import {getDemoVenueId} from '../../../dev/testing/demoIds';
 import {enterText, launchAppAtPath, pressControl} from '../../../dev/testing/launchApp';
-import {launchVenuePage} from '../../../dev/testing/moderation';
+import {findVenue, launchVenuePage} from '../../../dev/testing/moderation';
 import {flushDebounce, launchSearch, typeSearchText} from '../../../dev/testing/searchScreen';
 
 const EMPTY_QUEUE = {arrange: ({api}) => api.database.corrections.splice(0)};
@@ -21,7 +21,7 @@ async function submitForm(label = 'Send suggestion') {
   await screen.findByText('Thank you');
 }
 
-it('starts an hours correction from the current week', async () => {
+it('starts an hours correction from the stored week', async () => {
   const {api} = await openCorrectionForm('Ouse River Museum', /^Opening hours/);
 
   await pressControl('Open on Monday', 'switch');
@@ -30,6 +30,45 @@ it('starts an hours correction from the current week', async () => {
   expect(api.database.corrections[0].openingRules.hours).toEqual(
     [1, 2, 3, 4, 5, 6].map(weekday => ({weekday, open: '10:00', close: '17:00'})),
   );
+});
+
+it('keeps the seasons and bank holidays in an hours correction', async () => {
+  const {api} = await openCorrectionForm('Aldwark House', /^Opening hours/);
+
+  await pressControl('Open on Tuesday', 'switch');
+  await submitForm();
+
+  expect(api.database.corrections[0].openingRules).toMatchObject({
+    seasons: [{start: 'easter', end: '10-31'}],
+    bankHolidays: {open: '11:00', close: '16:00'},
+  });
+});
+
+it('starts an hours correction from imported hours', async () => {
+  const {api} = await launchVenuePage('Ouse River Museum');
+  findVenue(api, 'Ouse River Museum').hasImportedHours = true;
+
+  await pressControl(/^Suggest a correction/);
+  await pressControl(/^Opening hours/);
+
+  expect(await screen.findByLabelText('Monday closing time: 17:00')).toBeVisible();
+});
+
+it('requires a note for Something else', async () => {
+  await openCorrectionForm('The Old Observatory', /^Something else/);
+
+  await pressControl('Send suggestion');
+
+  expect(await screen.findByText('Tell us what’s wrong.')).toBeVisible();
+});
+
+it('sends the note of Something else', async () => {
+  const {api} = await openCorrectionForm('The Old Observatory', /^Something else/);
+
+  await enterText('What should we change?', ' Entry is free. ');
+  await submitForm();
+
+  expect(api.database.corrections).toMatchObject([{kind: 'other', text: 'Entry is free.'}]);
 });
 
 it('creates one website correction when a lost response is retried', async () => {
@@ -100,7 +139,7 @@ it('reports the photo in view', async () => {
   await pressControl('Not this venue', 'radio');
   await submitForm('Send report');
 
-  const {photos} = api.database.venues.find(venue => venue.name === 'Foss Bank Gallery');
+  const {photos} = findVenue(api, 'Foss Bank Gallery');
   expect(api.database.corrections).toMatchObject([{photoUrl: photos[1], text: 'Not this venue.'}]);
 });
 

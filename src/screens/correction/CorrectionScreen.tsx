@@ -1,8 +1,9 @@
 import {type ReactElement, useState} from 'react';
 
 import {ConfirmationScreen} from '../../components/ConfirmationScreen';
+import {FormLoader} from '../../components/form/FormLoader';
+import {useVenue} from '../../features/venues/venuesApi';
 import type {ScreenProps} from '../../navigation/routes';
-import {VenueLoader} from '../venue/VenueLoader';
 import {CORRECTION_KINDS, type CorrectionFormProps, type CorrectionKind} from './correctionKinds';
 import {DuplicateCorrectionForm} from './DuplicateCorrectionForm';
 import {HoursCorrectionForm} from './HoursCorrectionForm';
@@ -25,6 +26,7 @@ function renderForm(kind: CorrectionKind, props: CorrectionFormProps): ReactElem
 export function CorrectionScreen({navigation, route}: ScreenProps<'Correction'>): ReactElement {
   const {venueId, kind} = route.params;
   const {title} = CORRECTION_KINDS[kind];
+  const query = useVenue(venueId);
   const [isSent, setIsSent] = useState(false);
   if (isSent) {
     return (
@@ -36,8 +38,8 @@ export function CorrectionScreen({navigation, route}: ScreenProps<'Correction'>)
     );
   }
   return (
-    <VenueLoader title={title} venueId={venueId}>
+    <FormLoader title={title} query={query}>
       {venue => renderForm(kind, {title, venue, onSent: () => setIsSent(true)})}
-    </VenueLoader>
+    </FormLoader>
   );
 }

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 
 import type {VenueSummary} from '../../api/generated';
 import {ErrorState} from '../../components/ErrorState';
+import {getRadioRowProps} from '../../components/form/radioRowProps';
 import {ListGroup} from '../../components/ListGroup';
 import {ListRow} from '../../components/ListRow';
 import {Skeleton, SkeletonRows} from '../../components/Skeleton';
@@ -10,7 +11,6 @@ import {formatDistanceMiles, getDistanceMiles} from '../../features/area/distanc
 import {useDuplicateCandidates} from '../../features/corrections/useDuplicateCandidates';
 import {joinDetails} from '../../features/venues/labels';
 import {CompactVenueRow} from '../venue/CompactVenueRow';
-import {getRadioRowProps} from './radioRowProps';
 
 interface DuplicateCandidatesProps {
   venue: VenueSummary;

@@ -1,14 +1,20 @@
 import type {ReactElement} from 'react';
 
+import type {OpeningRules} from '../../api/generated';
 import {AppText} from '../../components/AppText';
+import {FormLoader} from '../../components/form/FormLoader';
 import {useCorrectionSender} from '../../features/corrections/useCorrectionSender';
-import {buildRulesFromIntervals} from '../../features/editor/hoursValues';
+import {useVenueHours} from '../../features/corrections/useVenueHours';
 import {useHoursForm} from '../../features/editor/useHoursForm';
 import {HoursForm} from '../editor/hours/HoursForm';
 import {type CorrectionFormProps, SUBMIT_LABEL} from './correctionKinds';
 
-export function HoursCorrectionForm({title, venue, onSent}: CorrectionFormProps): ReactElement {
-  const form = useHoursForm(buildRulesFromIntervals(venue));
+interface SuggestionFormProps extends CorrectionFormProps {
+  currentRules: OpeningRules | null;
+}
+
+function SuggestionForm({title, venue, currentRules, onSent}: SuggestionFormProps): ReactElement {
+  const form = useHoursForm(currentRules);
   const sendCorrection = useCorrectionSender();
   return (
     <HoursForm
@@ -18,10 +24,20 @@ export function HoursCorrectionForm({title, venue, onSent}: CorrectionFormProps)
       sendRules={openingRules => sendCorrection({kind: 'hours', venueId: venue.id, openingRules})}
       onSuccess={onSent}>
       <AppText color="neutral">
-        {venue.hasOpeningHours
-          ? `We’ve started from this week’s hours for ${venue.name}. Change whatever is wrong.`
+        {currentRules
+          ? `We’ve started from the hours we have for ${venue.name}. Change whatever is wrong.`
           : `When is ${venue.name} open? Its door or website usually says.`}
       </AppText>
     </HoursForm>
+  );
+}
+
+export function HoursCorrectionForm(props: CorrectionFormProps): ReactElement {
+  return (
+    <FormLoader title={props.title} query={useVenueHours(props.venue.id)}>
+      {({openingRules, importedRules}) => (
+        <SuggestionForm {...props} currentRules={openingRules ?? importedRules} />
+      )}
+    </FormLoader>
   );
 }

@@ -6,6 +6,7 @@ import {View} from 'react-native';
 import {ConfirmationScreen} from '../../components/ConfirmationScreen';
 import {FieldFrame} from '../../components/form/FieldFrame';
 import {FormScreen} from '../../components/form/FormScreen';
+import {getRadioRowProps} from '../../components/form/radioRowProps';
 import {useFormSubmission} from '../../components/form/useFormSubmission';
 import {ListGroup} from '../../components/ListGroup';
 import {ListRow} from '../../components/ListRow';
@@ -14,7 +15,6 @@ import {reportSchema} from '../../features/corrections/schemas';
 import {useCorrectionSender} from '../../features/corrections/useCorrectionSender';
 import type {ScreenProps} from '../../navigation/routes';
 import {NoteField} from './NoteField';
-import {getRadioRowProps} from './radioRowProps';
 import {ReportedContent} from './ReportedContent';
 
 export function ReportScreen({navigation, route}: ScreenProps<'Report'>): ReactElement {

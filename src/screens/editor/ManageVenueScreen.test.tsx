@@ -1,6 +1,7 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 
 import {setAirplaneMode} from '../../../dev/testing/accounts';
+import {getDemoEventId} from '../../../dev/testing/demoEventIds';
 import {launchEditor} from '../../../dev/testing/editor';
 import {advanceTime, enterText, pressControl} from '../../../dev/testing/launchApp';
 
@@ -10,6 +11,29 @@ async function openEditedDetails() {
   await enterText('Price note', 'Adults £7');
   return environment;
 }
+
+it('says when the venue was last updated', async () => {
+  await launchEditor('Ouse River Museum', venue => {
+    venue.updatedAt = '2027-01-10T16:00:00Z';
+  });
+
+  expect(await screen.findByText('No followers · updated 3 days ago')).toBeOnTheScreen();
+});
+
+it('closes only its own form when a link opens during the save', async () => {
+  const {services} = await openEditedDetails();
+  services.httpClient.interceptors.response.use(
+    response => new Promise(resolve => setTimeout(resolve, 500, response)),
+  );
+  await pressControl('Save details');
+
+  await act(() => services.links.emitUrl(`portico://e/${getDemoEventId('Lanterns on the Quay')}`));
+  await advanceTime(2000);
+  await screen.findByText(/^The warehouse opens after dark/);
+  await pressControl('Back');
+
+  expect(await screen.findByText('Manage venue')).toBeOnTheScreen();
+});
 
 it('moves the pin to a postcode as people type it', async () => {
   const {venue} = await openEditedDetails();
@@ -84,6 +108,42 @@ it('adds a tour to the list', async () => {
   await pressControl('Save');
 
   expect(await screen.findByLabelText('Roof Walk, Tour · Ongoing')).toBeOnTheScreen();
+});
+
+it('renames a tour', async () => {
+  await launchEditor();
+  await pressControl(/^Tours and exhibitions/);
+  await pressControl(/^Cellars and Hoists/);
+
+  await enterText('Title', 'Cellar Tour');
+  await pressControl('Save');
+
+  expect(await screen.findByLabelText(/^Cellar Tour, Tour/)).toBeOnTheScreen();
+  expect(screen.queryByText('Cellars and Hoists')).toBeNull();
+});
+
+it('removes a tour once confirmed', async () => {
+  await launchEditor();
+  await pressControl(/^Tours and exhibitions/);
+
+  await pressControl('Options for Cellars and Hoists');
+  await pressControl('Remove tour');
+  await screen.findByText('Remove this tour?');
+  await pressControl('Remove tour');
+
+  await screen.findByText('Tour removed');
+  await waitFor(() => expect(screen.queryByText('Cellars and Hoists')).toBeNull());
+});
+
+it('renames an organiser, which keeps its events', async () => {
+  await launchEditor();
+  await pressControl(/^Organisers/);
+  await pressControl(/^Friends of the Ouse/);
+
+  await enterText('Name', 'Ouse Society');
+  await pressControl('Save organiser');
+
+  expect(await screen.findByLabelText('Ouse Society, 3 current events')).toBeOnTheScreen();
 });
 
 it('says why an organiser that has events cannot be removed', async () => {

@@ -12,9 +12,8 @@ import {SeparatorLabel} from '../../components/SeparatorLabel';
 import {Skeleton, SkeletonBlock} from '../../components/Skeleton';
 import {StackHeader} from '../../components/StackHeader';
 import {useVenueEditor} from '../../features/editor/editorApi';
-import {selectCurrentUser} from '../../features/session/sessionSlice';
+import {useIsModerator} from '../../features/moderation/moderationApi';
 import type {ScreenProps} from '../../navigation/routes';
-import {useAppSelector} from '../../store/hooks';
 import {RADII, SIZES, SPACING} from '../../theme/tokens';
 import {VenuePageRows} from './VenuePageRows';
 import {VenueProgressCard} from './VenueProgressCard';
@@ -32,7 +31,7 @@ function ManageVenueSkeleton(): ReactElement {
 export function ManageVenueScreen({navigation, route}: ScreenProps<'ManageVenue'>): ReactElement {
   const {venueId} = route.params;
   const query = useVenueEditor(venueId);
-  const isModerator = useAppSelector(selectCurrentUser)?.role === 'moderator';
+  const isModerator = useIsModerator();
   return (
     <Screen>
       <StackHeader title="Manage venue" />

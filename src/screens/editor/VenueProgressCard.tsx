@@ -10,12 +10,15 @@ import {ProgressBar} from '../../components/ProgressBar';
 import {Touchable} from '../../components/Touchable';
 import {formatCount} from '../../features/editor/labels';
 import {ESSENTIALS} from '../../features/editor/venueOverview';
+import {formatDaysAgo} from '../../features/time/formatDaysAgo';
+import {useUkNow} from '../../features/time/useUkNow';
 import {joinDetails} from '../../features/venues/labels';
 import {useAppNavigation} from '../../navigation/routes';
 import {SIZES, SPACING} from '../../theme/tokens';
 
 export function VenueProgressCard({venue}: {venue: EditorVenue}): ReactElement {
   const navigation = useAppNavigation();
+  const today = useUkNow().date;
   const remainingEssentials = ESSENTIALS.filter(essential => !essential.isDone(venue));
   const [nextEssential] = remainingEssentials;
   const doneCount = ESSENTIALS.length - remainingEssentials.length;
@@ -35,7 +38,10 @@ export function VenueProgressCard({venue}: {venue: EditorVenue}): ReactElement {
             )}
           </AppText>
           <AppText variant="secondary" color="neutral">
-            {joinDetails(formatCount(venue.followerCount, 'follower'), venue.town)}
+            {joinDetails(
+              formatCount(venue.followerCount, 'follower'),
+              `updated ${formatDaysAgo(venue.updatedAt, today)}`,
+            )}
           </AppText>
         </View>
       </View>

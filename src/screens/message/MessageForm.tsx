@@ -1,5 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {View} from 'react-native';
 
@@ -11,19 +11,17 @@ import {ListGroup} from '../../components/ListGroup';
 import {ListRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
 import {SeparatorLabel} from '../../components/SeparatorLabel';
+import {formatCount} from '../../features/editor/labels';
+import {useClientId} from '../../features/editor/useClientId';
 import {formatAge} from '../../features/feed/feedLabels';
-import {DAILY_LIMIT_MESSAGE, formatFollowerCount} from '../../features/messages/messageLabels';
-import {messagesApi} from '../../features/messages/messagesApi';
+import {DAILY_LIMIT_MESSAGE, messagesApi} from '../../features/messages/messagesApi';
 import {
   getPreviewLink,
   MAX_MESSAGE_LENGTH,
   messageSchema,
 } from '../../features/messages/messageSchema';
-import {showToast} from '../../features/toasts/toastSlice';
-import {useAppNavigation} from '../../navigation/routes';
-import {useServices} from '../../services/ServicesProvider';
-import {useAppDispatch} from '../../store/hooks';
 import {MessageCard} from '../activity/MessageCard';
+import {useCloseWithToast} from '../editor/shared/useCloseWithToast';
 import {RecentMessages} from './RecentMessages';
 
 export const MESSAGE_SCREEN_TITLE = 'Message followers';
@@ -35,20 +33,17 @@ interface MessageFormProps {
 
 export function MessageForm({venue, messages}: MessageFormProps): ReactElement {
   const {followerCount, dailyLimit, remainingCount} = messages;
-  const dispatch = useAppDispatch();
-  const navigation = useAppNavigation();
-  // Fixed for the form, so that a retry after a lost response posts no duplicate.
-  const [id] = useState(useServices().generateUuid);
+  const followerLabel = formatCount(followerCount, 'follower');
+  const closeWithToast = useCloseWithToast();
+  const id = useClientId();
   const [createMessage] = messagesApi.useCreateMessageMutation();
   const form = useForm({resolver: zodResolver(messageSchema), defaultValues: {text: '', link: ''}});
   const [text, link] = useWatch({control: form.control, name: ['text', 'link']});
   const submission = useFormSubmission(form, {
     sendRequest: values =>
       createMessage({venueId: venue.id, messageCreate: {id, ...values}}).unwrap(),
-    onSuccess() {
-      dispatch(showToast({message: `Message sent to ${formatFollowerCount(followerCount)}`}));
-      navigation.goBack();
-    },
+    onSuccess: () =>
+      closeWithToast(followerCount === 0 ? 'Message sent' : `Message sent to ${followerLabel}`),
   });
   const previewMessage = {
     text: text.trim() || 'Your message will appear here.',
@@ -59,7 +54,7 @@ export function MessageForm({venue, messages}: MessageFormProps): ReactElement {
       <ListGroup>
         <ListRow
           icon="account-heart-outline"
-          title={followerCount === 0 ? 'No followers yet' : formatFollowerCount(followerCount)}
+          title={followerLabel}
           subtitle={`${remainingCount} of ${dailyLimit} daily messages left`}
         />
       </ListGroup>

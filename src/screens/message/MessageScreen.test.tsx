@@ -1,8 +1,13 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
 import {OWNER_EMAIL, VISITOR_EMAIL} from '../../../dev/testing/accounts';
 import {followMuseum, MUSEUM_ID} from '../../../dev/testing/feed';
-import {enterText, launchAppAtPath, pressControl} from '../../../dev/testing/launchApp';
+import {
+  advanceTime,
+  enterText,
+  launchAppAtPath,
+  pressControl,
+} from '../../../dev/testing/launchApp';
 
 const launchMessage = (signedInAs = OWNER_EMAIL) =>
   launchAppAtPath(`v/${MUSEUM_ID}/message`, {signedInAs, arrange: followMuseum});
@@ -47,6 +52,18 @@ it('explains a refusal at the daily limit, and keeps the text', async () => {
   await pressControl('Send message');
 
   expect(await screen.findByText(/^You’ve sent all of today’s messages/)).toBeVisible();
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Late opening');
+});
+
+it('keeps the text when a background refresh is refused', async () => {
+  const {api, services} = await launchMessage();
+  await enterText('Message', 'Late opening');
+  api.setFault({status: 422, code: 'invalid_request'}, 'listVenueMessages');
+
+  await act(() => services.network.setConnected(false));
+  await act(() => services.network.setConnected(true));
+  await advanceTime(100);
+
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('Late opening');
 });
 

@@ -6,6 +6,7 @@ import {AppText} from '../../components/AppText';
 import {Badge} from '../../components/Badge';
 import {ListGroup} from '../../components/ListGroup';
 import {SeparatorLabel} from '../../components/SeparatorLabel';
+import {HIDDEN_LABEL} from '../../features/editor/labels';
 import {formatPastDate} from '../../features/feed/feedLabels';
 import {formatTime} from '../../features/time/formatters';
 import {getUkDateTime} from '../../features/time/ukTime';
@@ -24,7 +25,7 @@ function SentMessageRow({message}: {message: MessageResponse}): ReactElement {
       <AppText>{message.text}</AppText>
       {message.link !== null && <LinkHost link={message.link} />}
       {message.visibility === 'hidden' && (
-        <Badge label="Hidden by a moderator" tone="danger" icon="eye-off-outline" />
+        <Badge label={HIDDEN_LABEL} tone="danger" icon="eye-off-outline" />
       )}
     </View>
   );

@@ -1,6 +1,7 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 
 import type {PendingCorrection} from '../../api/generated';
+import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {moderationApi} from '../../features/moderation/moderationApi';
 import {useModerationRequest} from '../../features/moderation/useModerationRequest';
 import {CorrectionDetails} from './CorrectionDetails';
@@ -58,22 +59,44 @@ export function CorrectionCard({correction}: {correction: PendingCorrection}): R
   const [dismissCorrection] = moderationApi.useDismissCorrectionMutation();
   const approval = useModerationRequest(() => applyCorrection(arg), successMessage);
   const dismissal = useModerationRequest(() => dismissCorrection(arg), 'Dismissed');
+  const [isConfirming, setIsConfirming] = useState(false);
+  const isMerge = correction.kind === 'duplicate';
   return (
-    <QueueCard
-      badge={badge}
-      createdAt={correction.createdAt}
-      header={<CorrectionHeader correction={correction} />}
-      note={correction.text}
-      actions={[
-        {
-          label: 'Dismiss',
-          variant: 'secondary',
-          request: dismissal,
-          onPress: dismissal.sendRequest,
-        },
-        {label: applyLabel, variant: 'primary', request: approval, onPress: approval.sendRequest},
-      ]}>
-      <CorrectionDetails correction={correction} />
-    </QueueCard>
+    <>
+      <QueueCard
+        badge={badge}
+        createdAt={correction.createdAt}
+        header={<CorrectionHeader correction={correction} />}
+        note={correction.text}
+        actions={[
+          {
+            label: 'Dismiss',
+            variant: 'secondary',
+            request: dismissal,
+            onPress: dismissal.sendRequest,
+          },
+          {
+            label: applyLabel,
+            variant: 'primary',
+            request: approval,
+            onPress: isMerge ? () => setIsConfirming(true) : approval.sendRequest,
+          },
+        ]}>
+        <CorrectionDetails correction={correction} />
+      </QueueCard>
+      {isMerge && (
+        <ConfirmSheet
+          title="Merge these venues?"
+          message={`${correction.venue.name} will be removed, and its saves, owners and content will move to ${correction.duplicateOf.name}. This can’t be undone.`}
+          confirmLabel="Yes, merge them"
+          isVisible={isConfirming}
+          onConfirm={() => {
+            setIsConfirming(false);
+            approval.sendRequest();
+          }}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </>
   );
 }

@@ -7,8 +7,8 @@ import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import type {IconName} from '../../components/Icon';
 import {Notice} from '../../components/Notice';
-import {formatSubmissionDay} from '../../features/moderation/labels';
 import type {ModerationRequest} from '../../features/moderation/useModerationRequest';
+import {formatDaysAgo} from '../../features/time/formatDaysAgo';
 import {useUkNow} from '../../features/time/useUkNow';
 import type {Tone} from '../../theme/colors';
 import {SIZES, SPACING} from '../../theme/tokens';
@@ -56,7 +56,7 @@ export function QueueCard({
       <View style={styles.summary}>
         <Badge {...badge} />
         <AppText variant="secondary" color="neutral">
-          Sent {formatSubmissionDay(createdAt, today)}
+          Sent {formatDaysAgo(createdAt, today)}
         </AppText>
       </View>
       {header}

@@ -6,8 +6,8 @@ from sqlmodel import Session, col, select
 from portico.accounts.models import User
 from portico.core.clock import get_uk_today
 from portico.core.context import Context
+from portico.editor.hours import get_venue_hours
 from portico.editor.schemas import EditorVenue, EditorVenueDetails
-from portico.editor.service import get_opening_rules
 from portico.events.details import list_editor_events
 from portico.features.models import Feature
 from portico.features.schemas import EditorFeature
@@ -38,9 +38,9 @@ def get_venue_editor(session: Session, context: Context, venue: Venue) -> Editor
     has_owner = exists().where(col(VenueOwner.venue_id) == venue.id)
     return EditorVenue(
         **EditorVenueDetails.model_validate(venue).model_dump(),
+        **dict(get_venue_hours(session, venue)),
         verified=session.exec(select(has_owner)).one(),
         follower_count=count_followers(session, venue.id),
-        opening_rules=get_opening_rules(session, venue),
         photos=build_editor_photos(context, venue, list_photos(session, venue.id)),
         features=[EditorFeature.model_validate(row) for row in session.exec(features)],
         organisers=[EditorOrganiser.model_validate(row) for row in session.exec(organisers)],

@@ -1,12 +1,14 @@
 from http import HTTPStatus
+from uuid import UUID
 
 from fastapi import APIRouter
 
 from portico.accounts.dependencies import AuthenticatedUser, Moderator
 from portico.core.dependencies import AppContext, DatabaseSession, Media
-from portico.editor import pages, service
+from portico.editor import hours, pages, service
 from portico.editor.schemas import EditorVenue, VenueCreate, VenueHoursUpdate, VenueUpdate
-from portico.venues.access import EditableVenue
+from portico.hours.schemas import VenueHoursResponse
+from portico.venues.access import EditableVenue, get_venue_or_raise, resolve_venue_id
 from portico.venues.schemas import VenueSummaryList
 
 router = APIRouter(tags=["editor"])
@@ -40,6 +42,13 @@ def update_venue(
 ) -> EditorVenue:
     service.update_venue(session, venue=venue, body=body)
     return pages.get_venue_editor(session, context, venue)
+
+
+@router.get("/venues/{venue_id}/hours")
+def get_venue_hours(session: DatabaseSession, venue_id: UUID) -> VenueHoursResponse:
+    """Public, because a suggested correction starts from these rules."""
+    venue = get_venue_or_raise(session, resolve_venue_id(session, venue_id))
+    return hours.get_venue_hours(session, venue)
 
 
 @router.put("/venues/{venue_id}/hours")

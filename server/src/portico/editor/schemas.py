@@ -1,3 +1,4 @@
+from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
@@ -16,6 +17,7 @@ from portico.editor.fields import Description, Name, PatchRequest, VersionedRequ
 from portico.events.schemas import EditorEvent
 from portico.features.schemas import EditorFeature
 from portico.hours.rules import OpeningRules
+from portico.hours.schemas import VenueHoursResponse
 from portico.organisers.schemas import EditorOrganiser
 from portico.photos.schemas import EditorPhoto
 from portico.places.postcode_format import normalize_postcode
@@ -102,15 +104,14 @@ class EditorVenueDetails(ApiModel):
     blue_badge_parking: Availability
     status: Visibility
     version: int
-    """Covers the details and the hours."""
+    """Covers the details and the hours, as does `updatedAt`."""
+    updated_at: datetime
 
 
-class EditorVenue(EditorVenueDetails):
+class EditorVenue(EditorVenueDetails, VenueHoursResponse):
     verified: bool
     follower_count: int
     """The users who have saved the venue."""
-    opening_rules: OpeningRules | None
-    """Null until an owner or a moderator has entered hours."""
     photos: list[EditorPhoto]
     features: list[EditorFeature]
     organisers: list[EditorOrganiser]

@@ -9,10 +9,11 @@ from portico.accounts.models import User
 from portico.core.errors import ServiceUnavailableError
 from portico.core.geography import Nation, Point
 from portico.editor.fields import InvalidFieldError
+from portico.editor.hours import get_opening_rules
 from portico.editor.schemas import VenueCreate, VenueUpdate
 from portico.editor.venue_values import mark_fields_edited, update_venue_row
 from portico.editor.writes import find_retried_row, increment_version, lock_row
-from portico.hours.models import HoursSource, VenueHours
+from portico.hours.models import HoursSource
 from portico.hours.rules import OpeningRules
 from portico.hours.service import refresh_opening_intervals, set_opening_rules
 from portico.places.boundary import require_uk_point
@@ -73,11 +74,6 @@ def update_venue(session: Session, *, venue: Venue, body: VenueUpdate) -> None:
     lock_row(session, venue)
     apply_entered_values(session, venue, values, body.expected_version)
     session.commit()
-
-
-def get_opening_rules(session: Session, venue: Venue) -> OpeningRules | None:
-    hours = session.get(VenueHours, venue.id)
-    return OpeningRules.model_validate(hours.rules) if hours and hours.rules else None
 
 
 def update_venue_hours(

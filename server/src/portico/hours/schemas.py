@@ -2,6 +2,7 @@ import datetime as dt
 
 from portico.core.schemas import ApiModel, TimeOfDay
 from portico.hours.models import HoursSource
+from portico.hours.rules import OpeningRules
 
 
 class OpeningIntervalResponse(ApiModel):
@@ -15,3 +16,10 @@ class HoursDetails(ApiModel):
     updated_at: dt.datetime
     note: str | None
     last_entry_minutes: int | None
+
+
+class VenueHoursResponse(ApiModel):
+    opening_rules: OpeningRules | None
+    """Null until an owner or a moderator has entered hours."""
+    imported_rules: OpeningRules | None
+    """The usual week of imported hours, which have no stored rules. Null for other hours."""

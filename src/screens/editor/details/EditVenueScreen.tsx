@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {FormProvider, useForm} from 'react-hook-form';
 
 import type {EditorVenue} from '../../../api/generated';
+import {FormLoader} from '../../../components/form/FormLoader';
 import {FormScreen} from '../../../components/form/FormScreen';
 import {useFormSubmission} from '../../../components/form/useFormSubmission';
 import {editorApi, useVenueEditor} from '../../../features/editor/editorApi';
@@ -14,7 +15,6 @@ import {
 } from '../../../features/editor/venueSchema';
 import type {ScreenProps} from '../../../navigation/routes';
 import {ConflictSheet} from '../shared/ConflictSheet';
-import {FormLoader} from '../shared/FormLoader';
 import {useCloseWithToast} from '../shared/useCloseWithToast';
 import {VenueFields} from './VenueFields';
 

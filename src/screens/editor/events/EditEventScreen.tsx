@@ -2,6 +2,7 @@ import {type ReactElement, useState} from 'react';
 import {FormProvider} from 'react-hook-form';
 
 import {Button} from '../../../components/Button';
+import {FormLoader} from '../../../components/form/FormLoader';
 import {FormScreen} from '../../../components/form/FormScreen';
 import {StepIndicator} from '../../../components/form/StepIndicator';
 import {useFormSubmission} from '../../../components/form/useFormSubmission';
@@ -10,7 +11,6 @@ import {EVENT_STEPS, findStepIndex} from '../../../features/editor/eventValues';
 import {type EventFormOptions, useEventForm} from '../../../features/editor/useEventForm';
 import type {ScreenProps} from '../../../navigation/routes';
 import {ConflictSheet} from '../shared/ConflictSheet';
-import {FormLoader} from '../shared/FormLoader';
 import {useCloseWithToast} from '../shared/useCloseWithToast';
 import {DatesStep} from './DatesStep';
 import {DetailsStep} from './DetailsStep';
@@ -63,12 +63,13 @@ function EventForm({title, ...options}: EventFormOptions & {title: string}): Rea
       title={title}
       submitLabel={isLastStep ? getSubmitLabel() : 'Next'}
       submission={{
-        ...submission,
-        ...(!isLastStep && {submitForm: () => openStep(stepIndex + 1)}),
-        ...(imageErrorMessage !== null && {
-          errorMessage: `Your event is ${isNew ? 'published' : 'saved'}, but its image isn’t. ${imageErrorMessage}`,
-          hasUnsavedChanges: false,
-        }),
+        submitForm: isLastStep ? submission.submitForm : () => openStep(stepIndex + 1),
+        isSubmitting: submission.isSubmitting,
+        errorMessage:
+          imageErrorMessage === null
+            ? submission.errorMessage
+            : `Your event is ${isNew ? 'published' : 'saved'}, but its image isn’t. ${imageErrorMessage}`,
+        hasUnsavedChanges: submission.hasUnsavedChanges && imageErrorMessage === null,
       }}
       sectionKey={STEP_LABELS[stepIndex]}
       subheader={

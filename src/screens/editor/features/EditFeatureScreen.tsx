@@ -2,9 +2,10 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import type {ReactElement} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 
-import type {EditorVenue} from '../../../api/generated';
+import type {EditorFeature, EditorVenue} from '../../../api/generated';
 import {ChoiceField} from '../../../components/form/ChoiceField';
 import {DateTimeField} from '../../../components/form/DateTimeField';
+import {FormLoader} from '../../../components/form/FormLoader';
 import {FormScreen} from '../../../components/form/FormScreen';
 import {TextField} from '../../../components/form/TextField';
 import {useFormSubmission} from '../../../components/form/useFormSubmission';
@@ -22,7 +23,6 @@ import {FEATURE_KINDS} from '../../../features/events/featureLabels';
 import {useUkNow} from '../../../features/time/useUkNow';
 import type {ScreenProps} from '../../../navigation/routes';
 import {ConflictSheet} from '../shared/ConflictSheet';
-import {FormLoader} from '../shared/FormLoader';
 import {useCloseWithToast} from '../shared/useCloseWithToast';
 
 const TITLE = 'Tour or exhibition';
@@ -35,7 +35,8 @@ function FeatureForm({venue, featureId}: {venue: EditorVenue; featureId?: string
   const closeWithToast = useCloseWithToast();
   const [createFeature] = editorApi.useCreateFeatureMutation();
   const [updateFeature] = editorApi.useUpdateFeatureMutation();
-  const findRow = ({features}: EditorVenue) => features.find(feature => feature.id === featureId);
+  const findRow = ({features}: EditorVenue): EditorFeature | undefined =>
+    features.find(feature => feature.id === featureId);
   const form = useForm({
     resolver: zodResolver(featureSchema),
     defaultValues: buildFeatureValues(findRow(venue)),

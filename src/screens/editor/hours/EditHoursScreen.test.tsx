@@ -23,6 +23,20 @@ it('copies a midnight close to every open day as 24:00', async () => {
   expect(venue.openingRules.hours.map(({close}) => close)).toEqual(Array(6).fill('24:00'));
 });
 
+it('saves imported hours as the owner’s own', async () => {
+  const {venue} = await launchEditor('Ouse River Museum', record => {
+    record.hasImportedHours = true;
+    record.openingRules.hours = [{weekday: 5, open: '11:00', close: '16:00'}];
+  });
+  await pressControl('Opening hours, Not confirmed yet');
+  await screen.findByText(/^We’ve started from the weekly hours/);
+
+  await pressControl('Save hours');
+
+  await screen.findByLabelText('Opening hours, Sat');
+  expect(venue.openingRules.hours).toEqual([{weekday: 5, open: '11:00', close: '16:00'}]);
+});
+
 it('returns to the segment that has an error', async () => {
   await openHours();
   await pickDateTime('Thursday closing time', '09:00');

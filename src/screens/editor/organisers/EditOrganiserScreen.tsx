@@ -2,7 +2,8 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 
-import type {EditorVenue} from '../../../api/generated';
+import type {EditorOrganiser, EditorVenue} from '../../../api/generated';
+import {FormLoader} from '../../../components/form/FormLoader';
 import {FormScreen} from '../../../components/form/FormScreen';
 import {TextField} from '../../../components/form/TextField';
 import {useFormSubmission} from '../../../components/form/useFormSubmission';
@@ -16,7 +17,6 @@ import {
 import {useVersionedUpdate} from '../../../features/editor/useVersionedUpdate';
 import type {ScreenProps, StackRoutes} from '../../../navigation/routes';
 import {ConflictSheet} from '../shared/ConflictSheet';
-import {FormLoader} from '../shared/FormLoader';
 import {useCloseWithToast} from '../shared/useCloseWithToast';
 
 type OrganiserFormProps = StackRoutes['EditOrganiser'] & {title: string; venue: EditorVenue};
@@ -31,7 +31,8 @@ function OrganiserForm({
   const closeWithToast = useCloseWithToast();
   const [createOrganiser] = editorApi.useCreateOrganiserMutation();
   const [updateOrganiser] = editorApi.useUpdateOrganiserMutation();
-  const findRow = ({organisers}: EditorVenue) => organisers.find(({id}) => id === organiserId);
+  const findRow = ({organisers}: EditorVenue): EditorOrganiser | undefined =>
+    organisers.find(({id}) => id === organiserId);
   const form = useForm({
     resolver: zodResolver(organiserSchema),
     defaultValues: buildOrganiserValues(findRow(venue)),

@@ -13,7 +13,7 @@ import {showToast} from '../../../features/toasts/toastSlice';
 import {useAppDispatch} from '../../../store/hooks';
 import {useTheme} from '../../../theme/useTheme';
 
-export interface SheetAction {
+interface SheetAction {
   label: string;
   icon: IconName;
   /** Makes the action destructive: it runs only once the user has confirmed. */

@@ -3,6 +3,7 @@ import {type ReactElement, useState} from 'react';
 import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
 import {FieldFrame} from '../../../components/form/FieldFrame';
+import {getRadioRowProps} from '../../../components/form/radioRowProps';
 import {Icon} from '../../../components/Icon';
 import {ListGroup} from '../../../components/ListGroup';
 import {ListRow} from '../../../components/ListRow';
@@ -24,17 +25,9 @@ export function ConflictSheet({conflict, onMerged}: ConflictSheetProps): ReactEl
     const otherLabels = remoteLabels.filter(otherLabel => otherLabel !== label);
     return (
       <ListRow
-        role="radio"
-        aria-checked={isSelected}
+        {...getRadioRowProps(isSelected)}
         title={isRemote ? 'Keep theirs' : 'Keep yours'}
         subtitle={text}
-        trailing={
-          <Icon
-            name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
-            size={24}
-            color={isSelected ? 'accent' : 'neutral'}
-          />
-        }
         onPress={() => setRemoteLabels(isRemote ? [...otherLabels, label] : otherLabels)}
       />
     );

@@ -1,7 +1,7 @@
 import type {ComponentProps} from 'react';
 
-import {Icon} from '../../components/Icon';
-import type {ListRow} from '../../components/ListRow';
+import {Icon} from '../Icon';
+import type {ListRow} from '../ListRow';
 
 /** Turns a `ListRow` into a radio button. */
 export function getRadioRowProps(isSelected: boolean): Partial<ComponentProps<typeof ListRow>> {

@@ -1,0 +1,56 @@
+from datetime import UTC, datetime
+
+import pytest
+
+from portico.hours.models import HoursSource, VenueHours
+from portico.hours.service import refresh_opening_intervals
+from tests.support.factories import build_daily_hours, create_venue
+
+
+def import_hours(session, venue, expression):
+    source = HoursSource.OPEN_STREET_MAP
+    session.add(VenueHours(venue_id=venue.id, source=source, expression=expression))
+    refresh_opening_intervals(session, [venue.id])
+    session.commit()
+
+
+def test_signed_out_caller_reads_the_stored_seasons(client, session):
+    season = {"name": "Winter", "start": "11-01", "end": "03-31", "hours": []}
+    rules = {"hours": build_daily_hours("10:00-17:00"), "seasons": [season]}
+    venue = create_venue(session, rules=rules)
+
+    response = client.get(f"/venues/{venue.id}/hours")
+
+    assert response.json()["openingRules"]["seasons"] == [season]
+
+
+def test_imported_week_ignores_a_bank_holiday(client, session, time_machine, venue):
+    time_machine.move_to(datetime(2027, 3, 27, 10, 0, tzinfo=UTC), tick=False)
+    import_hours(session, venue, "Mo 10:00-17:00; PH 11:00-15:00")
+
+    week = client.get(f"/venues/{venue.id}/hours").json()["importedRules"]["hours"]
+
+    assert week == [{"weekday": 0, "closedAllDay": False, "open": "10:00", "close": "17:00"}]
+
+
+@pytest.mark.parametrize(
+    "expression",
+    [
+        pytest.param('"by appointment"', id="unknown"),
+        pytest.param(
+            "Mo-Su 09:00-09:30,10:00-10:30,11:00-11:30,12:00-12:30,13:00-13:30", id="35 intervals"
+        ),
+    ],
+)
+def test_expression_that_rules_cannot_hold_gives_no_rules(client, session, venue, expression):
+    import_hours(session, venue, expression)
+
+    response = client.get(f"/venues/{venue.id}/hours")
+
+    assert response.json() == {"openingRules": None, "importedRules": None}
+
+
+def test_hours_of_a_hidden_venue_are_not_found(client, session):
+    venue = create_venue(session, status="hidden")
+
+    assert client.get(f"/venues/{venue.id}/hours").status_code == 404
