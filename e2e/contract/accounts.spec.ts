@@ -1,7 +1,15 @@
 import {expect, test} from '../support/fixtures';
 import {generateEmail} from '../support/signIn';
 
-test('a link can be inspected, and then signs in once', async ({api}) => {
+test('a link request states the link’s lifetime', async ({api}) => {
+  const magicLinkRequest = {email: generateEmail()};
+
+  const response = await api.callEndpoint('requestMagicLink', {magicLinkRequest});
+
+  expect(response).toEqual({status: 202, body: {expiresInMinutes: 15}});
+});
+
+test('an inspected link still signs in', async ({api}) => {
   const email = generateEmail();
   const arg = {magicLinkToken: {token: await api.requestLinkToken(email)}};
 
@@ -11,6 +19,13 @@ test('a link can be inspected, and then signs in once', async ({api}) => {
     role: 'visitor',
     hasPassword: false,
   });
+});
+
+test('a link signs in only once', async ({api}) => {
+  const arg = {magicLinkToken: {token: await api.requestLinkToken(generateEmail())}};
+
+  await api.callEndpoint('verifyMagicLink', arg);
+
   expect(await api.callEndpoint('verifyMagicLink', arg)).toMatchObject({
     status: 401,
     body: {code: 'link_used'},

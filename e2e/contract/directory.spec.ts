@@ -49,6 +49,22 @@ test('a venue page lists its photos', async ({api}) => {
   expect(body.photos).toHaveLength(3);
 });
 
+test('a venue’s hours include its seasons', async ({api}) => {
+  const venueId = getDemoVenueId('Aldwark House');
+
+  const {body} = await api.callEndpoint('getVenueHours', {venueId});
+
+  expect(body.openingRules.seasons).toHaveLength(1);
+});
+
+test('unknown hours have no rules', async ({api}) => {
+  const venueId = getDemoVenueId('The Old Observatory');
+
+  const {body} = await api.callEndpoint('getVenueHours', {venueId});
+
+  expect(body).toEqual({openingRules: null, importedRules: null});
+});
+
 test('an unknown venue is not found', async ({api}) => {
   const response = await api.callEndpoint('getVenue', {venueId: UNKNOWN_ID});
 

@@ -2,8 +2,8 @@ import {randomUUID} from 'node:crypto';
 import {readFileSync} from 'node:fs';
 
 import {getDemoVenueId} from '../../dev/testing/demoIds';
-import {createEditableVenue} from '../support/editor';
 import {expect, test} from '../support/fixtures';
+import {createTestVenue} from '../support/venues';
 
 function buildImageBody() {
   const body = new FormData();
@@ -39,16 +39,24 @@ test('a visitor cannot open the editor', async ({api}) => {
   expect(status).toBe(403);
 });
 
+test('a new venue is public, without hours or an owner', async ({api}) => {
+  const {venueId} = await createTestVenue(api, {name: 'Boat Store'});
+
+  const {body} = await api.callEndpoint('getVenue', {venueId});
+
+  expect(body).toMatchObject({name: 'Boat Store', hasOpeningHours: false, verified: false});
+});
+
 test('new hours make the version of the details stale', async ({api}) => {
-  const {editor, venueId} = await createEditableVenue(api);
-  const expectedVersion = (await editor.callEndpoint('getVenueEditor', {venueId})).body.version;
+  const {moderator, venueId} = await createTestVenue(api);
+  const expectedVersion = (await moderator.callEndpoint('getVenueEditor', {venueId})).body.version;
   const hours = [{weekday: 0, open: '18:00', close: '24:00'}];
-  await editor.callEndpoint('updateVenueHours', {
+  await moderator.callEndpoint('updateVenueHours', {
     venueId,
     venueHoursUpdate: {hours, expectedVersion},
   });
 
-  const response = await editor.callEndpoint('updateVenue', {
+  const response = await moderator.callEndpoint('updateVenue', {
     venueId,
     venueUpdate: {admission: 'free', expectedVersion},
   });
@@ -57,18 +65,18 @@ test('new hours make the version of the details stale', async ({api}) => {
 });
 
 test('photos follow retried uploads, a removal and a new order', async ({api}) => {
-  const {editor, venueId} = await createEditableVenue(api);
+  const {moderator, venueId} = await createTestVenue(api);
   const [firstId, secondId, thirdId] = [randomUUID(), randomUUID(), randomUUID()];
   for (const id of [firstId, firstId, secondId, thirdId]) {
-    await editor.callEndpoint('uploadVenuePhoto', {
+    await moderator.callEndpoint('uploadVenuePhoto', {
       venueId,
       id,
       bodyUploadVenuePhoto: buildImageBody(),
     });
   }
-  await editor.callEndpoint('deleteVenuePhoto', {venueId, photoId: secondId});
+  await moderator.callEndpoint('deleteVenuePhoto', {venueId, photoId: secondId});
 
-  const {body} = await editor.callEndpoint('reorderVenuePhotos', {
+  const {body} = await moderator.callEndpoint('reorderVenuePhotos', {
     venueId,
     photoOrder: {photoIds: [thirdId]},
   });
@@ -79,63 +87,85 @@ test('photos follow retried uploads, a removal and a new order', async ({api}) =
   ]);
 });
 
-test('a feature is created, updated and deleted', async ({api}) => {
-  const {editor, venueId} = await createEditableVenue(api);
-  const featureId = randomUUID();
-  await editor.callEndpoint('createFeature', {
-    venueId,
-    featureCreate: {id: featureId, kind: 'tour', title: 'Loft Tour'},
-  });
+async function createTour(api) {
+  const {moderator, venueId} = await createTestVenue(api);
+  const featureCreate = {id: randomUUID(), kind: 'tour', title: 'Loft Tour'};
+  await moderator.callEndpoint('createFeature', {venueId, featureCreate});
+  return {moderator, venueId, featureId: featureCreate.id};
+}
 
-  const update = await editor.callEndpoint('updateFeature', {
+test('a feature can be renamed', async ({api}) => {
+  const {moderator, venueId, featureId} = await createTour(api);
+
+  const {body} = await moderator.callEndpoint('updateFeature', {
     venueId,
     featureId,
     featureUpdate: {title: 'Roof Tour'},
   });
-  const deletion = await editor.callEndpoint('deleteFeature', {venueId, featureId});
 
-  expect([update.body.title, deletion.status]).toEqual(['Roof Tour', 204]);
+  expect(body.title).toBe('Roof Tour');
 });
 
-test('an organiser that has an event can be renamed but not deleted', async ({api}) => {
-  const {editor, venueId} = await createEditableVenue(api);
-  const organiserId = randomUUID();
-  await editor.callEndpoint('createOrganiser', {
-    venueId,
-    organiserCreate: {id: organiserId, name: 'Friends'},
-  });
-  await editor.callEndpoint('createEvent', {venueId, eventCreate: buildEvent({organiserId})});
+test('a deleted feature leaves the editor', async ({api}) => {
+  const {moderator, venueId, featureId} = await createTour(api);
 
-  const update = await editor.callEndpoint('updateOrganiser', {
+  const {status} = await moderator.callEndpoint('deleteFeature', {venueId, featureId});
+
+  expect(status).toBe(204);
+  expect((await moderator.callEndpoint('getVenueEditor', {venueId})).body.features).toEqual([]);
+});
+
+async function createOrganiser(api) {
+  const {moderator, venueId} = await createTestVenue(api);
+  const organiserCreate = {id: randomUUID(), name: 'Friends'};
+  await moderator.callEndpoint('createOrganiser', {venueId, organiserCreate});
+  return {moderator, venueId, organiserId: organiserCreate.id};
+}
+
+test('an organiser can be renamed', async ({api}) => {
+  const {moderator, venueId, organiserId} = await createOrganiser(api);
+
+  const {body} = await moderator.callEndpoint('updateOrganiser', {
     venueId,
     organiserId,
     organiserUpdate: {name: 'Rowers'},
   });
-  const deletion = await editor.callEndpoint('deleteOrganiser', {venueId, organiserId});
 
-  expect([update.body.name, deletion.body.code]).toEqual(['Rowers', 'organiser_in_use']);
+  expect(body.name).toBe('Rowers');
+});
+
+test('an organiser that has an event cannot be deleted', async ({api}) => {
+  const {moderator, venueId, organiserId} = await createOrganiser(api);
+  await moderator.callEndpoint('createEvent', {venueId, eventCreate: buildEvent({organiserId})});
+
+  const response = await moderator.callEndpoint('deleteOrganiser', {venueId, organiserId});
+
+  expect(response).toMatchObject({status: 409, body: {code: 'organiser_in_use'}});
 });
 
 test('an edited event keeps its edit when it is cancelled', async ({api}) => {
-  const {editor, venueId} = await createEditableVenue(api);
+  const {moderator, venueId} = await createTestVenue(api);
   const eventId = randomUUID();
-  await editor.callEndpoint('createEvent', {venueId, eventCreate: buildEvent({id: eventId})});
-  await editor.callEndpoint('updateEvent', {eventId, eventUpdate: {title: 'Regatta'}});
+  await moderator.callEndpoint('createEvent', {venueId, eventCreate: buildEvent({id: eventId})});
+  await moderator.callEndpoint('updateEvent', {eventId, eventUpdate: {title: 'Regatta'}});
 
-  const {body} = await editor.callEndpoint('cancelEvent', {eventId});
+  const {body} = await moderator.callEndpoint('cancelEvent', {eventId});
 
   expect(body).toMatchObject({title: 'Regatta', status: 'cancelled', venueId});
 });
 
 test('a duplicate keeps its image when the original loses it', async ({api}) => {
-  const {editor, venueId} = await createEditableVenue(api);
+  const {moderator, venueId} = await createTestVenue(api);
   const eventId = randomUUID();
   const duplicate = buildEvent({imageSourceEventId: eventId});
-  await editor.callEndpoint('createEvent', {venueId, eventCreate: buildEvent({id: eventId})});
-  await editor.callEndpoint('uploadEventImage', {eventId, bodyUploadEventImage: buildImageBody()});
-  await editor.callEndpoint('createEvent', {venueId, eventCreate: duplicate});
+  await moderator.callEndpoint('createEvent', {venueId, eventCreate: buildEvent({id: eventId})});
+  await moderator.callEndpoint('uploadEventImage', {
+    eventId,
+    bodyUploadEventImage: buildImageBody(),
+  });
+  await moderator.callEndpoint('createEvent', {venueId, eventCreate: duplicate});
 
-  const original = await editor.callEndpoint('deleteEventImage', {eventId});
+  const original = await moderator.callEndpoint('deleteEventImage', {eventId});
 
   const {body} = await api.callEndpoint('getEvent', {eventId: duplicate.id});
   expect([original.body.image, body.image]).toEqual([null, expect.any(String)]);

@@ -1,13 +1,15 @@
 import {randomUUID} from 'node:crypto';
 
 import {expect, test as baseTest} from '../support/fixtures';
-import {createFollowedVenue, postEvent} from '../support/posts';
+import {postEvent} from '../support/posts';
+import {createTestVenue, followVenue} from '../support/venues';
 
 const test = baseTest.extend({
   async venue({api}, provide) {
-    const moderator = await api.signIn('moderator@example.com');
+    const {moderator, venueId} = await createTestVenue(api);
     const follower = await api.signIn();
-    await provide({moderator, follower, venueId: await createFollowedVenue(moderator, follower)});
+    await followVenue(follower, venueId);
+    await provide({moderator, follower, venueId});
   },
 });
 

@@ -34,14 +34,25 @@ test('saving an unknown venue answers 404', async ({api}) => {
   expect(status).toBe(404);
 });
 
-test('an area is updated and deleted by its id', async ({api}) => {
+async function createArea(api) {
   const user = await api.signIn();
-  const area = {id: randomUUID(), label: 'York', ...YORK_COORDINATES};
+  const areaCreate = {id: randomUUID(), label: 'York', ...YORK_COORDINATES, radiusMiles: 5};
+  await user.callEndpoint('createArea', {areaCreate});
+  return {user, areaCreate};
+}
 
-  await user.callEndpoint('createArea', {areaCreate: {...area, radiusMiles: 5}});
-  await user.callEndpoint('createArea', {areaCreate: {...area, radiusMiles: 20}});
+test('a repeated id updates its area', async ({api}) => {
+  const {user, areaCreate} = await createArea(api);
+
+  await user.callEndpoint('createArea', {areaCreate: {...areaCreate, radiusMiles: 20}});
+
   expect((await user.callEndpoint('listAreas')).body.items).toMatchObject([{radiusMiles: 20}]);
+});
 
-  await user.callEndpoint('deleteArea', {areaId: area.id});
+test('a deleted area leaves the list', async ({api}) => {
+  const {user, areaCreate} = await createArea(api);
+
+  await user.callEndpoint('deleteArea', {areaId: areaCreate.id});
+
   expect((await user.callEndpoint('listAreas')).body.items).toEqual([]);
 });

@@ -1,6 +1,7 @@
 import {expect, test} from '../support/fixtures';
-import {createUnclaimedVenue, openModeration, scrollToQueueCard} from '../support/moderation';
+import {openModeration, scrollToQueueCard} from '../support/moderation';
 import {generateEmail} from '../support/signIn';
+import {createTestVenue} from '../support/venues';
 
 const DESCRIPTION = 'Three centuries of weathervanes, in a former chapel.';
 
@@ -12,8 +13,8 @@ async function signOut(app) {
 }
 
 test('a visitor sees the edit of an owner whose claim was approved', async ({api, app}) => {
-  const {venue} = await createUnclaimedVenue(api);
-  const venuePath = `/v/${venue.id}`;
+  const {venueId, venueName} = await createTestVenue(api);
+  const venuePath = `/v/${venueId}`;
   const ownerEmail = generateEmail();
   await app.openPath('/settings');
   await app.signIn(ownerEmail);
@@ -27,7 +28,7 @@ test('a visitor sees the edit of an owner whose claim was approved', async ({api
   await signOut(app);
 
   await openModeration(app);
-  const card = await scrollToQueueCard(app, venue.name);
+  const card = await scrollToQueueCard(app, venueName);
   await card.getByRole('button', {name: 'Approve'}).click();
   await app.getText(/^Approved/).waitFor();
   await signOut(app);

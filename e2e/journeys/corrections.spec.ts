@@ -1,17 +1,15 @@
 import {WEEKDAY_NAMES} from '../../src/features/time/formatters';
 import {expect, test} from '../support/fixtures';
-import {createUnclaimedVenue, openModeration, scrollToQueueCard} from '../support/moderation';
+import {openModeration, scrollToQueueCard} from '../support/moderation';
+import {createTestVenue} from '../support/venues';
 
 const OAKHAM_COORDINATES = {lat: 52.67, lng: -0.73};
 
 /** Midnight to midnight on every day, so that the venue is open whenever the test runs. */
 async function enterContinuousHours(app) {
   await app.pressControl('Open on Monday', 'switch');
-  for (const controlName of [/^Monday opening time/, /^Monday closing time/]) {
-    await app.pressControl(controlName);
-    await app.enterText('Time (HH:MM)', '00:00');
-    await app.pressControl('Done');
-  }
+  await app.pickDateTime('Monday opening time', '00:00');
+  await app.pickDateTime('Monday closing time', '00:00');
   for (const dayName of WEEKDAY_NAMES.slice(1)) {
     await app.pressControl(`Open on ${dayName}`, 'switch');
   }
@@ -21,14 +19,14 @@ test('a venue with unknown hours is listed under Open now after an applied sugge
   api,
   app,
 }) => {
-  const {venue} = await createUnclaimedVenue(api, OAKHAM_COORDINATES);
+  const {venueName} = await createTestVenue(api, {town: 'Oakham', ...OAKHAM_COORDINATES});
   await app.openPath();
   await app.setLocationResult({status: 'located', coordinates: OAKHAM_COORDINATES});
   await app.pressControl('Use my location');
   await app.getControl(/^Change area/).waitFor();
   await app.openTab('Search');
 
-  await app.pressControl(new RegExp(`^${venue.name}.*Hours not known`));
+  await app.pressControl(new RegExp(`^${venueName}.*Hours not known`));
   await app.pressControl('Add hours');
   await enterContinuousHours(app);
   await app.pressControl('Send suggestion');
@@ -41,12 +39,12 @@ test('a venue with unknown hours is listed under Open now after an applied sugge
 
   await openModeration(app);
   await app.pressControl(/^Corrections/, 'tab');
-  const card = await scrollToQueueCard(app, venue.name);
+  const card = await scrollToQueueCard(app, venueName);
   await card.getByRole('button', {name: 'Apply hours'}).click();
   await app.getText('Opening hours updated').waitFor();
   await app.pressControl('Back');
 
   await app.openTab('Search');
   await expect(app.getControl('When: Open now')).toBeVisible();
-  await expect(app.getControl(new RegExp(`^${venue.name}, General interest.*Open`))).toBeVisible();
+  await expect(app.getControl(new RegExp(`^${venueName}, General interest.*Open`))).toBeVisible();
 });

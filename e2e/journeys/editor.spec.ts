@@ -1,18 +1,18 @@
-import {createEditableVenue, pickDateTime} from '../support/editor';
 import {expect, test} from '../support/fixtures';
+import {openModeration} from '../support/moderation';
+import {MODERATOR_EMAIL} from '../support/signIn';
+import {createTestVenue} from '../support/venues';
 
-test('details, hours, a photo and an event reach the public page', async ({api, app, page}) => {
-  const {venueId} = await createEditableVenue(api);
+test('details, hours, a photo and an event reach the public page', async ({api, app}) => {
+  const {venueId} = await createTestVenue(api);
   await app.openPath('/settings');
-  await app.signIn('moderator@example.com');
-  // Closing Sign in goes back in the browser's history, which would undo the next navigation.
-  await page.waitForURL('/settings');
+  await app.signIn(MODERATOR_EMAIL);
   await app.openPath(`/v/${venueId}`);
   await app.pressControl('Edit');
 
   await app.pressControl('Set your hours');
   await app.pressControl('Open on Saturday', 'switch');
-  await pickDateTime(app, 'Saturday closing time', '00:00');
+  await app.pickDateTime('Saturday closing time', '00:00');
   await app.pressControl('Save hours');
 
   await app.pressControl(/^Photos/);
@@ -30,7 +30,7 @@ test('details, hours, a photo and an event reach the public page', async ({api, 
   await app.enterText('Title', 'Launch Day');
   await app.pressControl(/^Add an image/);
   await app.pressControl('Next');
-  await pickDateTime(app, 'Start date', '2099-08-27');
+  await app.pickDateTime('Start date', '2099-08-27');
   await app.pressControl('Next');
   await app.pressControl('Publish');
   await app.pressControl('View public page');
@@ -47,8 +47,7 @@ test('details, hours, a photo and an event reach the public page', async ({api, 
 
 test('a moderator adds a venue at a postcode, and drags its pin north', async ({app, page}) => {
   await app.openPath('/settings');
-  await app.signIn('moderator@example.com');
-  await app.pressControl(/^Moderation/);
+  await openModeration(app);
   await app.pressControl('Add a venue');
   await app.enterText('Name', 'Lodberry Net Loft');
   await app.enterText('Town or city', 'Lerwick');

@@ -1,15 +1,16 @@
 import {randomUUID} from 'node:crypto';
 
 import {expect, test as baseTest} from '../support/fixtures';
-import {createFollowedVenue, listDeliveredPushBodies, postEvent} from '../support/posts';
+import {listDeliveredPushBodies, postEvent} from '../support/posts';
 import {generateEmail} from '../support/signIn';
+import {createTestVenue, followVenue} from '../support/venues';
 
 const test = baseTest.extend({
   /** A new venue with an owner. The app shows the empty Activity tab of its one follower. */
   async venue({api, app, page}, provide) {
     const followerEmail = generateEmail();
-    const moderator = await api.signIn('moderator@example.com');
-    const venueId = await createFollowedVenue(moderator, await api.signIn(followerEmail));
+    const {moderator, venueId} = await createTestVenue(api, {name: 'Harbour Net Loft'});
+    await followVenue(await api.signIn(followerEmail), venueId);
     const owner = await api.signIn();
     const {body: claim} = await owner.callEndpoint('createClaim', {
       claimCreate: {venueId, role: 'Curator', workEmail: generateEmail()},

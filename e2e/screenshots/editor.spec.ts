@@ -1,13 +1,12 @@
 import {getDemoVenueId} from '../../dev/testing/demoIds';
-import {pickDateTime} from '../support/editor';
 import {test} from '../support/fixtures';
+import {openModeration} from '../support/moderation';
 
 const VENUE_NAME = 'Ouse River Museum';
 
 async function signInAsOwner(app) {
   await app.openPath('/settings');
   await app.signIn('owner@example.com');
-  await app.page.waitForURL('/settings');
   // The reload dismisses the toast.
   await app.openPath('/settings');
 }
@@ -70,7 +69,7 @@ test('editor hours', async ({app}) => {
   await app.pressControl('Weekly', 'tab');
   await app.pressControl('Open on Monday', 'switch');
   await app.pressControl('Add more hours on Tuesday');
-  await pickDateTime(app, 'Wednesday closing time', '09:00');
+  await app.pickDateTime('Wednesday closing time', '09:00');
   await app.captureScreen('editor-hours-week', app.getText('Closing time must be after'));
 });
 
@@ -104,9 +103,9 @@ test('editor event form', async ({app}) => {
   await app.captureScreen('editor-event-details', app.getControl('Remove image'));
 
   await app.pressControl('Next');
-  await pickDateTime(app, 'Start date', '2027-02-06');
-  await pickDateTime(app, 'End date', '2027-02-28');
-  await pickDateTime(app, 'Start time', '11:00');
+  await app.pickDateTime('Start date', '2027-02-06');
+  await app.pickDateTime('End date', '2027-02-28');
+  await app.pickDateTime('Start time', '11:00');
   await app.pressControl('Runs every day', 'switch');
   await app.captureScreen('editor-event-dates', app.getControl('Sunday', 'checkbox'));
 
@@ -175,8 +174,7 @@ test('editor after the owner is removed', async ({app, page}) => {
 
 test('editor for a moderator', async ({app, page}) => {
   await app.openPath('/settings');
-  await app.signIn('moderator@example.com');
-  await app.pressControl(/^Moderation/);
+  await openModeration(app);
   await app.pressControl('Add a venue');
   await app.captureScreen('editor-state-new-venue', app.getControl('Add venue'));
 

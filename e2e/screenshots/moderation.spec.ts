@@ -37,6 +37,15 @@ test('moderation queues', async ({app, page}) => {
   await app.captureScreen('moderation-empty', app.getText('No claims waiting'));
 });
 
+test('merge confirmation', async ({app}) => {
+  await app.openPath('/settings');
+  await openModeration(app);
+  await app.pressControl(/^Corrections/, 'tab');
+  await scrollToQueueCard(app, 'Merge venues');
+  await app.pressControl('Merge venues');
+  await app.captureScreen('moderation-merge', app.getControl('Yes, merge them'));
+});
+
 test('moderation while loading and after an error', async ({app, page}) => {
   await app.launchInYork();
   await app.setFault('pending', 'listPendingClaims');

@@ -46,7 +46,7 @@ export class ApiClient {
       throw new Error(`no route is named ${name}`);
     }
     const params = new Map<string, unknown>(Object.entries(arg ?? {}));
-    const takeParam = (paramName: string) => {
+    const takeParam = (paramName: string): unknown => {
       const value = params.get(paramName);
       params.delete(paramName);
       return value;

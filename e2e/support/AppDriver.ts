@@ -44,7 +44,14 @@ export class AppDriver {
     await this.page.getByLabel(label, {exact: true}).filter({visible: true}).fill(text);
   }
 
-  /** Signs in from the Settings tab, and stays there. The default is a new user. */
+  /** Sets the field `label` to a `YYYY-MM-DD` date or an `HH:MM` time. */
+  async pickDateTime(label: string, value: string): Promise<void> {
+    await this.pressControl(new RegExp(`^${label}: `));
+    await this.page.getByRole('dialog').getByRole('textbox').fill(value);
+    await this.pressControl('Done');
+  }
+
+  /** Signs in from the Settings tab. The default is a new user. */
   async signIn(email = generateEmail()): Promise<void> {
     await this.openTab('Settings');
     await this.pressControl('Sign in');
@@ -65,6 +72,8 @@ export class AppDriver {
       await this.openPath(`/sign-in?token=${await this.readLinkToken(email)}`);
     }
     await this.getText(`Signed in as ${email}`).waitFor();
+    // Closing Sign in goes back in the browser's history, which would undo the next navigation.
+    await this.page.waitForURL(url => url.pathname !== '/sign-in');
   }
 
   async readLinkToken(email: string): Promise<string> {

@@ -5,21 +5,6 @@ import {addDaysToDate, getUkDateTime} from '../../src/features/time/ukTime';
 import {API_BASE_URL} from './addresses';
 import type {ApiClient} from './ApiClient';
 
-export const POSTING_VENUE = {name: 'Harbour Net Loft', town: 'Falmouth', lat: 50.153, lng: -5.066};
-
-/** Creates a venue that `follower` has saved, and returns its id. */
-export async function createFollowedVenue(
-  moderator: ApiClient,
-  follower: ApiClient,
-): Promise<string> {
-  const id = randomUUID();
-  await moderator.callEndpoint('createVenue', {
-    venueCreate: {...POSTING_VENUE, id, type: 'museum'},
-  });
-  await follower.callEndpoint('createSave', {saveTarget: {targetType: 'venue', targetId: id}});
-  return id;
-}
-
 /** Returns the event's id. */
 export async function postEvent(
   editor: ApiClient,

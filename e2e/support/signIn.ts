@@ -5,6 +5,8 @@ import {expect} from '@playwright/test';
 import demoAccounts from '../../dev/demo/accounts.json';
 import {API_BASE_URL} from './addresses';
 
+export const MODERATOR_EMAIL = 'moderator@example.com';
+
 /** An address that no other test uses. */
 export function generateEmail(): string {
   return `${randomUUID()}@example.com`;
