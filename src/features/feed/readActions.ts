@@ -55,6 +55,8 @@ function resendReadMarks(ids: string[]): AppThunk<Promise<void>> {
     const unreadIds = ids.filter(id => !readIds.includes(id));
     if (!isSessionEnd(action) && unreadIds.length > 0) {
       await dispatch(markIdsRead(unreadIds));
+      // A reconnection starts several refetches, and one that predates the marks can finish last.
+      dispatch(feedApi.util.invalidateTags(['Feed']));
     }
   };
 }
