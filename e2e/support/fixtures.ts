@@ -25,7 +25,7 @@ export const test = baseTest.extend<BackendOption & {api: ApiClient; app: AppDri
       return;
     }
     const {adapter, database} = createInMemoryApi();
-    const readLinkToken = async (email: string) =>
+    const readLinkToken = async (email: string): Promise<string> =>
       database.magicLinks.findLast(link => link.email === email)?.token ?? '';
     await provide(new ApiClient(createHttpClient(IN_MEMORY_BASE_URL, adapter), readLinkToken));
   },

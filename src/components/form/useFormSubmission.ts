@@ -57,7 +57,7 @@ export function useFormSubmission<Values extends FieldValues, Output, Result>(
 
   function showError(error: unknown): void {
     const fieldErrors = Object.entries(isApiError(error) ? error.fieldErrors : {});
-    const isField = (path: string) => get(form.getValues(), path) !== undefined;
+    const isField = (path: string): boolean => get(form.getValues(), path) !== undefined;
     for (const [path, message] of fieldErrors) {
       form.setError(isField(path) ? (path as FieldPath<Values>) : 'root', {
         type: SERVER_ERROR_TYPE,
