@@ -6,7 +6,7 @@ import type {StackRoutes} from './routes';
 
 const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 
-/** `id` becomes part of a request path, so any value but a UUID must resolve to no record. */
+/** A malformed `id`, as in a truncated link, must give a 404 and not a validation error. */
 function parseId(id: string): string {
   return z.guid().safeParse(id).success ? id : NIL_UUID;
 }
