@@ -62,6 +62,13 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['**/*.{ts,tsx}'],
+    ignores: [...TEST_FILES, 'e2e/**'],
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', {allowExpressions: true}],
+    },
+  },
+  {
     files: ['index.ts', 'src/**'],
     ignores: TEST_FILES,
     rules: {'import/no-restricted-paths': ['error', {basePath: __dirname, zones: importZones}]},
