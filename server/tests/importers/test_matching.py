@@ -30,6 +30,7 @@ def list_venues(museums, *elements):
         ("Foss Watermill", "Foss Water Mill Museum", 900),
         ("Anatomy Museum, University Of York", "Anatomical Museum", 100),
         ("Keel Museum Of Rural Life", "Keel Museum", 300),
+        ("The Queens Gallery", "The King’s Gallery", 150),
     ],
 )
 def test_name_variants_match(museum_name, object_name, metres):

@@ -15,6 +15,8 @@ SYNONYMS = {
     "center": "centre",
     "galleries": "gallery",
     "oriel": "gallery",
+    # A venue that is named after the monarch is renamed with each reign.
+    "queens": "kings",
     "scottish": "scotland",
     "welsh": "wales",
 }
