@@ -1,3 +1,5 @@
+import {availableParallelism} from 'node:os';
+
 import {defineConfig} from '@playwright/test';
 import which from 'which';
 
@@ -15,6 +17,8 @@ export const PREVIEW_SERVER = {
 export default defineConfig<BackendOption>({
   fullyParallel: true,
   forbidOnly: true,
+  // More than ten simultaneous sign-ins to one account would exceed the server's rate limit.
+  workers: Math.min(8, Math.ceil(availableParallelism() / 2)),
   reporter: 'list',
   timeout: 90_000,
   expect: {timeout: 15_000},
