@@ -1,8 +1,11 @@
+from uuid import uuid4
+
 import pytest
 
 from portico.core.tables import Visibility
+from portico.venues.models import VenuePhoto
 from portico.venues.schemas import VenueSearchResponse
-from tests.support.factories import build_daily_hours, create_owner, create_venue
+from tests.support.factories import build_daily_hours, create_owner, create_venue, insert_row
 from tests.support.queries import count_queries
 from tests.support.search import search_venue_names, search_venues
 
@@ -92,6 +95,15 @@ def test_search_marks_only_owned_venue_as_verified(client, session):
     create_venue(session, "Unowned")
 
     assert [item["verified"] for item in search_venues(client).json()["items"]] == [True, False]
+
+
+def test_search_returns_the_cover_photo(client, session):
+    venue = create_venue(session)
+    photo = insert_row(session, VenuePhoto(venue_id=venue.id, image_id=uuid4(), sort_index=0))
+
+    thumbnail_url = search_venues(client).json()["items"][0]["thumbnailUrl"]
+
+    assert thumbnail_url == f"https://portico.example/media/{photo.image_id}/row.jpg"
 
 
 def test_search_refuses_point_outside_uk(client):

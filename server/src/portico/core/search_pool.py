@@ -12,9 +12,10 @@ from typing import TypeVar
 
 from psycopg import RawCursor
 from sqlalchemy.exc import DBAPIError
+from sqlalchemy.orm import scoped_session, sessionmaker
 from sqlmodel import Session
 
-from portico.core.database import CONNECT_ARGUMENTS, create_database_engine, open_session
+from portico.core.database import CONNECT_ARGUMENTS, create_database_engine
 
 ResultT = TypeVar("ResultT")
 
@@ -42,11 +43,17 @@ class SearchPool:
             # A JSON result is a response body, so it stays serialized.
             json_deserializer=bytes,
         )
+        # Each thread keeps its session and connection, which saves a checkout for every search.
+        self._sessions = scoped_session(sessionmaker(self.engine, class_=Session))
         self._executor = ThreadPoolExecutor(SEARCH_POOL_SIZE)
 
     def _run_once(self, search: Callable[[Session], ResultT]) -> ResultT:
-        with open_session(self.engine) as session:
+        session = self._sessions()
+        try:
             return search(session)
+        except DBAPIError:
+            self._sessions.remove()
+            raise
 
     def _run_with_retry(self, search: Callable[[Session], ResultT]) -> ResultT:
         # Repeating a read after a disconnect saves a ping before every search.

@@ -1,7 +1,7 @@
 """Venue search: one SQL statement, whose result is the response's JSON.
 
-A statement is built once for each combination of filters, because building one takes longer than
-executing it.
+A statement is compiled once for each combination of filters, because that takes longer than
+executing it. Its parameters then go to psycopg unconverted, so each constant is a plain value.
 """
 
 from datetime import date, timedelta
@@ -12,6 +12,7 @@ from sqlalchemy import (
     ARRAY,
     ColumnElement,
     Date,
+    Dialect,
     Double,
     Integer,
     Select,
@@ -57,8 +58,8 @@ VENUE_FILTERS = {
     "name_symbols": func.strpos(Venue.name, bindparam("name_symbols", type_=Text)) > 0,
     "type": col(Venue.type) == any_(bindparam("type", type_=ARRAY(Text))),
     "subject": col(Venue.subject) == any_(bindparam("subject", type_=ARRAY(Text))),
-    "free_admission": col(Venue.admission) == Admission.FREE,
-    "step_free": col(Venue.step_free) == Availability.YES,
+    "free_admission": col(Venue.admission) == Admission.FREE.value,
+    "step_free": col(Venue.step_free) == Availability.YES.value,
 }
 
 
@@ -102,13 +103,12 @@ def select_candidates(key: StatementKey) -> Subquery:
             func.row_number().over(partition_by=[is_match], order_by=sort_key).label("row_number"),
         )
         .outerjoin_from(Venue, VenueHours)
-        .where(col(Venue.status) == Visibility.ACTIVE, IS_IN_RANGE)
+        .where(col(Venue.status) == Visibility.ACTIVE.value, IS_IN_RANGE)
         .where(*(VENUE_FILTERS[name] for name in key.filter_names))
         .subquery()
     )
 
 
-@cache
 def build_search_statement(media: MediaStore, key: StatementKey) -> Select[bool, bytes]:
     candidates = select_candidates(key)
     summary = (
@@ -132,6 +132,16 @@ def build_search_statement(media: MediaStore, key: StatementKey) -> Select[bool,
         *("unknownHoursCount", func.count().filter(~summary.c.hasOpeningHours)),
     )
     return select(is_inside_uk(ORIGIN), response).join_from(candidates, summary, true())
+
+
+@cache
+def compile_search_statement(
+    dialect: Dialect, media: MediaStore, key: StatementKey
+) -> tuple[str, dict[str, object]]:
+    """Return the SQL, and its parameters in order, each with its constant value if it has one."""
+    compiled = build_search_statement(media, key).compile(dialect=dialect)
+    constants = compiled.params
+    return compiled.string, {name: constants[name] for name in compiled.positiontup or ()}
 
 
 def validate_open_date(open_date: date, today: date) -> None:
@@ -162,8 +172,10 @@ def search_venues_as_json(session: Session, media: MediaStore, query: VenueSearc
     filter_names = tuple(name for name in VENUE_FILTERS if parameters[name])
     key = StatementKey(filter_names, query.open, query.open_date is not None, query.sort)
 
-    statement = build_search_statement(media, key)
-    is_uk_point, response_json = session.connection().execute(statement, parameters).one()
+    connection = session.connection()
+    sql, constants = compile_search_statement(connection.dialect, media, key)
+    values = tuple(parameters.get(name, constant) for name, constant in constants.items())
+    is_uk_point, response_json = connection.exec_driver_sql(sql, values).one()
     if not is_uk_point:
         raise OutsideUkError
-    return response_json
+    return bytes(response_json)

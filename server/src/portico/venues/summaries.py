@@ -35,7 +35,9 @@ def select_summary_columns(
     )
     cover_image_id = (
         select(col(VenuePhoto.image_id))
-        .where(col(VenuePhoto.venue_id) == venue_id, col(VenuePhoto.status) == Visibility.ACTIVE)
+        .where(
+            col(VenuePhoto.venue_id) == venue_id, col(VenuePhoto.status) == Visibility.ACTIVE.value
+        )
         .order_by(col(VenuePhoto.sort_index))
         .limit(1)
         .correlate_except(VenuePhoto)
