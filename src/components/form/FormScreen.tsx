@@ -1,11 +1,11 @@
 import type {ReactElement, ReactNode} from 'react';
-import {KeyboardAvoidingView, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {SPACING} from '../../theme/tokens';
 import {BottomBar} from '../BottomBar';
 import {Button} from '../Button';
+import {KeyboardAvoidingScreen} from '../KeyboardAvoidingScreen';
 import {Notice} from '../Notice';
-import {Screen} from '../Screen';
 import {ScrollBody} from '../ScrollBody';
 import {StackHeader} from '../StackHeader';
 import {DiscardGuard} from './DiscardGuard';
@@ -35,27 +35,24 @@ export function FormScreen({
 }: FormScreenProps): ReactElement {
   const {submitForm, isSubmitting, errorMessage, hasUnsavedChanges} = submission;
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.container}>
-      <Screen>
-        <StackHeader title={title} />
-        {subheader}
-        <ScrollBody key={sectionKey} gap={SPACING.lg}>
-          {children}
-        </ScrollBody>
-        {errorMessage !== undefined && (
-          <Notice tone="danger" message={errorMessage} style={styles.error} />
-        )}
-        <BottomBar>
-          {secondaryAction}
-          <Button label={submitLabel} isBusy={isSubmitting} onPress={submitForm} />
-        </BottomBar>
-        <DiscardGuard hasUnsavedChanges={hasUnsavedChanges} />
-      </Screen>
-    </KeyboardAvoidingView>
+    <KeyboardAvoidingScreen>
+      <StackHeader title={title} />
+      {subheader}
+      <ScrollBody key={sectionKey} gap={SPACING.lg}>
+        {children}
+      </ScrollBody>
+      {errorMessage !== undefined && (
+        <Notice tone="danger" message={errorMessage} style={styles.error} />
+      )}
+      <BottomBar>
+        {secondaryAction}
+        <Button label={submitLabel} isBusy={isSubmitting} onPress={submitForm} />
+      </BottomBar>
+      <DiscardGuard hasUnsavedChanges={hasUnsavedChanges} />
+    </KeyboardAvoidingScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  container: {flex: 1},
   error: {marginHorizontal: SPACING.gutter, marginVertical: SPACING.sm},
 });
