@@ -1,6 +1,7 @@
 import {getDemoVenueId} from '../../dev/testing/demoIds';
 import {expect, test} from '../support/fixtures';
-import {MODERATOR_EMAIL, openModeration, scrollToQueueCard} from '../support/moderation';
+import {openModeration, scrollToQueueCard} from '../support/moderation';
+import {MODERATOR_EMAIL} from '../support/signIn';
 
 async function waitForToastDismissal(app) {
   await expect(app.getText(/^Signed in as/)).toBeHidden();
