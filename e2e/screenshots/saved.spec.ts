@@ -57,7 +57,10 @@ test('saved states and areas', async ({app}) => {
   await app.captureScreen('saved-area-picker', app.getControl('Saved areas', 'heading'));
 
   await app.pressControl('Back');
-  await app.captureScreen('saved-areas', app.getControl('York, Within 5 miles'));
+  const areaRow = app.getControl('York, Within 5 miles');
+  // In a browser, a list that mounts under another screen has zero width until its next layout.
+  await expect(areaRow).toBeInViewport({ratio: 1});
+  await app.captureScreen('saved-areas', areaRow);
 });
 
 test('saved events', async ({app, page}) => {

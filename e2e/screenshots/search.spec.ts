@@ -39,7 +39,10 @@ test('Search filters', async ({app}) => {
   await app.pressControl(/^When/);
   await app.captureScreen('search-when', app.getControl('Pick a date', 'radio'));
 
-  await app.pressControl(/^Sunday/, 'radio');
+  await app
+    .getControl(/17 January$/, 'radio')
+    .first()
+    .click();
   await app.pressControl('Museum', 'checkbox');
   await app.pressControl(/with hours not known$/);
   await app.getControl(/^The Old Observatory, /).scrollIntoViewIfNeeded();

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {Text, type TextProps} from 'react-native';
 
 import type {ColorName} from '../theme/colors';
-import {type TextVariant, TYPOGRAPHY} from '../theme/tokens';
+import {MAX_FONT_SCALES, type TextVariant, TYPOGRAPHY} from '../theme/tokens';
 import {useTheme} from '../theme/useTheme';
 
 type AppTextProps = TextProps & {
@@ -17,9 +17,10 @@ export function AppText({
   ...props
 }: AppTextProps): ReactElement {
   const {colors} = useTheme();
+  const isLargeVariant = TYPOGRAPHY[variant].fontSize >= TYPOGRAPHY.section.fontSize;
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={isLargeVariant ? MAX_FONT_SCALES.heading : MAX_FONT_SCALES.content}
       style={[TYPOGRAPHY[variant], {color: colors[color]}, style]}
       {...props}
     />

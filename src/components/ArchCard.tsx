@@ -1,13 +1,17 @@
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 
 import type {Tone} from '../theme/colors';
-import {RADII, SPACING} from '../theme/tokens';
+import {MIN_REGULAR_WIDTH, RADII, SPACING} from '../theme/tokens';
+import {useFontScale} from '../theme/useFontScale';
 import {AppText} from './AppText';
 import {CoverImage, type CoverSource} from './CoverImage';
 import {Touchable} from './Touchable';
 
 const CARD_WIDTH = 140;
+/** Keeps the edge of a third card in view, which shows that the list scrolls. */
+const COMPACT_CARD_WIDTH = 128;
+const ARCH_SIDE_HEIGHT = 80;
 
 interface ArchCardProps {
   cover: CoverSource;
@@ -27,12 +31,19 @@ export function ArchCard({
   subtitle,
   onPress,
 }: ArchCardProps): ReactElement {
+  const isCompact = useWindowDimensions().width < MIN_REGULAR_WIDTH;
+  const width = (isCompact ? COMPACT_CARD_WIDTH : CARD_WIDTH) * useFontScale();
+  const archRadii = {borderTopLeftRadius: width / 2, borderTopRightRadius: width / 2};
   return (
     <Touchable
       aria-label={`${title}, ${overline}, ${subtitle}`}
       onPress={onPress}
-      style={styles.card}>
-      <CoverImage {...cover} height={150} style={styles.image} />
+      style={[styles.card, {width}]}>
+      <CoverImage
+        {...cover}
+        height={width / 2 + ARCH_SIDE_HEIGHT}
+        style={[styles.image, archRadii]}
+      />
       <AppText variant="overline" color={overlineTone} numberOfLines={2} style={styles.overline}>
         {overline}
       </AppText>
@@ -47,11 +58,7 @@ export function ArchCard({
 }
 
 const styles = StyleSheet.create({
-  card: {width: CARD_WIDTH, gap: 1},
-  image: {
-    borderRadius: RADII.button,
-    borderTopLeftRadius: CARD_WIDTH / 2,
-    borderTopRightRadius: CARD_WIDTH / 2,
-  },
+  card: {gap: 1},
+  image: {borderRadius: RADII.button},
   overline: {marginTop: SPACING.sm, letterSpacing: 0.8},
 });

@@ -18,7 +18,7 @@ export function Badge({label, tone = 'neutral', icon}: BadgeProps): ReactElement
   return (
     <View style={[styles.badge, {backgroundColor: colors[`${tone}Tint`]}]}>
       {icon && <Icon name={icon} size={14} color={tone} />}
-      <AppText variant="caption" color={tone}>
+      <AppText variant="caption" color={tone} style={styles.label}>
         {label}
       </AppText>
     </View>
@@ -27,6 +27,7 @@ export function Badge({label, tone = 'neutral', icon}: BadgeProps): ReactElement
 
 const styles = StyleSheet.create({
   badge: {
+    maxWidth: '100%',
     alignSelf: 'flex-start',
     flexDirection: 'row',
     alignItems: 'center',
@@ -35,4 +36,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: RADII.badge,
   },
+  label: {flexShrink: 1},
 });

@@ -3,15 +3,22 @@ import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {SPACING} from '../theme/tokens';
+import {useFontScale} from '../theme/useFontScale';
 import {createThemedStyles} from '../theme/useTheme';
 
-/** A screen's main actions, side by side above the home bar. */
+const MIN_ACTION_WIDTH = 116;
+
+/** A screen's main actions above the home bar: side by side, or stacked when the text is enlarged. */
 export function BottomBar({children}: {children: ReactNode}): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const flexBasis = MIN_ACTION_WIDTH * useFontScale();
   return (
     <View style={[styles.bar, {paddingBottom: Math.max(insets.bottom, SPACING.md)}]}>
-      {Children.map(children, action => action && <View style={styles.action}>{action}</View>)}
+      {Children.map(
+        children,
+        action => action && <View style={[styles.action, {flexBasis}]}>{action}</View>,
+      )}
     </View>
   );
 }
@@ -19,6 +26,7 @@ export function BottomBar({children}: {children: ReactNode}): ReactElement {
 const useStyles = createThemedStyles(colors => ({
   bar: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: SPACING.md,
     paddingHorizontal: SPACING.gutter,
     paddingTop: SPACING.md,
@@ -26,5 +34,5 @@ const useStyles = createThemedStyles(colors => ({
     borderTopColor: colors.border,
     backgroundColor: colors.page,
   },
-  action: {flex: 1},
+  action: {flexGrow: 1},
 }));

@@ -48,7 +48,12 @@ export function Chip({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  touchTarget: {minHeight: SIZES.touchTarget, maxWidth: 280, justifyContent: 'center'},
+  touchTarget: {
+    minHeight: SIZES.touchTarget,
+    maxWidth: 280,
+    justifyContent: 'center',
+    paddingVertical: 3,
+  },
   chip: {
     minHeight: 38,
     flexDirection: 'row',
@@ -57,7 +62,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: SPACING.md + SPACING.xxs,
     borderRadius: RADII.chip,
     borderWidth: 1,
-    borderColor: colors.cardBorder,
+    borderColor: colors.border,
     backgroundColor: colors.card,
   },
   selected: {backgroundColor: colors.accentTint, borderColor: colors.accentBorder},

@@ -1,5 +1,7 @@
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 
+import {SPACING} from '../theme/tokens';
 import {AppText} from './AppText';
 import {Button} from './Button';
 import {Notice} from './Notice';
@@ -31,10 +33,16 @@ export function ConfirmSheet({
 }: ConfirmSheetProps): ReactElement {
   return (
     <Sheet title={title} isVisible={isVisible} onClose={onCancel}>
-      <AppText color="neutral">{message}</AppText>
+      <AppText color="neutral" style={styles.message}>
+        {message}
+      </AppText>
       {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
       <Button label={confirmLabel} variant="danger" isBusy={isBusy} onPress={onConfirm} />
       <Button label={cancelLabel} variant="plain" onPress={onCancel} />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  message: {marginBottom: SPACING.sm},
+});

@@ -30,8 +30,14 @@ export function EmptyState({icon, title, message, children}: EmptyStateProps): R
 }
 
 const styles = StyleSheet.create({
-  container: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.gutter},
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: SPACING.gutter,
+  },
   title: {marginTop: SPACING.gutter, textAlign: 'center'},
   message: {maxWidth: 320, marginTop: SPACING.xs, textAlign: 'center'},
-  actions: {minWidth: 230, gap: SPACING.sm, marginTop: SPACING.gutter},
+  actions: {minWidth: 248, maxWidth: '100%', gap: SPACING.sm, marginTop: SPACING.gutter},
 });

@@ -24,6 +24,7 @@ export function ErrorState({error, onRetry}: ErrorStateProps): ReactElement {
   const navigation = useNavigation();
   const [isRetrying, startTransition] = useTransition();
   const {icon, title} = HEADINGS_BY_CODE[error.code] ?? DEFAULT_HEADING;
+  const isPageUnavailable = error.code === 'not_found' || error.code === 'forbidden';
 
   function retryRequest(): void {
     startTransition(async () => {
@@ -41,6 +42,9 @@ export function ErrorState({error, onRetry}: ErrorStateProps): ReactElement {
           label="Sign in"
           onPress={() => navigation.dispatch(CommonActions.navigate('SignIn'))}
         />
+      )}
+      {isPageUnavailable && navigation.canGoBack() && (
+        <Button label="Go back" onPress={navigation.goBack} />
       )}
     </EmptyState>
   );

@@ -5,7 +5,7 @@ import {ScrollView, StatusBar, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import type {QueryState} from '../api/queryState';
-import {SIZES, SPACING} from '../theme/tokens';
+import {MAX_FONT_SCALES, SIZES, SPACING} from '../theme/tokens';
 import {createThemedStyles} from '../theme/useTheme';
 import {AppText} from './AppText';
 import {HeroPageSkeleton} from './HeroPageSkeleton';
@@ -63,7 +63,11 @@ export function HeroPage<Data>({
         />
         <View style={styles.barTitle}>
           {isPastHero && query.data !== undefined && (
-            <AppText aria-hidden variant="rowTitle" numberOfLines={1}>
+            <AppText
+              aria-hidden
+              variant="rowTitle"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_FONT_SCALES.bar}>
               {getTitle(query.data)}
             </AppText>
           )}

@@ -47,6 +47,6 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADII.round,
   },
   surface: {backgroundColor: colors.card, borderWidth: 1, borderColor: colors.cardBorder},
-  overlay: {backgroundColor: colors.scrim},
+  overlay: {backgroundColor: colors.scrim, borderWidth: 1, borderColor: colors.scrimBorder},
   plain: {},
 }));

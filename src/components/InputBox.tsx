@@ -1,7 +1,7 @@
 import {type ComponentRef, type ReactElement, type ReactNode, type Ref, useState} from 'react';
 import {TextInput, type TextInputProps, View} from 'react-native';
 
-import {RADII, SIZES, SPACING} from '../theme/tokens';
+import {MAX_FONT_SCALES, RADII, SIZES, SPACING} from '../theme/tokens';
 import {createThemedStyles, useTheme} from '../theme/useTheme';
 
 export type InputHandle = ComponentRef<typeof TextInput>;
@@ -37,8 +37,8 @@ export function InputBox({
       ]}>
       {leading}
       <TextInput
-        maxFontSizeMultiplier={2}
-        placeholderTextColor={colors.neutral}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.content}
+        placeholderTextColor={colors.placeholder}
         onFocus={event => {
           setIsFocused(true);
           onFocus?.(event);

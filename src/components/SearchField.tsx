@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {SPACING} from '../theme/tokens';
+import {MAX_FONT_SCALES, SPACING} from '../theme/tokens';
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
 import {InputBox, type InputBoxProps} from './InputBox';
@@ -24,6 +24,7 @@ export function SearchField(props: SearchFieldProps): ReactElement {
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
+      maxFontSizeMultiplier={MAX_FONT_SCALES.bar}
       maxLength={MAX_SEARCH_TEXT_LENGTH}
       leading={
         <View style={styles.icon}>

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
-import {SIZES, SPACING} from '../theme/tokens';
+import {MIN_REGULAR_WIDTH, SIZES, SPACING} from '../theme/tokens';
 import {createThemedStyles} from '../theme/useTheme';
 import {AppText} from './AppText';
 import {Touchable} from './Touchable';
@@ -19,6 +19,7 @@ export function Segments<Value extends string>({
   onSelect,
 }: SegmentsProps<Value>): ReactElement {
   const styles = useStyles();
+  const isCompact = useWindowDimensions().width < MIN_REGULAR_WIDTH;
   return (
     <View role="tablist" style={styles.segments}>
       {options.map(({value, label}) => {
@@ -31,7 +32,7 @@ export function Segments<Value extends string>({
             onPress={() => onSelect(value)}
             style={[styles.segment, isSelected && styles.selected]}>
             <AppText
-              variant="label"
+              variant={isCompact ? 'secondaryStrong' : 'label'}
               color={isSelected ? 'accent' : 'neutral'}
               maxFontSizeMultiplier={1.3}
               style={styles.label}>

@@ -66,7 +66,7 @@ const animations = css.create({
 });
 
 const useStyles = createThemedStyles(colors => ({
-  backdrop: {flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim},
+  backdrop: {flex: 1, justifyContent: 'flex-end', backgroundColor: colors.backdrop},
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: RADII.sheet,
@@ -81,6 +81,6 @@ const useStyles = createThemedStyles(colors => ({
     paddingTop: SPACING.md,
     paddingBottom: SPACING.sm,
   },
-  title: {flex: 1},
+  title: {flex: 1, paddingVertical: SPACING.sm},
   content: {gap: SPACING.md},
 }));

@@ -80,7 +80,7 @@ const animations = css.create({
 
 const useStyles = createThemedStyles(colors => ({
   block: {backgroundColor: colors.neutralTint},
-  list: {paddingHorizontal: SPACING.gutter, paddingTop: SPACING.md},
+  list: {paddingHorizontal: SPACING.gutter},
   rows: {gap: SPACING.md},
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md},
   lines: {flex: 1, gap: SPACING.sm},

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {SIZES, SPACING} from '../theme/tokens';
+import {MAX_FONT_SCALES, SIZES, SPACING} from '../theme/tokens';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 
@@ -11,7 +11,12 @@ export function StackHeader({title}: {title: string}): ReactElement {
   return (
     <View style={styles.header}>
       <IconButton icon="chevron-left" accessibilityLabel="Back" onPress={navigation.goBack} />
-      <AppText role="heading" variant="rowTitle" numberOfLines={2} style={styles.title}>
+      <AppText
+        role="heading"
+        variant="rowTitle"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.bar}
+        style={styles.title}>
         {title}
       </AppText>
       <View style={styles.spacer} />

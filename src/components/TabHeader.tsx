@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {SPACING} from '../theme/tokens';
+import {MAX_FONT_SCALES, SPACING} from '../theme/tokens';
 import {AppText} from './AppText';
 
 interface TabHeaderProps {
@@ -15,7 +15,11 @@ export function TabHeader({title, overline, trailing}: TabHeaderProps): ReactEle
     <View style={styles.header}>
       {overline}
       <View style={styles.titleRow}>
-        <AppText role="heading" variant="tabTitle" maxFontSizeMultiplier={1.4} style={styles.title}>
+        <AppText
+          role="heading"
+          variant="tabTitle"
+          maxFontSizeMultiplier={MAX_FONT_SCALES.bar}
+          style={styles.title}>
           {title}
         </AppText>
         {trailing}

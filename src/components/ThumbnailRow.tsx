@@ -1,7 +1,8 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
-import {SPACING} from '../theme/tokens';
+import {MIN_REGULAR_WIDTH, SIZES, SPACING} from '../theme/tokens';
+import {useFontScale} from '../theme/useFontScale';
 import {Card} from './Card';
 import {type CoverSource, Thumbnail} from './CoverImage';
 import {type AccessibilityActionProps, Touchable} from './Touchable';
@@ -23,10 +24,12 @@ export function ThumbnailRow({
   children,
   ...touchableProps
 }: ThumbnailRowProps): ReactElement {
+  const {width} = useWindowDimensions();
+  const isCompact = width < MIN_REGULAR_WIDTH * useFontScale();
   return (
     <Card style={styles.card}>
       <Touchable aria-label={accessibilityLabel} style={styles.content} {...touchableProps}>
-        <Thumbnail {...cover} />
+        <Thumbnail {...cover} size={isCompact ? SIZES.compactThumbnail : SIZES.thumbnail} />
         <View style={styles.text}>{children}</View>
       </Touchable>
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}

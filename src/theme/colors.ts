@@ -6,6 +6,7 @@ const DARK_COLORS = {
   card: '#1A1D23',
   sheet: '#21252E',
   text: '#F0F2F5',
+  placeholder: '#858D9B',
   border: 'rgba(255, 255, 255, 0.12)',
   cardBorder: 'rgba(255, 255, 255, 0.07)',
   track: '#4B5261',
@@ -15,6 +16,8 @@ const DARK_COLORS = {
   accentTint: 'rgba(79, 126, 232, 0.15)',
   accentBorder: 'rgba(127, 164, 245, 0.32)',
   accentFill: '#3B6AD9',
+  /** The accent on a background in the `text` colour. */
+  inverseAccent: '#2A56BC',
   success: '#6CCB70',
   successTint: 'rgba(108, 203, 112, 0.15)',
   warning: '#F5B33C',
@@ -25,7 +28,9 @@ const DARK_COLORS = {
   heart: '#E5484D',
   /** Text and icons on a fill, a photo or a scrim. */
   onFill: '#FFFFFF',
-  scrim: 'rgba(8, 10, 14, 0.62)',
+  scrim: 'rgba(8, 10, 14, 0.74)',
+  scrimBorder: 'rgba(255, 255, 255, 0.18)',
+  backdrop: 'rgba(8, 10, 14, 0.62)',
 };
 
 export type Colors = typeof DARK_COLORS;
@@ -41,21 +46,24 @@ const LIGHT_COLORS: Colors = {
   card: '#FFFFFF',
   sheet: '#F8F9FB',
   text: '#111827',
+  placeholder: '#69707E',
   border: 'rgba(0, 0, 0, 0.11)',
   cardBorder: 'rgba(0, 0, 0, 0.06)',
   track: '#B0B7C3',
   neutral: '#565E6C',
   neutralTint: 'rgba(86, 94, 108, 0.1)',
   accent: '#2A56BC',
-  accentTint: 'rgba(42, 86, 188, 0.08)',
+  accentTint: 'rgba(110, 155, 255, 0.16)',
   accentBorder: 'rgba(42, 86, 188, 0.28)',
   accentFill: '#2F5FCC',
+  inverseAccent: '#7FA4F5',
   success: '#22692A',
-  successTint: 'rgba(34, 105, 42, 0.08)',
+  successTint: 'rgba(108, 214, 120, 0.2)',
   warning: '#855000',
-  warningTint: 'rgba(133, 80, 0, 0.08)',
+  warningTint: 'rgba(255, 196, 64, 0.24)',
   danger: '#9E3A1B',
-  dangerTint: 'rgba(158, 58, 27, 0.08)',
+  dangerTint: 'rgba(255, 138, 108, 0.18)',
+  backdrop: 'rgba(17, 24, 39, 0.42)',
 };
 
 export const COLORS: Record<ColorScheme, Colors> = {light: LIGHT_COLORS, dark: DARK_COLORS};

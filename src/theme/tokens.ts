@@ -4,9 +4,21 @@ export const SPACING = {xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, sectio
 
 export const RADII = {badge: 8, button: 12, card: 16, chip: 20, sheet: 24, round: 999} as const;
 
-export const SIZES = {touchTarget: 44, control: 52, tabBar: 58, thumbnail: 72} as const;
+export const SIZES = {
+  touchTarget: 44,
+  control: 52,
+  tabBar: 58,
+  thumbnail: 72,
+  compactThumbnail: 56,
+} as const;
+
+/** A narrower window gets the compact layout of rows, cards and segments. */
+export const MIN_REGULAR_WIDTH = 360;
 
 export const FLOATING_SHADOW = '0 4px 14px rgba(0, 0, 0, 0.28)';
+
+/** Limits on the system's text size. `bar` is for text that stays in view while content scrolls. */
+export const MAX_FONT_SCALES = {content: 2, heading: 1.7, bar: 1.4} as const;
 
 export const TYPOGRAPHY = {
   tabTitle: {fontSize: 34, lineHeight: 40, fontWeight: '900', letterSpacing: -1},

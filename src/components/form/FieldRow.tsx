@@ -1,13 +1,14 @@
 import {Children, type ReactElement, type ReactNode} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {SPACING} from '../../theme/tokens';
+import {useFontScale} from '../../theme/useFontScale';
 
 const MIN_FIELD_WIDTH = 116;
 
 /** Short fields side by side, which stack when the text is enlarged. */
 export function FieldRow({children}: {children: ReactNode}): ReactElement {
-  const flexBasis = MIN_FIELD_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = MIN_FIELD_WIDTH * useFontScale();
   return (
     <View style={styles.row}>
       {Children.map(

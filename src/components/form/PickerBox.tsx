@@ -43,7 +43,7 @@ export function PickerBox({
             onPress();
           }}
           style={styles.button}>
-          <AppText color={text === null ? 'neutral' : 'text'} style={styles.text}>
+          <AppText color={text === null ? 'placeholder' : 'text'} style={styles.text}>
             {text ?? placeholder}
           </AppText>
           {!isClearable && <Icon name={icon} color="neutral" />}

@@ -37,7 +37,7 @@ export function LinkSentView({link, onChangeEmail}: LinkSentViewProps): ReactEle
         <Notice
           tone="success"
           icon="check-circle-outline"
-          message="Sent again. Check your junk folder too."
+          message="Sent again. Check junk mail too."
         />
       )}
       {resend.status === 'failed' && (

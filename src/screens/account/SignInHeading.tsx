@@ -28,6 +28,7 @@ export function SignInHeading({icon, title, message}: SignInHeadingProps): React
         role="heading"
         variant={isTallWindow ? 'pageTitle' : 'cardTitle'}
         numberOfLines={3}
+        maxFontSizeMultiplier={1.4}
         style={styles.text}>
         {title}
       </AppText>

@@ -5,10 +5,9 @@ import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {type CoverSource, Thumbnail} from '../../components/CoverImage';
 import {Touchable} from '../../components/Touchable';
-import {RADII, SPACING} from '../../theme/tokens';
+import {RADII, SIZES, SPACING} from '../../theme/tokens';
 import {createThemedStyles} from '../../theme/useTheme';
 
-const THUMBNAIL_SIZE = 56;
 const UNREAD_DOT_SIZE = 9;
 
 interface FeedCardProps {
@@ -38,7 +37,7 @@ export function FeedCard({
   const label = [isUnread && 'Unread', reason, ...spokenParts].filter(Boolean).join(', ');
   const content = (
     <>
-      <Thumbnail {...cover} size={THUMBNAIL_SIZE} />
+      <Thumbnail {...cover} size={SIZES.compactThumbnail} />
       <View style={styles.text}>
         <AppText variant="secondary" color="neutral" numberOfLines={2} style={styles.reason}>
           {reason}

@@ -14,7 +14,7 @@ export function ClaimSteps({accountEmail}: {accountEmail: string}): ReactElement
   const steps = [
     {title: 'We check your details', subtitle: 'We may e-mail or ring the venue'},
     {title: 'You hear our decision', subtitle: `On the venue’s page and at ${accountEmail}`},
-    {title: 'You manage the page', subtitle: 'Once approved, add hours, photos and events'},
+    {title: 'You manage the page', subtitle: 'Once approved, add hours and events'},
   ];
   return (
     <View>

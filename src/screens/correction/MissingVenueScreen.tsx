@@ -64,7 +64,7 @@ export function MissingVenueScreen({navigation, route}: ScreenProps<'MissingVenu
           name="website"
           label="Website (optional)"
           kind="url"
-          placeholder="https://"
+          placeholder="www.example.org"
         />
         <NoteField control={control} name="text" label="Note (optional)" />
       </FormScreen>

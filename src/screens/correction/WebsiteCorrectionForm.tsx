@@ -29,7 +29,7 @@ export function WebsiteCorrectionForm({title, venue, onSent}: CorrectionFormProp
         name="website"
         label="Correct web address"
         kind="url"
-        placeholder="https://"
+        placeholder="www.example.org"
         hint={venue.website === null ? 'We don’t have one yet.' : `We have ${venue.website}`}
       />
       <NoteField control={form.control} name="text" label="Note (optional)" />

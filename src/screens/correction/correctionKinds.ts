@@ -4,9 +4,9 @@ export const CORRECTION_KINDS = {
   hours: {
     icon: 'clock-outline',
     title: 'Opening hours',
-    subtitle: 'They’re missing or out of date',
+    subtitle: 'Missing or out of date',
   },
-  website: {icon: 'web', title: 'Website', subtitle: 'The link is missing or wrong'},
+  website: {icon: 'web', title: 'Website', subtitle: 'Missing or wrong'},
   closed: {icon: 'door-closed-lock', title: 'Closed for good', subtitle: 'It won’t be reopening'},
   duplicate: {icon: 'content-duplicate', title: 'Duplicate', subtitle: 'It’s listed twice'},
   other: {

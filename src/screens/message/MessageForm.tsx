@@ -75,7 +75,7 @@ export function MessageForm({venue, messages}: MessageFormProps): ReactElement {
         name="link"
         kind="url"
         label="Link (optional)"
-        placeholder="https://"
+        placeholder="www.example.org"
         hint="Without a link, the message opens your venue’s page."
       />
       <View>

@@ -9,7 +9,7 @@ import {LocationCard} from '../venue/LocationCard';
 import {DetailRow} from './DetailRow';
 import {HoursComparisonTable} from './HoursComparisonTable';
 
-const BEFORE_ROW = {icon: 'circle-outline', label: 'Now'} as const;
+const BEFORE_ROW = {icon: 'history', label: 'Now'} as const;
 const AFTER_ROW = {icon: 'arrow-right-circle', label: 'Suggested', tone: 'accent'} as const;
 
 /** What applying a correction changes. */
@@ -45,9 +45,8 @@ export function CorrectionDetails({
     case 'duplicate':
       return (
         <AppText variant="secondary" color="neutral">
-          Saves, owners, events, photos and messages move to the page that is kept. It keeps its own
-          name, pin and details, and takes any that it lacks. Hours that someone entered replace
-          imported ones. A merge can’t be undone.
+          The remaining page keeps its name, pin and details, and takes any that it lacks. Hours
+          that someone entered replace imported ones.
         </AppText>
       );
     case 'missingVenue': {

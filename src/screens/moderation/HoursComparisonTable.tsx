@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import type {ComponentProps, ReactElement} from 'react';
 import {View} from 'react-native';
 
 import type {PendingHours} from '../../api/generated';
@@ -11,6 +11,11 @@ import {DetailRow} from './DetailRow';
 const UNCHANGED_TEXT = {variant: 'secondary', color: 'neutral'} as const;
 const CHANGED_TEXT = {variant: 'secondaryStrong', color: 'text'} as const;
 
+/** Limits the text size to the largest at which three columns fit. */
+function TableCell(props: ComponentProps<typeof AppText>): ReactElement {
+  return <AppText maxFontSizeMultiplier={1.4} {...props} />;
+}
+
 export function HoursComparisonTable({correction}: {correction: PendingHours}): ReactElement {
   const styles = useStyles();
   const {days, removedRules, addedRules} = compareHours(correction);
@@ -19,12 +24,12 @@ export function HoursComparisonTable({correction}: {correction: PendingHours}): 
       <View style={styles.table}>
         <View aria-hidden style={styles.row}>
           <View style={styles.weekday} />
-          <AppText variant="overline" color="neutral" style={styles.hours}>
+          <TableCell variant="overline" color="neutral" style={styles.hours}>
             Now
-          </AppText>
-          <AppText variant="overline" color="accent" style={styles.hours}>
+          </TableCell>
+          <TableCell variant="overline" color="accent" style={styles.hours}>
             Suggested
-          </AppText>
+          </TableCell>
         </View>
         {days.map(({label, before, after}) => (
           <View
@@ -33,15 +38,15 @@ export function HoursComparisonTable({correction}: {correction: PendingHours}): 
             role="group"
             aria-label={`${label}: now ${before}, suggested ${after}`}
             style={styles.row}>
-            <AppText variant="secondaryStrong" style={styles.weekday}>
+            <TableCell variant="secondaryStrong" style={styles.weekday}>
               {label}
-            </AppText>
-            <AppText {...UNCHANGED_TEXT} style={styles.hours}>
+            </TableCell>
+            <TableCell {...UNCHANGED_TEXT} style={styles.hours}>
               {before}
-            </AppText>
-            <AppText {...(before === after ? UNCHANGED_TEXT : CHANGED_TEXT)} style={styles.hours}>
+            </TableCell>
+            <TableCell {...(before === after ? UNCHANGED_TEXT : CHANGED_TEXT)} style={styles.hours}>
               {before === after ? 'No change' : after}
-            </AppText>
+            </TableCell>
           </View>
         ))}
       </View>

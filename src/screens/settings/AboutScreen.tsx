@@ -5,6 +5,7 @@ import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {CoverArt} from '../../components/CoverArt';
 import {Icon} from '../../components/Icon';
+import {IconTile} from '../../components/IconTile';
 import {ListGroup} from '../../components/ListGroup';
 import {ListRow} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
@@ -36,7 +37,16 @@ export function AboutScreen(): ReactElement {
         <SeparatorLabel label="Your data" />
         <ListGroup>
           {PRIVACY_NOTES.map(({icon, title, text}) => (
-            <ListRow key={title} icon={icon} title={title} subtitle={text} />
+            <ListRow
+              key={title}
+              title={title}
+              subtitle={text}
+              leading={
+                <View style={styles.noteIcon}>
+                  <IconTile icon={icon} />
+                </View>
+              }
+            />
           ))}
         </ListGroup>
         <SeparatorLabel label="Data credits" />
@@ -59,4 +69,5 @@ export function AboutScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   introduction: {gap: SPACING.xs, padding: SPACING.lg},
+  noteIcon: {alignSelf: 'flex-start', marginTop: SPACING.xxs},
 });

@@ -38,7 +38,7 @@ export function AccountSection({user}: {user: UserResponse}): ReactElement {
         <ListRow
           icon="lock-outline"
           title={user.hasPassword ? 'Change password' : 'Set a password'}
-          subtitle="Sign in without an e-mail link"
+          subtitle="Sign in without a link"
           onPress={() => navigation.navigate('Password')}
         />
       </ListGroup>

@@ -32,7 +32,7 @@ export function SettingsScreen(): ReactElement {
           <ListRow
             icon="message-text-outline"
             title="Send feedback"
-            subtitle="Ideas, problems or a missing venue"
+            subtitle="Ideas or problems"
             onPress={() => navigation.navigate('Feedback')}
           />
           <ListRow

@@ -3,15 +3,16 @@ import {AccessibilityInfo, Keyboard, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {AppText} from '../../components/AppText';
-import {Button} from '../../components/Button';
+import {Touchable} from '../../components/Touchable';
 import {useIsKeyboardVisible} from '../../components/useIsKeyboardVisible';
 import {dismissToast, selectToast} from '../../features/toasts/toastSlice';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {FLOATING_SHADOW, RADII, SIZES, SPACING} from '../../theme/tokens';
+import {useFontScale} from '../../theme/useFontScale';
 import {createThemedStyles} from '../../theme/useTheme';
 
 const TOAST_DURATION_MS = 6000;
-const BOTTOM_BAR_CLEARANCE = SIZES.control + 2 * SPACING.md + SPACING.xs;
+const BOTTOM_BAR_SPACING = 2 * SPACING.md + SPACING.xs;
 
 export function ToastHost(): ReactElement | null {
   const styles = useStyles();
@@ -19,6 +20,8 @@ export function ToastHost(): ReactElement | null {
   const dispatch = useAppDispatch();
   const toast = useAppSelector(selectToast);
   const isKeyboardVisible = useIsKeyboardVisible();
+  // `BottomBar` stacks its buttons when the text is enlarged.
+  const bottomBarHeight = SIZES.control * useFontScale() + BOTTOM_BAR_SPACING;
 
   useEffect(() => {
     if (toast !== null) {
@@ -34,19 +37,21 @@ export function ToastHost(): ReactElement | null {
   const {message, undoAction} = toast;
   const keyboardHeight = isKeyboardVisible ? (Keyboard.metrics()?.height ?? 0) : 0;
   return (
-    <View style={[styles.toast, {bottom: insets.bottom + keyboardHeight + BOTTOM_BAR_CLEARANCE}]}>
-      <AppText role="alert" variant="label" style={styles.message}>
+    <View style={[styles.toast, {bottom: insets.bottom + keyboardHeight + bottomBarHeight}]}>
+      <AppText role="alert" variant="label" color="page" style={styles.message}>
         {message}
       </AppText>
       {undoAction && (
-        <Button
-          label="Undo"
-          variant="plain"
+        <Touchable
           onPress={() => {
             dispatch(dismissToast());
             dispatch(undoAction);
           }}
-        />
+          style={styles.undo}>
+          <AppText variant="label" color="inverseAccent">
+            Undo
+          </AppText>
+        </Touchable>
       )}
     </View>
   );
@@ -59,12 +64,10 @@ const useStyles = createThemedStyles(colors => ({
     right: SPACING.gutter,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingRight: SPACING.xs,
     borderRadius: RADII.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.sheet,
+    backgroundColor: colors.text,
     boxShadow: FLOATING_SHADOW,
   },
   message: {flex: 1, padding: SPACING.lg, fontSize: 14},
+  undo: {alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: SPACING.lg},
 }));

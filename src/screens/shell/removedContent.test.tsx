@@ -32,7 +32,7 @@ function hideHouse({api}) {
 async function visitMissingPage(rowName) {
   await pressControl(rowName);
   await screen.findByText('No longer listed');
-  await pressControl('Back');
+  await pressControl('Go back');
   await advanceTime(1000);
 }
 
