@@ -36,3 +36,14 @@ it.each([
 
   expect(listener).toHaveBeenCalledWith(expected);
 });
+
+it('reports only changes of connectivity', () => {
+  addEventListener.mockImplementation(onChange =>
+    [true, true, false, false, true].forEach(isConnected => onChange({isConnected})),
+  );
+  const listener = jest.fn();
+
+  createDeviceNetwork('https://portico.test').subscribe(listener);
+
+  expect(listener.mock.calls).toEqual([[true], [false], [true]]);
+});

@@ -13,10 +13,17 @@ export function createDeviceNetwork(apiBaseUrl: string): NetworkService {
     useNativeReachability: false,
   });
   return {
-    // null means "not yet known", which must not show the offline banner.
-    subscribe: listener =>
-      addEventListener(state =>
-        listener(state.isConnected !== false && state.isInternetReachable !== false),
-      ),
+    subscribe(listener) {
+      let wasConnected: boolean | undefined;
+      return addEventListener(state => {
+        // null means "not yet known", which must not show the offline banner.
+        const isConnected = state.isConnected !== false && state.isInternetReachable !== false;
+        // NetInfo also reports details such as signal strength, and each `true` refetches every query.
+        if (isConnected !== wasConnected) {
+          wasConnected = isConnected;
+          listener(isConnected);
+        }
+      });
+    },
   };
 }
