@@ -17,6 +17,7 @@ import {closeSignInPrompt} from '../session/signInPromptSlice';
 import {deleteAccount, signOut} from '../session/signOut';
 import {removeItem, saveItem} from './saveActions';
 import {getItemName} from './savedItem';
+import {requestSaveRefresh} from './saveSyncSlice';
 import {selectSavedItems} from './selectors';
 
 const NAMES = ['Aldwark House', 'Foss Bank Gallery', 'Ouse River Museum'];
@@ -83,6 +84,17 @@ it('ends saved after save, remove and save offline, a restart and a reconnection
   await reconnectNetwork();
 
   expect(listServerSaves(environment)).toEqual([HOUSE]);
+});
+
+it('repeats a refresh once for the requests that arrive while it loads', async () => {
+  environment.api.requests.length = 0;
+
+  store.dispatch(requestSaveRefresh());
+  store.dispatch(requestSaveRefresh());
+  store.dispatch(requestSaveRefresh());
+  await advanceTimers();
+
+  expect(countRequests('listSaves')).toBe(2);
 });
 
 it.each([429, 503])('retries a save that gets status %i for ten minutes', async status => {

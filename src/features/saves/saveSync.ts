@@ -53,15 +53,21 @@ export function startSaveSync(userId: string): AppThunk<() => void> {
   return (dispatch, getState, {generateUuid}) => {
     let isRunning = false;
     let isStopped = false;
-    let needsRefresh = true;
+    let pendingRefreshCount = 1;
     let retryDelayMs = INITIAL_RETRY_DELAY_MS;
     let retryTimeout: ReturnType<typeof setTimeout> | undefined;
+
+    function hasNextStep(): boolean {
+      return pendingRefreshCount > 0 || selectQueuedChanges(getState()).length > 0;
+    }
 
     async function runNextStep(): Promise<void> {
       const [change] = selectQueuedChanges(getState());
       if (change === undefined) {
+        // The response can predate a refresh that is requested while it loads.
+        const servedRefreshCount = pendingRefreshCount;
         const items = await dispatch(fetchSavedItems());
-        needsRefresh = false;
+        pendingRefreshCount -= servedRefreshCount;
         if (!isStopped) {
           dispatch(setConfirmedSaves(items));
         }
@@ -85,7 +91,7 @@ export function startSaveSync(userId: string): AppThunk<() => void> {
       isRunning = true;
       clearTimeout(retryTimeout);
       let error: ApiError | undefined;
-      while (!isStopped && !error && (needsRefresh || selectQueuedChanges(getState()).length > 0)) {
+      while (!isStopped && !error && hasNextStep()) {
         error = await runNextStep().then(() => undefined, normalizeError);
       }
       isRunning = false;
@@ -105,7 +111,7 @@ export function startSaveSync(userId: string): AppThunk<() => void> {
           dispatch(enqueueChange({...action.payload, id: generateUuid(), userId}));
           synchronizeSaves();
         } else if (isRefreshTrigger(action)) {
-          needsRefresh = true;
+          pendingRefreshCount += 1;
           retryDelayMs = INITIAL_RETRY_DELAY_MS;
           synchronizeSaves();
         }
