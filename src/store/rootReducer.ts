@@ -2,6 +2,7 @@ import {combineSlices} from '@reduxjs/toolkit';
 
 import {baseApi} from '../api/baseApi';
 import {areaSlice, persistedArea} from '../features/area/areaSlice';
+import {persistedReadMarks, readMarksSlice} from '../features/feed/readMarksSlice';
 import {cacheIndexSlice, persistedCacheIndex} from '../features/offline/cacheIndexSlice';
 import {pushBannerSlice} from '../features/push/pushBannerSlice';
 import {confirmedSavesSlice, persistedConfirmedSaves} from '../features/saves/confirmedSavesSlice';
@@ -23,6 +24,7 @@ export const rootReducer = combineSlices(
   confirmedSavesSlice,
   criteriaSlice,
   pushBannerSlice,
+  readMarksSlice,
   recentSearchesSlice,
   saveQueueSlice,
   saveSyncSlice,
@@ -38,6 +40,7 @@ export const PERSISTED_SLICES: readonly PersistedSlice[] = [
   persistedCacheIndex,
   persistedConfirmedSaves,
   persistedCriteria,
+  persistedReadMarks,
   persistedRecentSearches,
   persistedSaveQueue,
   persistedSession,

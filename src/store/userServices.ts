@@ -1,3 +1,4 @@
+import {watchPendingReadMarks} from '../features/feed/readActions';
 import {startLiveUpdates} from '../features/live/liveUpdates';
 import {removeOrphanedResponses} from '../features/offline/responseCache';
 import {startPushNotifications} from '../features/push/pushNotifications';
@@ -14,6 +15,7 @@ type UserService = (userId: string) => AppThunk<() => void>;
 const USER_SERVICES: readonly UserService[] = [
   watchCurrentUser,
   watchSavedVenuePages,
+  watchPendingReadMarks,
   startSaveSync,
   startLiveUpdates,
   startPushNotifications,

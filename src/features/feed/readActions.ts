@@ -1,73 +1,81 @@
-import {isAnyOf} from '@reduxjs/toolkit';
 import {skipToken} from '@reduxjs/toolkit/query';
 
 import {type ApiError, normalizeError} from '../../api/apiError';
 import type {FeedItemResponse, PushPayload} from '../../api/generated';
 import {UNTRACKED_MUTATION} from '../../api/requestOptions';
-import {waitForAction} from '../../store/listeners';
+import {subscribeToActions} from '../../store/listeners';
 import type {AppThunk, RootState} from '../../store/types';
-import {isSessionEnd, selectCurrentUserId} from '../session/sessionSlice';
+import {selectCurrentUserId} from '../session/sessionSlice';
 import {showToast} from '../toasts/toastSlice';
 import {feedApi} from './feedApi';
+import {addReadMarks, removeReadMarks, selectPendingReadIds} from './readMarksSlice';
 
 const {listFeedPages, markFeedRead} = feedApi.endpoints;
 
 const MAX_MARKED_ITEM_COUNT = 500;
+const MARK_ALL_REQUEST = {ids: undefined};
 
 function selectLoadedItems(state: RootState): FeedItemResponse[] {
   const feed = listFeedPages.select(selectCurrentUserId(state) ?? skipToken)(state).data;
   return feed?.pages.flatMap(page => page.items) ?? [];
 }
 
-/** Optimistically marks the unread items in `ids`, or else every item. Resolves to any error. */
-function sendReadRequest(ids?: string[]): AppThunk<Promise<ApiError | undefined>> {
+/** Marks the loaded items in `ids`, or else every item. */
+function markLoadedItemsRead(userId: string, ids: string[] | undefined): AppThunk {
+  return feedApi.util.updateQueryData('listFeedPages', userId, ({pages}) => {
+    const markedItems = pages
+      .flatMap(page => page.items)
+      .filter(item => !item.read && (ids?.includes(item.id) ?? true));
+    for (const item of markedItems) {
+      item.read = true;
+    }
+    for (const page of pages) {
+      page.unreadCount = ids ? Math.max(0, page.unreadCount - markedItems.length) : 0;
+    }
+  });
+}
+
+/** Keeps `ids` pending until the server answers. Resolves to any error. */
+function sendReadMarks(
+  ids: string[],
+  feedReadRequest: {ids?: string[]} = {ids},
+): AppThunk<Promise<ApiError | undefined>> {
   return async (dispatch, getState) => {
     const userId = selectCurrentUserId(getState());
     if (userId === null) {
       return undefined;
     }
-    dispatch(
-      feedApi.util.updateQueryData('listFeedPages', userId, ({pages}) => {
-        for (const page of pages) {
-          page.unreadCount = ids ? Math.max(0, page.unreadCount - ids.length) : 0;
-          for (const item of page.items) {
-            item.read ||= ids?.includes(item.id) ?? true;
-          }
-        }
-      }),
-    );
-    const {error} = await dispatch(
-      markFeedRead.initiate({feedReadRequest: {ids}}, UNTRACKED_MUTATION),
-    );
-    return error && normalizeError(error);
+    dispatch(addReadMarks({userId, ids}));
+    dispatch(markLoadedItemsRead(userId, feedReadRequest.ids));
+    const result = await dispatch(markFeedRead.initiate({feedReadRequest}, UNTRACKED_MUTATION));
+    const error = result.error && normalizeError(result.error);
+    if (!error?.isTransient && error?.status !== 401) {
+      dispatch(removeReadMarks({userId, ids}));
+    }
+    return error;
   };
 }
 
-/** Resends `ids` when the feed next loads, which both proves a connection and resets the marks. */
-function resendReadMarks(ids: string[]): AppThunk<Promise<void>> {
+function resendReadMarks(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const action = await dispatch(
-      waitForAction(isAnyOf(listFeedPages.matchFulfilled, isSessionEnd)),
-    );
-    const readIds = selectLoadedItems(getState())
-      .filter(item => item.read)
-      .map(item => item.id);
-    const unreadIds = ids.filter(id => !readIds.includes(id));
-    if (!isSessionEnd(action) && unreadIds.length > 0) {
-      await dispatch(markIdsRead(unreadIds));
+    const ids = [...selectPendingReadIds(getState())].slice(0, MAX_MARKED_ITEM_COUNT);
+    if (ids.length > 0 && (await dispatch(sendReadMarks(ids))) === undefined) {
       // A reconnection starts several refetches, and one that predates the marks can finish last.
       dispatch(feedApi.util.invalidateTags(['Feed']));
     }
   };
 }
 
-function markIdsRead(ids: string[]): AppThunk<Promise<void>> {
-  return async dispatch => {
-    const error = await dispatch(sendReadRequest(ids));
-    if (error?.isTransient) {
-      await dispatch(resendReadMarks(ids));
-    }
-  };
+/** Resends the marks whenever the feed loads, which proves a connection. Returns the stop function. */
+export function watchPendingReadMarks(): AppThunk<() => void> {
+  return dispatch =>
+    dispatch(
+      subscribeToActions(action => {
+        if (listFeedPages.matchFulfilled(action)) {
+          dispatch(resendReadMarks());
+        }
+      }),
+    );
 }
 
 /** A retry marks only `listedItems`, since newer items can arrive before it. */
@@ -75,11 +83,10 @@ export function markAllItemsRead(
   listedItems: readonly FeedItemResponse[],
 ): AppThunk<Promise<void>> {
   return async dispatch => {
-    const error = await dispatch(sendReadRequest());
+    const unreadIds = listedItems.filter(item => !item.read).map(item => item.id);
+    const error = await dispatch(sendReadMarks(unreadIds, MARK_ALL_REQUEST));
     if (error?.isTransient) {
       dispatch(showToast({message: 'We’ll mark these as read once we can reach Portico.'}));
-      const unreadIds = listedItems.filter(item => !item.read).map(item => item.id);
-      await dispatch(resendReadMarks(unreadIds.slice(0, MAX_MARKED_ITEM_COUNT)));
     }
   };
 }
@@ -87,7 +94,7 @@ export function markAllItemsRead(
 export function markItemRead(item: FeedItemResponse): AppThunk {
   return dispatch => {
     if (!item.read) {
-      dispatch(markIdsRead([item.id]));
+      dispatch(sendReadMarks([item.id]));
     }
   };
 }

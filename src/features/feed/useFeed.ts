@@ -7,6 +7,7 @@ import {useAppSelector} from '../../store/hooks';
 import {useCachedQueryState} from '../offline/useCachedQueryState';
 import {selectCurrentUserId} from '../session/sessionSlice';
 import {feedApi} from './feedApi';
+import {selectPendingReadIds} from './readMarksSlice';
 
 export interface Feed {
   /** Stored across restarts. */
@@ -28,10 +29,17 @@ export function useFeed(): Feed {
     {endpointName: 'listFeed', arg: null, userId},
   );
   const firstPage = firstPageQuery.data;
-  const items = useMemo(
-    () => pages?.flatMap(page => page.items) ?? firstPage?.items ?? [],
-    [firstPage, pages],
-  );
+  const pendingReadIds = useAppSelector(selectPendingReadIds);
+  const {items, unreadCount} = useMemo(() => {
+    const loadedItems = pages?.flatMap(page => page.items) ?? firstPage?.items ?? [];
+    const hasPendingMark = (item: FeedItemResponse): boolean =>
+      !item.read && pendingReadIds.has(item.id);
+    const pendingMarkCount = loadedItems.filter(hasPendingMark).length;
+    return {
+      items: loadedItems.map(item => (hasPendingMark(item) ? {...item, read: true} : item)),
+      unreadCount: Math.max(0, (firstPage?.unreadCount ?? 0) - pendingMarkCount),
+    };
+  }, [firstPage, pages, pendingReadIds]);
   return {
     firstPageQuery,
     items,

@@ -89,6 +89,30 @@ describe('offline', () => {
     expect(screen.getByLabelText('Activity, 2 unread')).toBeVisible();
   });
 
+  async function openItemBetweenRestarts() {
+    const environment = await launchOfflineActivity();
+    await restartApp(environment);
+    await pressControl(/^Unread, From Ouse River Museum/);
+    await restartApp(environment);
+    await advanceTime(100);
+    return environment;
+  }
+
+  it('shows a read mark after a restart', async () => {
+    await openItemBetweenRestarts();
+
+    expect(screen.getByLabelText('Activity, 2 unread')).toBeVisible();
+  });
+
+  it('sends a read mark after a restart and a reconnection', async () => {
+    const environment = await openItemBetweenRestarts();
+
+    await act(() => setAirplaneMode(environment, false));
+    await advanceTime(100);
+
+    expect(environment.api.database.feedItems.filter(item => !item.read)).toHaveLength(2);
+  });
+
   it('leaves an item unread that arrives after Mark all read', async () => {
     const environment = await launchOfflineActivity();
     await pressControl('Mark all read');
