@@ -3,19 +3,27 @@ import {AppState} from 'react-native';
 import {refreshDeviceArea} from '../features/area/locateDevice';
 import {removeOrphanedResponses} from '../features/offline/responseCache';
 import {watchDeviceState} from '../features/offline/watchDeviceState';
+import {resetExpiredCriteria} from '../features/search/criteriaSlice';
 import type {AppThunk} from './types';
 import {runUserServices} from './userServices';
+
+function refreshStaleState(): AppThunk {
+  return dispatch => {
+    dispatch(refreshDeviceArea());
+    dispatch(resetExpiredCriteria(Date.now()));
+  };
+}
 
 /** Starts what runs for as long as the app does. Returns the function that stops it. */
 export function startBackgroundTasks(): AppThunk<() => void> {
   return dispatch => {
     dispatch(removeOrphanedResponses());
-    dispatch(refreshDeviceArea());
+    dispatch(refreshStaleState());
     const stopWatchingDeviceState = dispatch(watchDeviceState());
     const stopUserServices = dispatch(runUserServices());
     const appStateSubscription = AppState.addEventListener('change', appState => {
       if (appState === 'active') {
-        dispatch(refreshDeviceArea());
+        dispatch(refreshStaleState());
       }
     });
     return () => {
