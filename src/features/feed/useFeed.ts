@@ -43,7 +43,7 @@ export function useFeed(): Feed {
   return {
     firstPageQuery,
     items,
-    unreadCount: firstPage?.unreadCount ?? 0,
+    unreadCount,
     nextPage: result.hasNextPage
       ? {isLoading: result.isFetching, hasFailed, fetchPage: () => result.fetchNextPage()}
       : null,
