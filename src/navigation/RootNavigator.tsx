@@ -25,7 +25,7 @@ import {moderationScreens} from './moderationScreens';
 import type {StackRoutes} from './routes';
 import {Stack} from './Stack';
 import {TabNavigator} from './TabNavigator';
-import {useSignInNavigation} from './useSignInNavigation';
+import {useRouteRestoration, useSignInNavigation} from './useSignInNavigation';
 
 function useNavigationTheme(): Theme {
   const {colors, colorScheme} = useTheme();
@@ -38,7 +38,7 @@ function useNavigationTheme(): Theme {
       card: colors.card,
       text: colors.text,
       border: colors.border,
-      notification: colors.accentFill,
+      notification: colors.dangerFill,
     },
   };
 }
@@ -49,6 +49,7 @@ export function RootNavigator({linking}: {linking: LinkingOptions<StackRoutes>})
   const navigationRef = useNavigationContainerRef<StackRoutes>();
   const [isReady, setIsReady] = useState(false);
   useSignInNavigation(navigationRef, isReady);
+  useRouteRestoration(navigationRef);
   return (
     <NavigationContainer
       linking={linking}

@@ -1,4 +1,4 @@
-import {createSlice, type PayloadAction, type UnknownAction} from '@reduxjs/toolkit';
+import {createAction, createSlice, type PayloadAction, type UnknownAction} from '@reduxjs/toolkit';
 
 import {waitForAction} from '../../store/listeners';
 import type {AppThunk} from '../../store/types';
@@ -28,10 +28,18 @@ export const signInPromptSlice = createSlice({
 export const {closeSignInPrompt, openSignInPrompt} = signInPromptSlice.actions;
 export const {selectSignInPrompt} = signInPromptSlice.selectors;
 
+/** Puts a route back below Sign in, if a restart removed it from the stack. */
+export const restoreRoute = createAction<{key: string; name: string; params?: object}>(
+  'signInPrompt/restoreRoute',
+);
+
 /** Opens Sign in. Resolves when it closes, to whether a user signed in. */
-export function requestSignIn(reason: string): AppThunk<Promise<boolean>> {
+export function requestSignIn(
+  reason: string,
+  pendingAction?: UnknownAction,
+): AppThunk<Promise<boolean>> {
   return async dispatch => {
-    dispatch(openSignInPrompt({reason}));
+    dispatch(openSignInPrompt({reason, pendingAction}));
     const {payload} = await dispatch(waitForAction(closeSignInPrompt.match));
     return payload.hasSignedIn;
   };

@@ -1,6 +1,8 @@
+import {useRoute} from '@react-navigation/native';
+
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectCurrentUserId} from './sessionSlice';
-import {requestSignIn} from './signInPromptSlice';
+import {requestSignIn, restoreRoute} from './signInPromptSlice';
 
 /**
  * Returns a function that calls `action` now if a user is signed in, and otherwise after Sign in,
@@ -8,9 +10,10 @@ import {requestSignIn} from './signInPromptSlice';
  */
 export function useSignInGate(): (reason: string, action: () => void) => Promise<void> {
   const dispatch = useAppDispatch();
+  const {key, name, params} = useRoute();
   const isSignedIn = useAppSelector(selectCurrentUserId) !== null;
   return async function runSignedIn(reason, action) {
-    if (isSignedIn || (await dispatch(requestSignIn(reason)))) {
+    if (isSignedIn || (await dispatch(requestSignIn(reason, restoreRoute({key, name, params}))))) {
       action();
     }
   };
