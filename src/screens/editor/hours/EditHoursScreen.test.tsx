@@ -81,3 +81,19 @@ it('does not conflict with the user’s own save while the refetch is pending', 
 
   expect(await screen.findByText('Wed – Sun')).toBeOnTheScreen();
 });
+
+it('moves the weekly hours into a season when the venue closes for the rest of the year', async () => {
+  const hours = [{weekday: 5, open: '11:00', close: '16:00'}];
+  const {venue} = await launchEditor('Ouse River Museum', record => {
+    record.openingRules.hours = hours;
+  });
+  await pressControl(/^Opening hours/);
+
+  await pressControl('Seasons', 'tab');
+  await pressControl('Add a season');
+  await pressControl('Closed for the rest of the year', 'switch');
+  await pressControl('Save hours');
+
+  await screen.findByText('1 season');
+  expect(venue.openingRules).toMatchObject({hours: [], seasons: [{hours}]});
+});

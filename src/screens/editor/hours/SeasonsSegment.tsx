@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useController, useFormContext, useFormState} from 'react-hook-form';
 
 import {AppText} from '../../../components/AppText';
@@ -80,6 +80,30 @@ function SeasonFields({season, index, onChange}: SeasonFieldsProps): ReactElemen
   );
 }
 
+/** A new season copies the weekly hours, which would otherwise keep the venue open all year. */
+function OffSeasonSwitch(): ReactElement | null {
+  const {value: week, onChange: setWeek} = useController<HoursValues, 'hours'>({
+    name: 'hours',
+  }).field;
+  const [initialWeek] = useState(week);
+  if (initialWeek.length === 0) {
+    return null;
+  }
+  const isClosed = week.length === 0;
+  return (
+    <ListGroup>
+      <SwitchRow
+        title="Closed for the rest of the year"
+        subtitle={
+          isClosed ? 'Your weekly hours are cleared' : 'Your weekly hours apply out of season'
+        }
+        value={isClosed}
+        onValueChange={closes => setWeek(closes ? [] : initialWeek)}
+      />
+    </ListGroup>
+  );
+}
+
 export function SeasonsSegment(): ReactElement {
   const today = useUkNow().date;
   const {control, getValues} = useFormContext<HoursValues>();
@@ -108,6 +132,7 @@ export function SeasonsSegment(): ReactElement {
       <AppText variant="secondary" color="neutral">
         A season repeats every year, in place of the weekly hours.
       </AppText>
+      <OffSeasonSwitch />
       {seasons.map((season, index) => (
         <RemovableSection
           key={index}
