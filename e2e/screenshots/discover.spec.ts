@@ -23,7 +23,7 @@ test('first run and Area picker', async ({app}) => {
 
   await app.enterText(PLACE_FIELD, 'Harrogate');
   await app.pressControl(/^Harrogate/);
-  await app.captureScreen('discover-empty', app.getControl(/more within/));
+  await app.captureScreen('discover-empty', app.getControl(/^Show \d+ within/));
 });
 
 test('Discover', async ({app, page}) => {

@@ -105,7 +105,7 @@ test('Map', async ({app}) => {
   await app.pressControl('Filters');
   await app.pressControl('Military', 'checkbox');
   await app.pressControl('Show results');
-  await app.captureScreen('map-empty', app.getControl(/more within/));
+  await app.captureScreen('map-empty', app.getControl(/^Show \d+ within/));
 });
 
 test('Map while offline, loading and failing', async ({app}) => {

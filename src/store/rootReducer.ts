@@ -14,6 +14,7 @@ import {searchViewSlice} from '../features/search/searchViewSlice';
 import {persistedSession, sessionSlice} from '../features/session/sessionSlice';
 import {signInPromptSlice} from '../features/session/signInPromptSlice';
 import {toastSlice} from '../features/toasts/toastSlice';
+import {openedVenueSlice} from '../features/venues/openedVenueSlice';
 import {persistedViewedVenues, viewedVenuesSlice} from '../features/venues/viewedVenuesSlice';
 import type {PersistedSlice} from './persistence';
 
@@ -23,6 +24,7 @@ export const rootReducer = combineSlices(
   cacheIndexSlice,
   confirmedSavesSlice,
   criteriaSlice,
+  openedVenueSlice,
   pushBannerSlice,
   readMarksSlice,
   recentSearchesSlice,

@@ -10,7 +10,10 @@ function listSuggestionCandidates(
   timestamp: number,
 ): VenueSummary[] {
   const viewedIds = new Set(filterRecentViews(views, timestamp).map(view => view.venueId));
-  return venues.filter(venue => !viewedIds.has(venue.id) && (venue.verified || !venue.isShop));
+  return venues.filter(
+    venue =>
+      !viewedIds.has(venue.id) && !venue.isClosedForSeason && (venue.verified || !venue.isShop),
+  );
 }
 
 interface SomewhereDifferent {

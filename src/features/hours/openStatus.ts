@@ -84,6 +84,6 @@ export function getStatusOnDate(venue: VenueHours, date: string): OpenStatus {
 }
 
 /** "Open · closes 5pm" */
-export function formatOpenStatus({headline, detail}: OpenStatus): string {
-  return detail === undefined ? headline : `${headline} · ${detail}`;
+export function formatOpenStatus({headline, detail}: OpenStatus, separator = ' · '): string {
+  return detail === undefined ? headline : headline + separator + detail;
 }

@@ -6,10 +6,15 @@ const COVERED_DAY_COUNT = 7;
 
 type WeekHours = Pick<VenueSummary, 'intervalsStartDate' | 'openingIntervals'>;
 
-export function listCoveredDates({intervalsStartDate}: WeekHours): string[] {
-  return Array.from({length: COVERED_DAY_COUNT}, (_, index) =>
-    addDaysToDate(intervalsStartDate, index),
-  );
+// An hours filter checks up to 2,000 venues, which share one start date.
+const coveredDatesByStartDate = new Map<string, readonly string[]>();
+
+export function listCoveredDates({intervalsStartDate: startDate}: WeekHours): readonly string[] {
+  const dates =
+    coveredDatesByStartDate.get(startDate) ??
+    Array.from({length: COVERED_DAY_COUNT}, (_, index) => addDaysToDate(startDate, index));
+  coveredDatesByStartDate.set(startDate, dates);
+  return dates;
 }
 
 export function getIntervalsOn(venue: WeekHours, date: string): OpeningIntervalResponse[] {

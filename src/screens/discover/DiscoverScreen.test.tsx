@@ -56,7 +56,7 @@ it('lists major venues as highlights', async () => {
 it('widens an empty range in one press', async () => {
   await launchApp({area: {...YORK_AREA, label: 'Harrogate', lat: 53.992, lng: -1.541}});
 
-  await pressControl(/more within 20 miles/);
+  await pressControl(/^Show \d+ within 20 miles/);
 
   expect(await screen.findByText('Nearby')).toBeVisible();
 });
@@ -96,6 +96,17 @@ describe('Somewhere different', () => {
         keepOnlyVenues(api, 'The Lamplight Rooms');
         api.database.venues[0].isShop = true;
       },
+    });
+
+    await screen.findByText('Nearby');
+
+    expect(screen.queryByRole('button', {name: SUGGESTION})).toBeNull();
+  });
+
+  it('omits a venue that is closed for the season', async () => {
+    await launchApp({
+      area: {...YORK_AREA, radiusMiles: 20},
+      arrange: ({api}) => keepOnlyVenues(api, 'Skelderby Hall'),
     });
 
     await screen.findByText('Nearby');

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 
 import type {VenueSummary} from '../../api/generated';
 import {ArchCard} from '../../components/ArchCard';
@@ -6,14 +6,14 @@ import {HorizontalList} from '../../components/HorizontalList';
 import {SectionHeader} from '../../components/SectionHeader';
 import {listHighlights} from '../../features/discover/listHighlights';
 import {formatDistanceOrTown, joinDetails, SUBJECT_LABELS} from '../../features/venues/labels';
-import {useAppNavigation} from '../../navigation/routes';
+import {useOpenVenue} from '../venue/useOpenVenue';
 
-export function HighlightsSection({
+export const HighlightsSection = memo(function HighlightsSection({
   venues,
 }: {
   venues: readonly VenueSummary[];
 }): ReactElement | null {
-  const navigation = useAppNavigation();
+  const openVenue = useOpenVenue();
   const highlights = listHighlights(venues);
   if (highlights.length === 0) {
     return null;
@@ -32,10 +32,10 @@ export function HighlightsSection({
               formatDistanceOrTown(venue),
               venue.admission === 'free' && 'Free',
             )}
-            onPress={() => navigation.navigate('Venue', {venueId: venue.id})}
+            onPress={() => openVenue(venue)}
           />
         ))}
       </HorizontalList>
     </>
   );
-}
+});

@@ -1,5 +1,5 @@
 import {LinearGradient} from 'expo-linear-gradient';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import type {VenueSummary} from '../../api/generated';
@@ -11,20 +11,20 @@ import {useSomewhereDifferent} from '../../features/discover/useSomewhereDiffere
 import {formatOpenStatus, getOpenStatus} from '../../features/hours/openStatus';
 import {useUkNow} from '../../features/time/useUkNow';
 import {formatDistanceOrTown, getKindLabel, joinDetails} from '../../features/venues/labels';
-import {useAppNavigation} from '../../navigation/routes';
 import {COLORS} from '../../theme/colors';
 import {RADII, SPACING} from '../../theme/tokens';
+import {useOpenVenue} from '../venue/useOpenVenue';
 
 export const SUGGESTION_CARD_HEIGHT = 216;
 
 const CAPTION_SCRIM = ['rgba(6, 8, 12, 0)', 'rgba(6, 8, 12, 0.62)', 'rgba(6, 8, 12, 0.9)'] as const;
 
-export function SomewhereDifferentCard({
+export const SomewhereDifferentCard = memo(function SomewhereDifferentCard({
   venues,
 }: {
   venues: readonly VenueSummary[];
 }): ReactElement | null {
-  const navigation = useAppNavigation();
+  const openVenue = useOpenVenue();
   const now = useUkNow();
   const {fontScale} = useWindowDimensions();
   const {venue, pickAnotherVenue} = useSomewhereDifferent(venues);
@@ -36,7 +36,7 @@ export function SomewhereDifferentCard({
   const details = joinDetails(
     getKindLabel(venue),
     formatDistanceOrTown(venue),
-    status !== null && status.kind !== 'unknown' && formatOpenStatus(status),
+    status !== null && status.kind !== 'unknown' && formatOpenStatus(status, ', '),
   );
   // The caption overlays a photo, but sits below cover art, whose arch it would hide.
   const hasPhoto = venue.cardImageUrl !== null;
@@ -44,7 +44,7 @@ export function SomewhereDifferentCard({
     <View>
       <Touchable
         aria-label={`Somewhere different: ${venue.name}, ${details}`}
-        onPress={() => navigation.navigate('Venue', {venueId: venue.id})}
+        onPress={() => openVenue(venue)}
         style={styles.card}>
         <CoverImage
           isWide
@@ -83,7 +83,7 @@ export function SomewhereDifferentCard({
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: {

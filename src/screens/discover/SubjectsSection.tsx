@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import type {Subject, VenueSummary} from '../../api/generated';
@@ -15,7 +15,11 @@ import {SPACING} from '../../theme/tokens';
 const MIN_SUBJECT_COUNT = 2;
 const MAX_SINGLE_ROW_LENGTH = 5;
 
-export function SubjectsSection({venues}: {venues: readonly VenueSummary[]}): ReactElement | null {
+export const SubjectsSection = memo(function SubjectsSection({
+  venues,
+}: {
+  venues: readonly VenueSummary[];
+}): ReactElement | null {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const subjectCounts = countSubjects(venues);
@@ -54,7 +58,7 @@ export function SubjectsSection({venues}: {venues: readonly VenueSummary[]}): Re
       </HorizontalList>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   rows: {gap: SPACING.sm},

@@ -4,8 +4,8 @@ import type {VenueSummary} from '../../api/generated';
 import type {AccessibilityActionProps} from '../../components/Touchable';
 import {getOpenStatus, getStatusOnDate} from '../../features/hours/openStatus';
 import {useUkNow} from '../../features/time/useUkNow';
-import {useAppNavigation} from '../../navigation/routes';
 import {HeartButton} from '../saved/HeartButton';
+import {useOpenVenue} from './useOpenVenue';
 import {VenueRow} from './VenueRow';
 
 interface VenueListItemProps extends AccessibilityActionProps {
@@ -20,13 +20,13 @@ export const VenueListItem = memo(function VenueListItem({
   visitDate,
   ...accessibilityProps
 }: VenueListItemProps): ReactElement {
-  const navigation = useAppNavigation();
+  const openVenue = useOpenVenue();
   const now = useUkNow();
   return (
     <VenueRow
       venue={venue}
       status={visitDate ? getStatusOnDate(venue, visitDate) : getOpenStatus(venue, now)}
-      onPress={() => navigation.navigate('Venue', {venueId: venue.id})}
+      onPress={() => openVenue(venue)}
       trailing={<HeartButton venue={venue} />}
       {...accessibilityProps}
     />

@@ -1,11 +1,13 @@
 import {screen} from '@testing-library/react-native';
 
+import {getLatestLinkUrl, submitLinkRequest, VISITOR_EMAIL} from '../../../dev/testing/accounts';
 import {getDemoVenueId, UNKNOWN_ID} from '../../../dev/testing/demoIds';
 import {
   advanceTime,
   launchApp,
   launchAppAtPath,
   pressControl,
+  restartApp,
 } from '../../../dev/testing/launchApp';
 
 async function openVenue(name) {
@@ -158,4 +160,36 @@ it('returns to the open Venue page from one of its events', async () => {
   await pressControl('Back');
 
   expect(await screen.findByRole('heading', {name: 'Discover'})).toBeVisible();
+});
+
+describe('opened from a list', () => {
+  async function openWithFault(fault) {
+    const {api} = await launchApp();
+    api.setFault(fault, 'getVenue');
+    await pressControl('Ouse River Museum, Maritime, 0.2 mi');
+    await advanceTime(2000);
+  }
+
+  it.each(['unreachable', 'pending'])('offers directions while the page is %s', async fault => {
+    await openWithFault(fault);
+
+    expect(screen.getByRole('button', {name: 'Directions'})).toBeVisible();
+  });
+
+  it('shows no summary of a venue that is no longer listed', async () => {
+    await openWithFault({status: 404, code: 'not_found'});
+
+    expect(screen.getByText('No longer listed')).toBeVisible();
+  });
+});
+
+it('returns to the venue being claimed when the sign-in link starts the app', async () => {
+  const environment = await openVenue('The Old Observatory');
+  await pressControl(/^Own this venue/);
+  await submitLinkRequest(VISITOR_EMAIL);
+
+  environment.services.links.setInitialUrl(getLatestLinkUrl(environment));
+  await restartApp(environment);
+
+  expect(await screen.findByRole('heading', {name: 'The Old Observatory'})).toBeVisible();
 });

@@ -2,12 +2,15 @@ import type {ReactElement} from 'react';
 
 import {HeroPage} from '../../components/HeroPage';
 import {Notice} from '../../components/Notice';
+import {Skeleton, SkeletonBlock} from '../../components/Skeleton';
 import {refreshOwnership, useVenueOwnership} from '../../features/claims/claimsApi';
 import {formatDailySchedule} from '../../features/events/scheduleLabels';
 import {useIsModerator} from '../../features/moderation/moderationApi';
+import {useSummaryFallback} from '../../features/venues/useSummaryFallback';
 import {useVenuePage} from '../../features/venues/useVenuePage';
 import type {ScreenProps} from '../../navigation/routes';
 import {useAppDispatch} from '../../store/hooks';
+import {RADII, SIZES} from '../../theme/tokens';
 import {ClaimDecision} from '../claim/ClaimDecision';
 import {ClaimPrompt} from '../claim/ClaimPrompt';
 import {EventCarousel} from '../event/EventCarousel';
@@ -26,7 +29,7 @@ import {VenueVisitSection} from './VenueVisitSection';
 export function VenueScreen({navigation, route}: ScreenProps<'Venue'>): ReactElement {
   const {venueId} = route.params;
   const dispatch = useAppDispatch();
-  const query = useVenuePage(venueId);
+  const query = useSummaryFallback(venueId, useVenuePage(venueId));
   const ownership = useVenueOwnership(query.data?.id ?? venueId);
   const canEdit = useIsModerator() || ownership.isOwner;
 
@@ -52,6 +55,11 @@ export function VenueScreen({navigation, route}: ScreenProps<'Venue'>): ReactEle
       {venue => (
         <>
           <VenueHeading venue={venue} />
+          {query.isPartial && !query.isOffline && (
+            <Skeleton>
+              <SkeletonBlock height={SIZES.touchTarget} radius={RADII.button} />
+            </Skeleton>
+          )}
           {ownership.claim && <ClaimDecision claim={ownership.claim} />}
           <VenueHoursSection venue={venue} />
           {!venue.hasOpeningHours && !canEdit && (

@@ -21,15 +21,18 @@ export function WiderRangeButton({
 }: WiderRangeButtonProps): ReactElement | null {
   const dispatch = useAppDispatch();
   const range = useWiderRange(search, resultCount);
+  if (range === null) {
+    return null;
+  }
+  const hasResults = resultCount > 0;
+  const countText = hasResults ? `${range.extraCount} more` : `Show ${range.extraCount}`;
   return (
-    range && (
-      <Button
-        label={`${range.extraCount} more within ${formatRadiusMiles(range.miles)}`}
-        icon="arrow-expand"
-        variant="secondary"
-        onPress={() => dispatch(setRadiusMiles(range.miles))}
-        style={style}
-      />
-    )
+    <Button
+      label={`${countText} within ${formatRadiusMiles(range.miles)}`}
+      icon="arrow-expand"
+      variant={hasResults ? 'secondary' : 'primary'}
+      onPress={() => dispatch(setRadiusMiles(range.miles))}
+      style={style}
+    />
   );
 }
