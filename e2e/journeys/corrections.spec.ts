@@ -35,7 +35,7 @@ test('a venue with unknown hours is listed under Open now after an applied sugge
 
   await app.pressControl(/^When/);
   await app.pressControl('Open now', 'radio');
-  await expect(app.getText('No matches in range')).toBeVisible();
+  await expect(app.getText('1 with hours not known')).toBeVisible();
 
   await openModeration(app);
   await app.pressControl(/^Corrections/, 'tab');

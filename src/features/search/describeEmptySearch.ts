@@ -13,7 +13,10 @@ export function describeEmptySearch(
   const hasText = criteria.text.trim() !== '';
   if (hasFilters(criteria)) {
     const conditions = hasText ? 'that name and your filters' : 'your filters';
-    return {title: 'No matches in range', message: `Nothing ${range} matches ${conditions}.`};
+    return {
+      title: 'No matches in range',
+      message: `Nothing ${range} is known to match ${conditions}.`,
+    };
   }
   return hasText
     ? {title: 'No matches in range', message: `Nothing ${range} has that name.`}

@@ -1,24 +1,42 @@
-import type {VenueSummary} from '../../api/generated';
-import {getOpenStatus, getStatusOnDate} from '../hours/openStatus';
+import type {Admission, Availability, VenueSummary} from '../../api/generated';
+import {getOpenStatus} from '../hours/openStatus';
+import {getIntervalsOn} from '../hours/weekHours';
 import type {UkDateTime} from '../time/ukTime';
 import {hasHoursFilter, type SearchCriteria} from './criteria';
 import {createNameMatcher, getSearchName} from './searchText';
 
+const FREE_ADMISSION_MATCHES: Record<Admission, Availability> = {
+  free: 'yes',
+  paid: 'no',
+  unknown: 'unknown',
+};
+
 export interface VenueMatches {
   venues: VenueSummary[];
-  /** They match every filter but the hours, which are not known. */
-  unknownHoursVenues: VenueSummary[];
+  /** They may match, but their hours, admission or step-free access is not confirmed. */
+  unconfirmedVenues: VenueSummary[];
 }
 
-function matchesAttributes(
-  venue: VenueSummary,
-  {types, subjects, freeAdmission}: SearchCriteria,
-): boolean {
+function matchesCategories(venue: VenueSummary, {types, subjects}: SearchCriteria): boolean {
   return (
     (types.length === 0 || types.includes(venue.type)) &&
-    (subjects.length === 0 || subjects.includes(venue.subject)) &&
-    (!freeAdmission || venue.admission === 'free')
+    (subjects.length === 0 || subjects.includes(venue.subject))
   );
+}
+
+function matchHours(venue: VenueSummary, criteria: SearchCriteria, now: UkDateTime): Availability {
+  const {open, visitDate} = criteria;
+  if (!venue.hasOpeningHours) {
+    return 'unknown';
+  }
+  if (visitDate !== null) {
+    return getIntervalsOn(venue, visitDate).length > 0 ? 'yes' : 'no';
+  }
+  const status = getOpenStatus(venue, now);
+  if (status === null) {
+    return 'unknown';
+  }
+  return status.kind === (open === 'later' ? 'openLater' : 'open') ? 'yes' : 'no';
 }
 
 function compareNames(first: VenueSummary, second: VenueSummary): number {
@@ -27,31 +45,49 @@ function compareNames(first: VenueSummary, second: VenueSummary): number {
   return Number(firstName > secondName) - Number(firstName < secondName);
 }
 
-/** Applies all of `criteria` but `stepFree`, which a summary lacks. `candidates` is nearest first. */
+function compareDistances(first: VenueSummary, second: VenueSummary): number {
+  return (first.distanceMiles ?? 0) - (second.distanceMiles ?? 0);
+}
+
+export interface Candidates {
+  /** The server's response, which alone confirms `stepFree`: a summary lacks that field. */
+  returnedVenues: readonly VenueSummary[];
+  /** Other venues in range, which the server's filters left out. */
+  omittedVenues: readonly VenueSummary[];
+}
+
 export function matchVenues(
-  candidates: readonly VenueSummary[],
+  {returnedVenues, omittedVenues}: Candidates,
   criteria: SearchCriteria,
   now: UkDateTime,
 ): VenueMatches {
   const matchesName = createNameMatcher(criteria.text);
-  const venues = candidates.filter(
-    venue => matchesAttributes(venue, criteria) && matchesName(venue),
-  );
-  if (criteria.sort === 'name') {
-    venues.sort(compareNames);
-  }
-  if (!hasHoursFilter(criteria)) {
-    return {venues, unknownHoursVenues: []};
+
+  function matchVenue(venue: VenueSummary): Availability {
+    if (!matchesCategories(venue, criteria) || !matchesName(venue)) {
+      return 'no';
+    }
+    const results = [
+      criteria.freeAdmission ? FREE_ADMISSION_MATCHES[venue.admission] : 'yes',
+      hasHoursFilter(criteria) ? matchHours(venue, criteria, now) : 'yes',
+    ];
+    if (results.includes('no')) {
+      return 'no';
+    }
+    return results.includes('unknown') ? 'unknown' : 'yes';
   }
 
-  const {open, visitDate} = criteria;
-  const expectedKind = open === 'later' ? 'openLater' : 'open';
-  const statusKinds = venues.map(venue => {
-    const status = visitDate ? getStatusOnDate(venue, visitDate) : getOpenStatus(venue, now);
-    return status?.kind ?? 'unknown';
-  });
+  const results = returnedVenues.map(matchVenue);
+  const compareVenues = criteria.sort === 'name' ? compareNames : compareDistances;
   return {
-    venues: venues.filter((_, index) => statusKinds[index] === expectedKind),
-    unknownHoursVenues: venues.filter((_, index) => statusKinds[index] === 'unknown'),
+    venues: returnedVenues.filter((_, index) => results[index] === 'yes').sort(compareVenues),
+    unconfirmedVenues: [
+      ...returnedVenues.filter((_, index) => results[index] === 'unknown'),
+      ...omittedVenues.filter(venue => matchVenue(venue) !== 'no'),
+    ].sort(compareVenues),
   };
+}
+
+export function countMatches({venues, unconfirmedVenues}: VenueMatches): number {
+  return venues.length + unconfirmedVenues.length;
 }

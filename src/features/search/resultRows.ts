@@ -1,5 +1,5 @@
 import type {VenueSummary, VenueType} from '../../api/generated';
-import {VENUE_TYPES} from './criteria';
+import {hasHoursFilter, type SearchCriteria, VENUE_TYPES} from './criteria';
 import type {VenueMatches} from './matchVenues';
 
 const GROUP_LABELS: Record<VenueType, string> = {
@@ -10,7 +10,8 @@ const GROUP_LABELS: Record<VenueType, string> = {
 };
 
 export type ResultRow =
-  | {kind: 'heading' | 'unknownHoursToggle'; key: string; label: string}
+  | {kind: 'heading'; key: string; label: string}
+  | {kind: 'unconfirmedToggle'; key: string; label: string; detail?: string}
   | {kind: 'venue'; key: string; venue: VenueSummary};
 
 function buildVenueRow(venue: VenueSummary): ResultRow {
@@ -23,19 +24,42 @@ function buildGroupRows(type: VenueType, venues: VenueSummary[]): ResultRow[] {
   return rows.length === 0 ? [] : [{kind: 'heading', key: type, label}, ...rows];
 }
 
-/** Flattens the type groups, then the venues with unknown hours, into the rows of one list. */
+function describeUnconfirmed(
+  {venues, unconfirmedVenues}: VenueMatches,
+  criteria: SearchCriteria,
+): {label: string; detail?: string} {
+  const countText = `${unconfirmedVenues.length}${venues.length > 0 ? ' more' : ''}`;
+  if (!criteria.freeAdmission && !criteria.stepFree) {
+    return {label: `${countText} with hours not known`};
+  }
+  const conditions = [
+    hasHoursFilter(criteria) && 'open',
+    criteria.freeAdmission && 'free',
+    criteria.stepFree && 'step-free',
+  ]
+    .filter(Boolean)
+    .join(', ')
+    .replace(/, ([^,]+)$/, ' and $1');
+  return {label: `${countText} to check first`, detail: `Not confirmed as ${conditions}`};
+}
+
+/** Flattens the type groups, then the unconfirmed venues, into the rows of one list. */
 export function buildResultRows(
-  {venues, unknownHoursVenues}: VenueMatches,
-  showsUnknownHours: boolean,
+  matches: VenueMatches,
+  criteria: SearchCriteria,
+  showsUnconfirmed: boolean,
 ): ResultRow[] {
-  const groupRows = VENUE_TYPES.flatMap(type => buildGroupRows(type, venues));
-  if (unknownHoursVenues.length === 0) {
+  const groupRows = VENUE_TYPES.flatMap(type => buildGroupRows(type, matches.venues));
+  if (matches.unconfirmedVenues.length === 0) {
     return groupRows;
   }
-  const label = `${unknownHoursVenues.length}${venues.length > 0 ? ' more' : ''} with hours not known`;
   return [
     ...groupRows,
-    {kind: 'unknownHoursToggle', key: 'unknownHoursToggle', label},
-    ...(showsUnknownHours ? unknownHoursVenues.map(buildVenueRow) : []),
+    {
+      kind: 'unconfirmedToggle',
+      key: 'unconfirmedToggle',
+      ...describeUnconfirmed(matches, criteria),
+    },
+    ...(showsUnconfirmed ? matches.unconfirmedVenues.map(buildVenueRow) : []),
   ];
 }

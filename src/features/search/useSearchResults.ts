@@ -1,7 +1,7 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 import {useMemo} from 'react';
 
-import type {VenueSearchResponse} from '../../api/generated';
+import type {VenueSearchResponse, VenueSummary} from '../../api/generated';
 import type {QueryState} from '../../api/queryState';
 import {type ActiveArea, getRangeParameters} from '../area/areaSlice';
 import {listCoveredDates} from '../hours/weekHours';
@@ -29,6 +29,15 @@ function isTruncated(response: VenueSearchResponse | undefined): boolean {
 function lacksHoursOn(response: VenueSearchResponse | undefined, date: string): boolean {
   const venue = response?.items[0];
   return venue !== undefined && !listCoveredDates(venue).includes(date);
+}
+
+/** The server's filters leave out a venue whose value is not known. */
+function canBeUnconfirmed(venue: VenueSummary, criteria: SearchCriteria): boolean {
+  return (
+    criteria.stepFree ||
+    (criteria.freeAdmission && venue.admission === 'unknown') ||
+    (criteria.visitDate !== null && !venue.hasOpeningHours)
+  );
 }
 
 /** The server's parameters for every filter but the hours, with the text debounced. */
@@ -62,20 +71,25 @@ export function useSearchResults(
   );
   const query = needsDate ? datedQuery : undatedQuery;
 
+  const anyAccessQuery = useVenueSearch(criteria.stepFree ? getRangeParameters(area) : skipToken);
+  const unfilteredQuery = criteria.stepFree ? anyAccessQuery : rangeQuery;
+
   const data = useMemo(() => {
-    if (query.data === undefined || undatedQuery.data === undefined) {
+    if (query.data === undefined) {
       return undefined;
     }
-    const {items, totalCount} = query.data;
-    // A response for an `openDate` omits the venues whose hours are not known.
-    const omittedVenues = needsDate
-      ? undatedQuery.data.items.filter(venue => !venue.hasOpeningHours)
-      : [];
+    const {items: returnedVenues, totalCount} = query.data;
+    const returnedIds = new Set(returnedVenues.map(venue => venue.id));
+    const omittedVenues = (unfilteredQuery.data?.items ?? []).filter(
+      venue => !returnedIds.has(venue.id) && canBeUnconfirmed(venue, criteria),
+    );
     return {
-      ...matchVenues([...items, ...omittedVenues], criteria, now),
-      truncation: isTruncated(query.data) ? {returnedCount: items.length, totalCount} : null,
+      ...matchVenues({returnedVenues, omittedVenues}, criteria, now),
+      truncation: isTruncated(query.data)
+        ? {returnedCount: returnedVenues.length, totalCount}
+        : null,
     };
-  }, [criteria, needsDate, now, query.data, undatedQuery.data]);
+  }, [criteria, now, query.data, unfilteredQuery.data]);
 
   return {...query, data};
 }

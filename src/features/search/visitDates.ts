@@ -19,11 +19,15 @@ function getNextDateOn(weekday: number, today: string): string {
 }
 
 export function listPresetDates(today: string): {label: string; date: string}[] {
-  return [
-    {label: 'Tomorrow', date: addDaysToDate(today, 1)},
+  const tomorrow = {label: 'Tomorrow', date: addDaysToDate(today, 1)};
+  const weekend = [
     {label: 'Saturday', date: getNextDateOn(SATURDAY, today)},
     {label: 'Sunday', date: getNextDateOn(SUNDAY, today)},
-  ].sort((first, second) => first.date.localeCompare(second.date));
+  ];
+  const presets = weekend.some(({date}) => date === tomorrow.date)
+    ? weekend
+    : [tomorrow, ...weekend];
+  return presets.sort((first, second) => first.date.localeCompare(second.date));
 }
 
 /** "Open now", "Tomorrow", "Sat 16 Jan" */

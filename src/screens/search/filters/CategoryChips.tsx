@@ -18,7 +18,8 @@ const TYPE_ICONS: Record<VenueType, IconName> = {
 /** The selected subjects, which a press removes, and a toggle for each venue type. */
 export function CategoryChips(): ReactElement {
   const dispatch = useAppDispatch();
-  const {subjects, types} = useAppSelector(selectCriteria);
+  const subjects = useAppSelector(state => selectCriteria(state).subjects);
+  const types = useAppSelector(state => selectCriteria(state).types);
   return (
     <>
       {subjects.map(subject => (

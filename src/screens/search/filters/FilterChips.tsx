@@ -1,4 +1,4 @@
-import {type ReactElement, useState} from 'react';
+import {memo, type ReactElement, useState} from 'react';
 
 import {Chip} from '../../../components/Chip';
 import {HorizontalList} from '../../../components/HorizontalList';
@@ -20,9 +20,12 @@ interface FilterChipsProps {
   isCompact: boolean;
 }
 
-export function FilterChips({area, isCompact}: FilterChipsProps): ReactElement {
+export const FilterChips = memo(function FilterChips({
+  area,
+  isCompact,
+}: FilterChipsProps): ReactElement {
   const navigation = useAppNavigation();
-  const filterCount = countSheetFilters(useAppSelector(selectCriteria));
+  const filterCount = useAppSelector(state => countSheetFilters(selectCriteria(state)));
   // The sheet closes the keyboard, which changes `isCompact` and remounts `attributeChips`.
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const attributeChips = (
@@ -53,4 +56,4 @@ export function FilterChips({area, isCompact}: FilterChipsProps): ReactElement {
       <FilterSheet isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import {type ReactElement, useEffect, useState} from 'react';
+import {memo, type ReactElement, useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../../components/AppText';
@@ -10,7 +10,11 @@ import {useAppDispatch} from '../../../store/hooks';
 import {SPACING} from '../../../theme/tokens';
 
 /** Follows the drag at once, and changes the active area's range when the drag pauses. */
-export function RangeSlider({radiusMiles}: {radiusMiles: number}): ReactElement {
+export const RangeSlider = memo(function RangeSlider({
+  radiusMiles,
+}: {
+  radiusMiles: number;
+}): ReactElement {
   const dispatch = useAppDispatch();
   const [draftMiles, setDraftMiles] = useState<number | null>(null);
   const debouncedMiles = useDebouncedValue(draftMiles);
@@ -45,7 +49,7 @@ export function RangeSlider({radiusMiles}: {radiusMiles: number}): ReactElement 
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, marginBottom: SPACING.xs},

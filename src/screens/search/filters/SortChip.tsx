@@ -18,7 +18,7 @@ const SORT_OPTIONS: Record<VenueSort, Option<VenueSort>> = {
 
 export function SortChip(): ReactElement {
   const dispatch = useAppDispatch();
-  const {sort} = useAppSelector(selectCriteria);
+  const sort = useAppSelector(state => selectCriteria(state).sort);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const {label} = SORT_OPTIONS[sort];
   return (

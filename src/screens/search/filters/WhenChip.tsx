@@ -12,7 +12,7 @@ import {
   MAX_DAYS_AHEAD,
   OPEN_FILTER_LABELS,
 } from '../../../features/search/visitDates';
-import {formatDate} from '../../../features/time/formatters';
+import {formatRelativeDate} from '../../../features/time/formatters';
 import {addDaysToDate} from '../../../features/time/ukTime';
 import {useDebouncedValue} from '../../../features/time/useDebouncedValue';
 import {useUkNow} from '../../../features/time/useUkNow';
@@ -43,7 +43,7 @@ function listPresetOptions(today: string): WhenOption[] {
   const dateOptions = listPresetDates(today).map<WhenOption>(({label, date}) => ({
     value: label,
     label,
-    description: formatDate(date, 'd MMMM'),
+    description: formatRelativeDate(date, today, 'd MMMM'),
     icon: 'calendar-blank-outline',
     filter: {open: 'any', visitDate: date},
   }));

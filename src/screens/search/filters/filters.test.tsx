@@ -146,6 +146,30 @@ it('finds the free, step-free venues that open on Saturday', async () => {
   expect(listResultNames()).toEqual(['Holgate Carriage Works', 'Foss Bank Gallery']);
 });
 
+it('lists the venues that may match when none is known to be free and step-free', async () => {
+  await launchSearch({
+    arrange({api: {database}}) {
+      const [venue] = database.venues;
+      database.venues = ['unknown', 'paid'].map(admission => ({
+        ...venue,
+        id: admission,
+        name: `Admission ${admission}`,
+        admission,
+        stepFree: 'unknown',
+      }));
+    },
+  });
+
+  await pressControl('Filters');
+  await pressControl('Free admission', 'switch');
+  await pressControl('Step-free access', 'switch');
+  await pressControl('Show results');
+  await flushDebounce();
+
+  expect(screen.getByText('Not confirmed as free and step-free')).toBeVisible();
+  expect(listResultNames()).toEqual(['Admission unknown']);
+});
+
 it('opens Search filtered by a subject on Discover', async () => {
   await launchApp();
 

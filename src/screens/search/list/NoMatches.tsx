@@ -12,8 +12,16 @@ interface NoMatchesProps {
 
 /** The empty state, once the text is known not to name a place or a subject. */
 export function NoMatches({area, suggestions}: NoMatchesProps): ReactElement | null {
-  if (suggestions.namedPlaces.length > 0 || suggestions.subjects.length > 0) {
+  if (
+    suggestions.isOutsideUk ||
+    suggestions.namedPlaces.length > 0 ||
+    suggestions.subjects.length > 0
+  ) {
     return null;
   }
-  return suggestions.isPending ? <ResultSkeleton rowCount={2} /> : <SearchEmptyState area={area} />;
+  return suggestions.isPending ? (
+    <ResultSkeleton rowCount={2} />
+  ) : (
+    <SearchEmptyState area={area} isCompact={suggestions.venues.length > 0} />
+  );
 }

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import type {QueryState} from '../../../api/queryState';
 import {ErrorState} from '../../../components/ErrorState';
 import type {ActiveArea} from '../../../features/area/areaSlice';
+import {countMatches} from '../../../features/search/matchVenues';
 import type {SearchResults} from '../../../features/search/useSearchResults';
 import type {Suggestions} from '../../../features/search/useSuggestions';
 import {SPACING} from '../../../theme/tokens';
@@ -11,6 +12,9 @@ import {WiderSearchButton} from '../WiderSearchButton';
 import {NoMatches} from './NoMatches';
 import {ResultSkeleton} from './ResultSkeleton';
 import {OtherSuggestions} from './SuggestionLists';
+
+/** A footer is not virtualised, so below a longer list it would render unseen on each keystroke. */
+const MAX_RESULT_COUNT_WITH_SUGGESTIONS = 30;
 
 interface ResultFooterProps {
   area: ActiveArea;
@@ -24,13 +28,15 @@ export function ResultFooter({area, query, suggestions}: ResultFooterProps): Rea
   const venues = data?.venues ?? [];
   return (
     <>
-      {venues.length > 0 && !suggestions.isPending && (
+      {data && countMatches(data) > 0 && !suggestions.isPending && (
         <View style={styles.widerRange}>
           <WiderSearchButton area={area} resultCount={venues.length} />
         </View>
       )}
-      <OtherSuggestions suggestions={suggestions} listedVenues={venues} />
-      {data && venues.length === 0 && <NoMatches area={area} suggestions={suggestions} />}
+      {venues.length <= MAX_RESULT_COUNT_WITH_SUGGESTIONS && (
+        <OtherSuggestions suggestions={suggestions} listedVenues={venues} />
+      )}
+      {data && countMatches(data) === 0 && <NoMatches area={area} suggestions={suggestions} />}
       {!data &&
         (error ? <ErrorState error={error} onRetry={refetch} /> : <ResultSkeleton rowCount={5} />)}
     </>

@@ -5,6 +5,7 @@ import type {QueryState} from '../../../api/queryState';
 import {useIsKeyboardVisible} from '../../../components/useIsKeyboardVisible';
 import type {ActiveArea} from '../../../features/area/areaSlice';
 import {selectCriteria} from '../../../features/search/criteriaSlice';
+import {countMatches} from '../../../features/search/matchVenues';
 import type {SearchResults} from '../../../features/search/useSearchResults';
 import {useAppSelector} from '../../../store/hooks';
 import {SPACING} from '../../../theme/tokens';
@@ -23,7 +24,7 @@ export function ResultHeader({area, query, onFocusField}: ResultHeaderProps): Re
   const hasText = useAppSelector(selectCriteria).text.trim() !== '';
   const isTyping = useIsKeyboardVisible() && hasText;
   // The empty and error states have next steps of their own, and need the room.
-  const isEmptyOrFailed = query.data ? query.data.venues.length === 0 : query.error !== undefined;
+  const isEmptyOrFailed = query.data ? countMatches(query.data) === 0 : query.error !== undefined;
   return (
     <>
       <FilterChips area={area} isCompact={isTyping} />

@@ -26,10 +26,11 @@ export function ResultList({area, query, onFocusField}: ResultHeaderProps): Reac
   const suggestions = useSuggestions(criteria.text);
   const refreshControl = useRefreshControl(query.refetch);
   const listRef = useRef<FlashListRef<ResultRow>>(null);
-  const [showsUnknownHours, setShowsUnknownHours] = useState(false);
+  const [isExpandedByUser, setIsExpandedByUser] = useState<boolean | null>(null);
+  const showsUnconfirmed = isExpandedByUser ?? query.data?.venues.length === 0;
   const rows = useMemo(
-    () => (query.data ? buildResultRows(query.data, showsUnknownHours) : []),
-    [query.data, showsUnknownHours],
+    () => (query.data ? buildResultRows(query.data, criteria, showsUnconfirmed) : []),
+    [criteria, query.data, showsUnconfirmed],
   );
 
   useEffect(() => {
@@ -46,18 +47,19 @@ export function ResultList({area, query, onFocusField}: ResultHeaderProps): Reac
             <VenueListItem venue={row.venue} visitDate={criteria.visitDate} />
           </View>
         );
-      case 'unknownHoursToggle':
+      case 'unconfirmedToggle':
         return (
           <Card style={styles.row}>
             <ListRow
-              icon="clock-alert-outline"
+              icon="help-circle-outline"
               tone="neutral"
               title={row.label}
-              aria-expanded={showsUnknownHours}
+              subtitle={row.detail}
+              aria-expanded={showsUnconfirmed}
               trailing={
-                <Icon name={showsUnknownHours ? 'chevron-up' : 'chevron-down'} color="neutral" />
+                <Icon name={showsUnconfirmed ? 'chevron-up' : 'chevron-down'} color="neutral" />
               }
-              onPress={() => setShowsUnknownHours(!showsUnknownHours)}
+              onPress={() => setIsExpandedByUser(!showsUnconfirmed)}
             />
           </Card>
         );
