@@ -103,6 +103,14 @@ it.each([
   expect(await screen.findByText(expectedMessage)).toBeVisible();
 });
 
+it('searches the venues for text that names no place', async () => {
+  await searchPlaces('Lamplight Rooms');
+
+  await pressControl('Search venues instead');
+
+  expect(await screen.findByText('Galleries · 1')).toBeVisible();
+});
+
 it('selects the best match on the return key', async () => {
   await searchPlaces('Caerdydd');
 

@@ -11,6 +11,8 @@ import {findBestPlace} from '../../features/area/findBestPlace';
 import {useDeviceLocator} from '../../features/area/useDeviceLocator';
 import {MAJOR_CITIES} from '../../features/places/majorCities';
 import {usePlaceSearch} from '../../features/places/usePlaceSearch';
+import {DEFAULT_FILTERS} from '../../features/search/criteria';
+import {updateCriteria} from '../../features/search/criteriaSlice';
 import type {ScreenProps} from '../../navigation/routes';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {SPACING} from '../../theme/tokens';
@@ -48,6 +50,11 @@ export function AreaPickerScreen({navigation, route}: ScreenProps<'AreaPicker'>)
     }
   }
 
+  function searchVenues(): void {
+    dispatch(updateCriteria({...DEFAULT_FILTERS, text}));
+    navigation.popTo('Tabs', {screen: 'Search'});
+  }
+
   const currentAreaSection = activeArea && <CurrentAreaSection area={activeArea} />;
   return (
     <KeyboardAvoidingScreen>
@@ -76,7 +83,12 @@ export function AreaPickerScreen({navigation, route}: ScreenProps<'AreaPicker'>)
           <PlaceList title="Popular cities" places={MAJOR_CITIES} onSelect={selectArea} />
         </ScrollBody>
       ) : (
-        <PlaceResults query={placeQuery} footer={currentAreaSection} onSelect={selectArea} />
+        <PlaceResults
+          query={placeQuery}
+          footer={currentAreaSection}
+          onSelect={selectArea}
+          onSearchVenues={searchVenues}
+        />
       )}
     </KeyboardAvoidingScreen>
   );

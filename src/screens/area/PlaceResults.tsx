@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 
 import type {PlaceResponse, PlaceSearchResponse} from '../../api/generated';
 import type {QueryState} from '../../api/queryState';
+import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {QueryView} from '../../components/QueryView';
 import {ScrollBody} from '../../components/ScrollBody';
@@ -15,9 +16,15 @@ interface PlaceResultsProps {
   query: QueryState<PlaceSearchResponse>;
   footer?: ReactNode;
   onSelect: (place: PlaceResponse) => void;
+  onSearchVenues: () => void;
 }
 
-export function PlaceResults({query, footer, onSelect}: PlaceResultsProps): ReactElement {
+export function PlaceResults({
+  query,
+  footer,
+  onSelect,
+  onSearchVenues,
+}: PlaceResultsProps): ReactElement {
   return (
     <QueryView
       query={query}
@@ -33,8 +40,14 @@ export function PlaceResults({query, footer, onSelect}: PlaceResultsProps): Reac
           <EmptyState
             icon="map-search-outline"
             title="No places found"
-            message="Check the spelling, or try a nearby town or a postcode."
-          />
+            message="Check the spelling, or try a nearby town or a postcode.">
+            <Button
+              label="Search venues instead"
+              icon="magnify"
+              variant="secondary"
+              onPress={onSearchVenues}
+            />
+          </EmptyState>
         ),
       }}>
       {({items, outsideUk}) => (
