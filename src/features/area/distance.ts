@@ -18,10 +18,10 @@ export function getDistanceMiles(from: Coordinates, to: Coordinates): number {
 
 /** "0.4 mi" */
 export function formatDistanceMiles(miles: number): string {
-  return `${miles.toFixed(1)} mi`;
+  return `${miles.toFixed(1)}\u00A0mi`;
 }
 
 /** "5 miles" */
 export function formatRadiusMiles(miles: number): string {
-  return miles === 1 ? '1 mile' : `${miles} miles`;
+  return miles === 1 ? '1\u00A0mile' : `${miles}\u00A0miles`;
 }

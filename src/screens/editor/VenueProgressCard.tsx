@@ -47,7 +47,7 @@ export function VenueProgressCard({venue}: {venue: EditorVenue}): ReactElement {
       </View>
       <ProgressBar ratio={doneCount / ESSENTIALS.length} accessibilityLabel="Essentials done" />
       <View style={styles.footer}>
-        <AppText variant="secondary" color="neutral" style={styles.text}>
+        <AppText variant="secondary" color="neutral" style={styles.progressText}>
           {`${doneCount} of ${ESSENTIALS.length} essentials done`}
         </AppText>
         {nextEssential ? (
@@ -70,6 +70,7 @@ const styles = StyleSheet.create({
   card: {paddingHorizontal: SPACING.lg},
   venue: {flexDirection: 'row', alignItems: 'center', gap: 14, paddingVertical: SPACING.lg},
   text: {flex: 1},
+  progressText: {flex: 1, paddingVertical: SPACING.md},
   name: {fontSize: 18, lineHeight: 23},
   footer: {
     minHeight: SIZES.touchTarget,

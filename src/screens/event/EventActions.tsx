@@ -33,6 +33,7 @@ export function EventActions({event}: {event: EventPage}): ReactElement {
         <Button
           label="Directions"
           icon="directions"
+          variant={isBookable ? 'primary' : 'secondary'}
           onPress={() => dispatch(openDirections({...event, name: event.locationText}))}
         />
       )}

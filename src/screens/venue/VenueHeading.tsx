@@ -7,6 +7,7 @@ import {Badge} from '../../components/Badge';
 import {useDistanceLabel} from '../../features/area/useDistanceLabel';
 import {getKindLabel, joinDetails} from '../../features/venues/labels';
 import {SPACING} from '../../theme/tokens';
+import {PageTitle} from './PageTitle';
 
 export function VenueHeading({venue}: {venue: VenueResponse}): ReactElement {
   const distanceLabel = useDistanceLabel(venue);
@@ -18,9 +19,7 @@ export function VenueHeading({venue}: {venue: VenueResponse}): ReactElement {
         <AppText variant="overline" color="neutral">
           {joinDetails(getKindLabel(venue), venue.town, distanceLabel)}
         </AppText>
-        <AppText role="heading" variant="pageTitle" maxFontSizeMultiplier={1.4}>
-          {venue.name}
-        </AppText>
+        <PageTitle title={venue.name} />
       </View>
       {(venue.verified || isFree || isStepFree) && (
         <View style={styles.badges}>

@@ -35,7 +35,7 @@ export function VenueRow({venue, status, ...rowProps}: VenueRowProps): ReactElem
       cover={{id: venue.id, subject: venue.subject, url: venue.thumbnailUrl}}
       accessibilityLabel={spokenParts.filter(Boolean).join(', ')}
       {...rowProps}>
-      <AppText testID="venueName" variant="rowTitle" numberOfLines={3}>
+      <AppText testID="venueName" variant="rowTitle" numberOfLines={venue.verified ? undefined : 3}>
         {venue.name}
         {venue.verified && NO_BREAK_SPACE}
         {venue.verified && <Icon name="check-decagram" size={15} color="accent" />}
