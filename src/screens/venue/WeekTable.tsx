@@ -8,6 +8,7 @@ import {formatDayHours, listCoveredDates} from '../../features/hours/weekHours';
 import {formatDate} from '../../features/time/formatters';
 import {getUkDateTime} from '../../features/time/ukTime';
 import {SPACING} from '../../theme/tokens';
+import {useFontScale} from '../../theme/useFontScale';
 
 const SOURCE_LABELS: Record<HoursSource, string> = {
   owner: 'the venue',
@@ -15,18 +16,20 @@ const SOURCE_LABELS: Record<HoursSource, string> = {
   openStreetMap: 'OpenStreetMap',
 };
 
+const MAX_INDENTED_FONT_SCALE = 1.3;
 const TODAY_TEXT = {variant: 'label', color: 'text'} as const;
 const OTHER_DAY_TEXT = {variant: 'body', color: 'neutral'} as const;
 
 function formatProvenance({source, updatedAt}: HoursDetails): string {
   const {date} = getUkDateTime(Date.parse(updatedAt));
-  return `From ${SOURCE_LABELS[source]} · updated ${formatDate(date, 'd MMM yyyy')}`;
+  return `From ${SOURCE_LABELS[source]} · updated ${formatDate(date, 'd\u00A0MMM\u00A0yyyy')}`;
 }
 
 export function WeekTable({venue, today}: {venue: VenueResponse; today: string}): ReactElement {
+  const isIndented = useFontScale() <= MAX_INDENTED_FONT_SCALE;
   const dates = listCoveredDates(venue).filter(date => date >= today);
   return (
-    <View style={styles.table}>
+    <View style={[styles.table, isIndented && styles.indent]}>
       {dates.map(date => {
         const textProps = date === today ? TODAY_TEXT : OTHER_DAY_TEXT;
         return (
@@ -55,10 +58,10 @@ export function WeekTable({venue, today}: {venue: VenueResponse; today: string})
 const styles = StyleSheet.create({
   table: {
     gap: SPACING.xxs,
-    paddingLeft: SPACING.lg + ICON_TILE_SIZE + SPACING.md,
-    paddingRight: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.lg,
   },
+  indent: {marginLeft: ICON_TILE_SIZE + SPACING.md},
   day: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm},
   hours: {flexGrow: 1, textAlign: 'right'},
   footer: {gap: SPACING.xs, marginTop: SPACING.sm},

@@ -6,7 +6,10 @@ import {useDateTimePicker} from '../../../components/form/useDateTimePicker';
 import {Touchable} from '../../../components/Touchable';
 import type {TimeRange} from '../../../features/editor/hoursSchema';
 import {RADII, SIZES, SPACING} from '../../../theme/tokens';
+import {useFontScale} from '../../../theme/useFontScale';
 import {createThemedStyles} from '../../../theme/useTheme';
+
+const MIN_TIME_WIDTH = 56;
 
 export type TimeRangeErrors = Partial<Record<keyof TimeRange, {message?: string}>>;
 
@@ -26,6 +29,7 @@ function TimeButton({
   onChange,
 }: TimeRangeInputProps & {bound: keyof TimeRange}): ReactElement {
   const styles = useStyles();
+  const minWidth = MIN_TIME_WIDTH * useFontScale();
   const title = `${label} ${bound === 'open' ? 'opening' : 'closing'} time`;
   const {picker, openPicker} = useDateTimePicker({
     kind: bound === 'open' ? 'time' : 'endTime',
@@ -34,7 +38,7 @@ function TimeButton({
     onConfirm: time => onChange({[bound]: time}),
   });
   return (
-    <View style={styles.time}>
+    <View style={[styles.time, {minWidth}]}>
       <Touchable
         aria-label={`${title}: ${range[bound]}`}
         onPress={openPicker}
@@ -61,7 +65,7 @@ export function TimeRangeInput(props: TimeRangeInputProps): ReactElement {
 
 const useStyles = createThemedStyles(colors => ({
   range: {flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xxs},
-  time: {flexGrow: 1, minWidth: 56},
+  time: {flexGrow: 1},
   button: {
     minHeight: SIZES.touchTarget,
     alignItems: 'center',

@@ -16,7 +16,10 @@ import {
   updateAtIndex,
 } from '../../../features/editor/weekEdits';
 import {SIZES, SPACING} from '../../../theme/tokens';
+import {useFontScale} from '../../../theme/useFontScale';
 import {type TimeRangeErrors, TimeRangeInput} from './TimeRangeInput';
+
+const DAY_NAME_WIDTH = 40;
 
 export interface WeekProps {
   week: WeekdayInterval[];
@@ -37,6 +40,7 @@ export function WeekdayRow({
   errors,
   onChange,
 }: WeekdayRowProps): ReactElement {
+  const dayNameWidth = DAY_NAME_WIDTH * useFontScale();
   const intervals = listDayIntervals(week, weekday);
   const dayErrors = intervals.map(interval => errors?.[week.indexOf(interval)]).find(Boolean);
   const errorMessage = (dayErrors?.close ?? dayErrors?.open)?.message;
@@ -79,7 +83,7 @@ export function WeekdayRow({
     <View style={styles.container}>
       <View style={styles.row}>
         <View style={styles.day}>
-          <AppText aria-hidden variant="label" style={styles.dayName}>
+          <AppText aria-hidden variant="label" style={{minWidth: dayNameWidth}}>
             {dayName.slice(0, 3)}
           </AppText>
           <Toggle
@@ -111,7 +115,6 @@ const styles = StyleSheet.create({
   container: {gap: SPACING.xs, paddingLeft: SPACING.md, paddingVertical: 6},
   row: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start'},
   day: {flexGrow: 1, minHeight: SIZES.touchTarget, flexDirection: 'row', alignItems: 'center'},
-  dayName: {minWidth: 40, paddingRight: SPACING.xs},
   intervals: {flexGrow: 1, gap: 6},
   interval: {flexDirection: 'row', alignItems: 'center'},
   action: {width: SIZES.touchTarget},
