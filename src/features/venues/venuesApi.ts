@@ -9,6 +9,7 @@ import {
 import type {QueryState} from '../../api/queryState';
 import {useCachedQueryState} from '../offline/useCachedQueryState';
 import {useSavedVenuePage} from '../saves/useSavedVenuePage';
+import {useNarrowedFallback} from './useNarrowedFallback';
 
 export const venuesApi = generatedApi.enhanceEndpoints({
   endpoints: {
@@ -21,10 +22,11 @@ export const venuesApi = generatedApi.enhanceEndpoints({
 export function useVenueSearch(
   arg: SearchVenuesApiArg | SkipToken,
 ): QueryState<VenueSearchResponse> {
-  return useCachedQueryState(venuesApi.useSearchVenuesQuery(arg), {
+  const query = useCachedQueryState(venuesApi.useSearchVenuesQuery(arg), {
     endpointName: 'searchVenues',
     arg,
   });
+  return useNarrowedFallback(arg, query);
 }
 
 export function useVenue(venueId: string): QueryState<VenueResponse> {

@@ -38,6 +38,15 @@ describe('range', () => {
     ]);
   });
 
+  it('narrows without a connection', async () => {
+    const {api} = await launchSearch();
+    api.setFault('unreachable');
+
+    await changeRangeBy(-3);
+
+    expect(await screen.findByText('Museums · 4')).toBeVisible();
+  });
+
   it('adds venues when it widens from 2 to 10 miles', async () => {
     await launchSearch({area: {...YORK_AREA, radiusMiles: 2}});
     await screen.findByText('Museums · 4');
