@@ -14,6 +14,10 @@ interface WiderRange {
   extraCount: number;
 }
 
+export function getNextRadiusMiles(radiusMiles: number): number | undefined {
+  return RADIUS_STEPS_MILES.find(miles => miles > radiusMiles);
+}
+
 function useMatchCount(search: RangeSearch, miles: number | undefined): number | undefined {
   const arg = miles === undefined ? skipToken : {...search, miles, limit: 1};
   return venuesApi.useSearchVenuesQuery(arg).currentData?.totalCount;
@@ -21,10 +25,7 @@ function useMatchCount(search: RangeSearch, miles: number | undefined): number |
 
 /** For a search with few results, finds a wider range that has more: the next step, or the widest. */
 export function useWiderRange(search: RangeSearch, resultCount: number): WiderRange | null {
-  const nextMiles =
-    resultCount < FEW_RESULTS_COUNT
-      ? RADIUS_STEPS_MILES.find(miles => miles > search.miles)
-      : undefined;
+  const nextMiles = resultCount < FEW_RESULTS_COUNT ? getNextRadiusMiles(search.miles) : undefined;
   const nextCount = useMatchCount(search, nextMiles);
   const miles = nextCount === resultCount ? MAX_RADIUS_MILES : nextMiles;
   const extraCount = (useMatchCount(search, miles) ?? 0) - resultCount;

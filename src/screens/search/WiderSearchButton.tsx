@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 
 import type {ActiveArea} from '../../features/area/areaSlice';
-import {buildAttributeSearch} from '../../features/search/criteria';
+import {buildAttributeSearch, hasHoursFilter} from '../../features/search/criteria';
 import {useSearchCriteria} from '../../features/search/useSearchCriteria';
 import {useDebouncedValue} from '../../features/time/useDebouncedValue';
 import {WiderRangeButton} from '../venue/WiderRangeButton';
@@ -25,5 +25,13 @@ export function WiderSearchButton({
     open: criteria.open === 'any' ? undefined : criteria.open,
     openDate: criteria.visitDate ?? undefined,
   };
-  return <WiderRangeButton search={search} resultCount={resultCount} />;
+  const includesUnconfirmed =
+    resultCount === 0 && (hasHoursFilter(criteria) || criteria.freeAdmission || criteria.stepFree);
+  return (
+    <WiderRangeButton
+      search={search}
+      resultCount={resultCount}
+      includesUnconfirmed={includesUnconfirmed}
+    />
+  );
 }

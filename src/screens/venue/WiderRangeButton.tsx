@@ -4,34 +4,43 @@ import type {StyleProp, ViewStyle} from 'react-native';
 import {Button} from '../../components/Button';
 import {setRadiusMiles} from '../../features/area/areaSlice';
 import {formatRadiusMiles} from '../../features/area/distance';
-import {type RangeSearch, useWiderRange} from '../../features/venues/useWiderRange';
+import {
+  getNextRadiusMiles,
+  type RangeSearch,
+  useWiderRange,
+} from '../../features/venues/useWiderRange';
 import {useAppDispatch} from '../../store/hooks';
 
 interface WiderRangeButtonProps {
   search: RangeSearch;
   resultCount: number;
+  /** Also offers the next range when no venue is known to match, since unconfirmed ones may. */
+  includesUnconfirmed?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-/** Appears only when the search has few results and a wider range has more. */
+/** Appears when the search has few results and a wider range has more. */
 export function WiderRangeButton({
   search,
   resultCount,
+  includesUnconfirmed = false,
   style,
 }: WiderRangeButtonProps): ReactElement | null {
   const dispatch = useAppDispatch();
   const range = useWiderRange(search, resultCount);
-  if (range === null) {
+  const hasResults = resultCount > 0;
+  const miles =
+    range?.miles ?? (includesUnconfirmed ? getNextRadiusMiles(search.miles) : undefined);
+  if (miles === undefined) {
     return null;
   }
-  const hasResults = resultCount > 0;
-  const countText = hasResults ? `${range.extraCount} more` : `Show ${range.extraCount}`;
+  const countText = range && (hasResults ? `${range.extraCount} more` : `Show ${range.extraCount}`);
   return (
     <Button
-      label={`${countText} within ${formatRadiusMiles(range.miles)}`}
+      label={`${countText ?? 'Search'} within ${formatRadiusMiles(miles)}`}
       icon="arrow-expand"
       variant={hasResults ? 'secondary' : 'primary'}
-      onPress={() => dispatch(setRadiusMiles(range.miles))}
+      onPress={() => dispatch(setRadiusMiles(miles))}
       style={style}
     />
   );

@@ -49,7 +49,7 @@ export function ResultList({area, query, onFocusField}: ResultHeaderProps): Reac
         );
       case 'unconfirmedToggle':
         return (
-          <Card style={styles.row}>
+          <Card style={[styles.row, styles.toggle]}>
             <ListRow
               icon="help-circle-outline"
               tone="neutral"
@@ -109,5 +109,6 @@ const styles = StyleSheet.create({
   banner: {marginHorizontal: SPACING.gutter, marginBottom: SPACING.sm},
   content: {paddingHorizontal: SPACING.gutter, paddingBottom: SIZES.touchTarget + 2 * SPACING.lg},
   row: {marginBottom: 10},
+  toggle: {marginTop: SPACING.md},
   mapButton: {position: 'absolute', bottom: SPACING.lg, alignSelf: 'center'},
 });
