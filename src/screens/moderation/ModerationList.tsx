@@ -14,6 +14,17 @@ interface ModerationListProps<Item> {
   footer?: ReactElement | null;
 }
 
+interface ItemSeparatorProps {
+  leadingItem: unknown;
+  trailingItem: unknown;
+}
+
+/** A string item is a section heading, which has its own padding. */
+function ItemSeparator({leadingItem, trailingItem}: ItemSeparatorProps): ReactElement | null {
+  const isBesideHeading = typeof leadingItem === 'string' || typeof trailingItem === 'string';
+  return isBesideHeading ? null : <RowSeparator />;
+}
+
 /** Each item is keyed, because a recycled one would inherit another's request state. */
 export function ModerationList<Item>({
   items,
@@ -30,7 +41,7 @@ export function ModerationList<Item>({
       data={items}
       keyExtractor={getKey}
       renderItem={({item}) => <Fragment key={getKey(item)}>{renderItem(item)}</Fragment>}
-      ItemSeparatorComponent={RowSeparator}
+      ItemSeparatorComponent={ItemSeparator}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       keyboardShouldPersistTaps="handled"
