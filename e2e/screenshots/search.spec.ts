@@ -39,10 +39,7 @@ test('Search filters', async ({app}) => {
   await app.pressControl(/^When/);
   await app.captureScreen('search-when', app.getControl('Pick a date', 'radio'));
 
-  await app
-    .getControl(/17 January$/, 'radio')
-    .first()
-    .click();
+  await app.pressControl(/^Sunday/, 'radio');
   await app.pressControl('Museum', 'checkbox');
   await app.pressControl(/with hours not known$/);
   await app.getControl(/^The Old Observatory, /).scrollIntoViewIfNeeded();
