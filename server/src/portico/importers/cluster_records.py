@@ -44,13 +44,15 @@ def find_present_name(museum_name: str, cluster: Cluster) -> str | None:
 
 
 def choose_spelling(museum_name: str, cluster: Cluster) -> str:
-    """Take another source's form of the same name, unless it is shorter."""
+    """Take another source's form of the same name, unless it is shorter or repeats the name."""
     spellings = [item.name for item in cluster.objects]
     if cluster.wikidata_item:
         spellings.append(cluster.wikidata_item.name)
     original = parse_name(museum_name)
     for spelling in spellings:
         name = parse_name(spelling)
+        if name.phrase.split() == original.phrase.split() * 2:
+            continue
         is_same_name = name.core_text == original.core_text or name.words == original.words
         is_capitalized = spelling[0].isupper() and not spelling.split()[-1].islower()
         if is_same_name and is_capitalized and len(name.words) >= len(original.words):
