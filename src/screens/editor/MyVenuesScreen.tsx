@@ -6,7 +6,7 @@ import {getOpenStatus} from '../../features/hours/openStatus';
 import {useUkNow} from '../../features/time/useUkNow';
 import type {ScreenProps} from '../../navigation/routes';
 import {VenueRow} from '../venue/VenueRow';
-import {ItemListScreen} from './shared/ItemListScreen';
+import {ItemListScreen} from './common/ItemListScreen';
 
 export function MyVenuesScreen({navigation}: ScreenProps<'MyVenues'>): ReactElement {
   const now = useUkNow();

@@ -21,7 +21,7 @@ import {
   messageSchema,
 } from '../../features/messages/messageSchema';
 import {MessageCard} from '../activity/MessageCard';
-import {useCloseWithToast} from '../editor/shared/useCloseWithToast';
+import {useCloseWithToast} from '../editor/common/useCloseWithToast';
 import {RecentMessages} from './RecentMessages';
 
 export const MESSAGE_SCREEN_TITLE = 'Message followers';

@@ -14,8 +14,8 @@ import {
   venueSchema,
 } from '../../../features/editor/venueSchema';
 import type {ScreenProps} from '../../../navigation/routes';
-import {ConflictSheet} from '../shared/ConflictSheet';
-import {useCloseWithToast} from '../shared/useCloseWithToast';
+import {ConflictSheet} from '../common/ConflictSheet';
+import {useCloseWithToast} from '../common/useCloseWithToast';
 import {VenueFields} from './VenueFields';
 
 const TITLE = 'Details';

@@ -9,7 +9,7 @@ import {useUkNow} from '../../../features/time/useUkNow';
 import {joinDetails} from '../../../features/venues/labels';
 import type {ScreenProps} from '../../../navigation/routes';
 import {EventRow} from '../../event/EventRow';
-import {ItemListScreen, type ItemMenu} from '../shared/ItemListScreen';
+import {ItemListScreen, type ItemMenu} from '../common/ItemListScreen';
 
 export function ManageEventsScreen({navigation, route}: ScreenProps<'ManageEvents'>): ReactElement {
   const {venueId} = route.params;

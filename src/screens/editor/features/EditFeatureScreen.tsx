@@ -22,8 +22,8 @@ import {useVersionedUpdate} from '../../../features/editor/useVersionedUpdate';
 import {FEATURE_KINDS} from '../../../features/events/featureLabels';
 import {useUkNow} from '../../../features/time/useUkNow';
 import type {ScreenProps} from '../../../navigation/routes';
-import {ConflictSheet} from '../shared/ConflictSheet';
-import {useCloseWithToast} from '../shared/useCloseWithToast';
+import {ConflictSheet} from '../common/ConflictSheet';
+import {useCloseWithToast} from '../common/useCloseWithToast';
 
 const TITLE = 'Tour or exhibition';
 const KIND_OPTIONS = Object.entries(FEATURE_KINDS).map(([value, kind]) => ({value, ...kind}));

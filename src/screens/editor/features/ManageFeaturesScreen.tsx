@@ -6,8 +6,8 @@ import {describeFeature} from '../../../features/editor/itemLists';
 import {FEATURE_KINDS} from '../../../features/events/featureLabels';
 import {useUkNow} from '../../../features/time/useUkNow';
 import type {ScreenProps} from '../../../navigation/routes';
-import {ItemCard} from '../shared/ItemCard';
-import {ItemListScreen, type ItemMenu} from '../shared/ItemListScreen';
+import {ItemCard} from '../common/ItemCard';
+import {ItemListScreen, type ItemMenu} from '../common/ItemListScreen';
 
 export function ManageFeaturesScreen({
   navigation,

@@ -10,7 +10,7 @@ import {useHoursForm} from '../../../features/editor/useHoursForm';
 import {useVersionedUpdate} from '../../../features/editor/useVersionedUpdate';
 import {useUkNow} from '../../../features/time/useUkNow';
 import type {ScreenProps} from '../../../navigation/routes';
-import {useCloseWithToast} from '../shared/useCloseWithToast';
+import {useCloseWithToast} from '../common/useCloseWithToast';
 import {HoursForm} from './HoursForm';
 
 const TITLE = 'Opening hours';

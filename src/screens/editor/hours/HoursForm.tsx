@@ -7,7 +7,7 @@ import {useFormSubmission} from '../../../components/form/useFormSubmission';
 import {Segments} from '../../../components/Segments';
 import type {HoursFormState} from '../../../features/editor/useHoursForm';
 import type {Conflict} from '../../../features/editor/useVersionedUpdate';
-import {ConflictSheet} from '../shared/ConflictSheet';
+import {ConflictSheet} from '../common/ConflictSheet';
 import {SeasonsSegment} from './SeasonsSegment';
 import {SpecialDatesSegment} from './SpecialDatesSegment';
 import {WeeklySegment} from './WeeklySegment';

@@ -16,8 +16,8 @@ import {
 } from '../../../features/editor/organiserSchema';
 import {useVersionedUpdate} from '../../../features/editor/useVersionedUpdate';
 import type {ScreenProps, StackRoutes} from '../../../navigation/routes';
-import {ConflictSheet} from '../shared/ConflictSheet';
-import {useCloseWithToast} from '../shared/useCloseWithToast';
+import {ConflictSheet} from '../common/ConflictSheet';
+import {useCloseWithToast} from '../common/useCloseWithToast';
 
 type OrganiserFormProps = StackRoutes['EditOrganiser'] & {title: string; venue: EditorVenue};
 

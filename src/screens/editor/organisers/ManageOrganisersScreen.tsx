@@ -6,8 +6,8 @@ import {formatCount} from '../../../features/editor/labels';
 import {useUkNow} from '../../../features/time/useUkNow';
 import type {ScreenProps} from '../../../navigation/routes';
 import {useServices} from '../../../services/ServicesProvider';
-import {ItemCard} from '../shared/ItemCard';
-import {ItemListScreen} from '../shared/ItemListScreen';
+import {ItemCard} from '../common/ItemCard';
+import {ItemListScreen} from '../common/ItemListScreen';
 
 export function ManageOrganisersScreen({
   navigation,

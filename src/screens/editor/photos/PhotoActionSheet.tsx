@@ -6,7 +6,7 @@ import {CoverImage} from '../../../components/CoverImage';
 import {editorApi} from '../../../features/editor/editorApi';
 import {HIDDEN_LABEL} from '../../../features/editor/labels';
 import {movePhoto} from '../../../features/editor/photos';
-import {ActionSheet} from '../shared/ActionSheet';
+import {ActionSheet} from '../common/ActionSheet';
 
 interface PhotoActionSheetProps {
   venue: EditorVenue;
