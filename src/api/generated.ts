@@ -938,6 +938,7 @@ export type Subject =
   | "science"
   | "transport";
 export type Admission = "free" | "paid" | "unknown";
+export type Availability = "yes" | "no" | "unknown";
 export type OpeningIntervalResponse = {
   date: string;
   open: string;
@@ -958,6 +959,7 @@ export type VenueSummary = {
   prominence: number;
   isShop: boolean;
   admission: Admission;
+  stepFree: Availability;
   thumbnailUrl: string | null;
   cardImageUrl: string | null;
   hasOpeningHours: boolean;
@@ -1024,7 +1026,6 @@ export type OpeningRules = {
   /** Minutes before closing. */
   lastEntryMinutes?: number | null;
 };
-export type Availability = "yes" | "no" | "unknown";
 export type Visibility = "active" | "hidden";
 export type EditorPhoto = {
   id: string;
@@ -1195,6 +1196,7 @@ export type VenueResponse = {
   prominence: number;
   isShop: boolean;
   admission: Admission;
+  stepFree: Availability;
   thumbnailUrl: string | null;
   cardImageUrl: string | null;
   hasOpeningHours: boolean;
@@ -1211,7 +1213,6 @@ export type VenueResponse = {
   website: string | null;
   photos: string[];
   priceNote: string | null;
-  stepFree: Availability;
   accessibleToilet: Availability;
   hearingLoop: Availability;
   blueBadgeParking: Availability;

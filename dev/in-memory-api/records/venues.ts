@@ -136,7 +136,7 @@ export function buildVenueSummary(
   venue: VenueRecord,
   startDate = getUkDateTime(Date.now()).date,
 ): VenueSummary {
-  const {id, name, type, subject, town, lat, lng, prominence, isShop, admission} = venue;
+  const {id, name, type, subject, town, lat, lng, prominence, isShop, admission, stepFree} = venue;
   return {
     id,
     name,
@@ -148,6 +148,7 @@ export function buildVenueSummary(
     prominence,
     isShop,
     admission,
+    stepFree,
     distanceMiles: null,
     verified: venue.ownerEmails.length > 0,
     thumbnailUrl: venue.photos[0] ?? null,

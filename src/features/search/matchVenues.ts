@@ -49,15 +49,8 @@ function compareDistances(first: VenueSummary, second: VenueSummary): number {
   return (first.distanceMiles ?? 0) - (second.distanceMiles ?? 0);
 }
 
-export interface Candidates {
-  /** The server's response, which alone confirms `stepFree`: a summary lacks that field. */
-  returnedVenues: readonly VenueSummary[];
-  /** Other venues in range, which the server's filters left out. */
-  omittedVenues: readonly VenueSummary[];
-}
-
 export function matchVenues(
-  {returnedVenues, omittedVenues}: Candidates,
+  candidates: readonly VenueSummary[],
   criteria: SearchCriteria,
   now: UkDateTime,
 ): VenueMatches {
@@ -69,6 +62,7 @@ export function matchVenues(
     }
     const results = [
       criteria.freeAdmission ? FREE_ADMISSION_MATCHES[venue.admission] : 'yes',
+      criteria.stepFree ? venue.stepFree : 'yes',
       hasHoursFilter(criteria) ? matchHours(venue, criteria, now) : 'yes',
     ];
     if (results.includes('no')) {
@@ -77,14 +71,13 @@ export function matchVenues(
     return results.includes('unknown') ? 'unknown' : 'yes';
   }
 
-  const results = returnedVenues.map(matchVenue);
+  const results = candidates.map(matchVenue);
   const compareVenues = criteria.sort === 'name' ? compareNames : compareDistances;
   return {
-    venues: returnedVenues.filter((_, index) => results[index] === 'yes').sort(compareVenues),
-    unconfirmedVenues: [
-      ...returnedVenues.filter((_, index) => results[index] === 'unknown'),
-      ...omittedVenues.filter(venue => matchVenue(venue) !== 'no'),
-    ].sort(compareVenues),
+    venues: candidates.filter((_, index) => results[index] === 'yes').sort(compareVenues),
+    unconfirmedVenues: candidates
+      .filter((_, index) => results[index] === 'unknown')
+      .sort(compareVenues),
   };
 }
 

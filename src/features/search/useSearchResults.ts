@@ -34,7 +34,7 @@ function lacksHoursOn(response: VenueSearchResponse | undefined, date: string): 
 /** The server's filters leave out a venue whose value is not known. */
 function canBeUnconfirmed(venue: VenueSummary, criteria: SearchCriteria): boolean {
   return (
-    criteria.stepFree ||
+    (criteria.stepFree && venue.stepFree === 'unknown') ||
     (criteria.freeAdmission && venue.admission === 'unknown') ||
     (criteria.visitDate !== null && !venue.hasOpeningHours)
   );
@@ -47,8 +47,8 @@ function useAttributeSearch(area: ActiveArea, criteria: SearchCriteria): RangeSe
 
 /**
  * Filters the response that Discover also uses, so that most filters apply at once, work offline
- * and follow the clock. The server filters only what that response cannot answer: step-free access,
- * a date beyond its week of hours, or a range with more venues than one response holds.
+ * and follow the clock. The server filters only what that response cannot answer: a date beyond its
+ * week of hours, or a range with more venues than one response holds.
  */
 export function useSearchResults(
   area: ActiveArea,
@@ -57,7 +57,7 @@ export function useSearchResults(
   const now = useUkNow();
   const {visitDate} = criteria;
   const attributeSearch = useAttributeSearch(area, criteria);
-  const rangeSearch = {...getRangeParameters(area), stepFree: attributeSearch.stepFree};
+  const rangeSearch = getRangeParameters(area);
 
   const rangeQuery = useVenueSearch(rangeSearch);
   const isRangeTruncated = isTruncated(rangeQuery.data);
@@ -71,25 +71,22 @@ export function useSearchResults(
   );
   const query = needsDate ? datedQuery : undatedQuery;
 
-  const anyAccessQuery = useVenueSearch(criteria.stepFree ? getRangeParameters(area) : skipToken);
-  const unfilteredQuery = criteria.stepFree ? anyAccessQuery : rangeQuery;
-
   const data = useMemo(() => {
     if (query.data === undefined) {
       return undefined;
     }
     const {items: returnedVenues, totalCount} = query.data;
     const returnedIds = new Set(returnedVenues.map(venue => venue.id));
-    const omittedVenues = (unfilteredQuery.data?.items ?? []).filter(
+    const omittedVenues = (rangeQuery.data?.items ?? []).filter(
       venue => !returnedIds.has(venue.id) && canBeUnconfirmed(venue, criteria),
     );
     return {
-      ...matchVenues({returnedVenues, omittedVenues}, criteria, now),
+      ...matchVenues([...returnedVenues, ...omittedVenues], criteria, now),
       truncation: isTruncated(query.data)
         ? {returnedCount: returnedVenues.length, totalCount}
         : null,
     };
-  }, [criteria, now, query.data, unfilteredQuery.data]);
+  }, [criteria, now, query.data, rangeQuery.data]);
 
   return {...query, data};
 }

@@ -20,7 +20,6 @@ function buildPartialPage(summary: VenueSummary): VenueResponse {
     website: null,
     photos: summary.cardImageUrl === null ? [] : [summary.cardImageUrl],
     priceNote: null,
-    stepFree: 'unknown',
     accessibleToilet: 'unknown',
     hearingLoop: 'unknown',
     blueBadgeParking: 'unknown',

@@ -25,7 +25,6 @@ DETAIL_COLUMNS = (
     col(Venue.postcode),
     col(Venue.website),
     col(Venue.price_note),
-    col(Venue.step_free),
     col(Venue.accessible_toilet),
     col(Venue.hearing_loop),
     col(Venue.blue_badge_parking),

@@ -54,6 +54,7 @@ class VenueSummary(ApiModel):
     """By annual visits: 0 ordinary, 1 large, 2 huge."""
     is_shop: bool
     admission: Admission
+    step_free: Availability
     thumbnail_url: str | None
     card_image_url: str | None
     has_opening_hours: bool
@@ -84,7 +85,6 @@ class VenueResponse(VenueSummary):
     website: str | None
     photos: list[str]
     price_note: str | None
-    step_free: Availability
     accessible_toilet: Availability
     hearing_loop: Availability
     blue_badge_parking: Availability

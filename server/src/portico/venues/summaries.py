@@ -52,6 +52,7 @@ def select_summary_columns(
         col(venue.lat),
         col(venue.lng),
         col(venue.admission),
+        col(venue.step_free).label("stepFree"),
         col(venue.prominence),
         col(venue.is_shop).label("isShop"),
         distance_miles.label("distanceMiles"),

@@ -179,6 +179,27 @@ it('lists the venues that may match when none is known to be free and step-free'
   expect(listResultNames()).toEqual(['Admission unknown']);
 });
 
+it('omits a venue that is known not to be step-free', async () => {
+  await launchSearch({
+    arrange({api: {database}}) {
+      const [venue] = database.venues;
+      database.venues = ['unknown', 'no'].map(stepFree => ({
+        ...venue,
+        id: stepFree,
+        name: `Access ${stepFree}`,
+        stepFree,
+      }));
+    },
+  });
+
+  await pressControl('Filters');
+  await pressControl('Step-free access', 'switch');
+  await pressControl('Show results');
+  await flushDebounce();
+
+  expect(listResultNames()).toEqual(['Access unknown']);
+});
+
 it('opens Search filtered by a subject on Discover', async () => {
   await launchApp();
 
