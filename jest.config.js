@@ -36,5 +36,7 @@ module.exports = {
   // Tests that render (*.test.tsx) run as both platforms; the others run once.
   projects: [createProject('ios', '{ts,tsx}'), createProject('android', 'tsx')],
   // The first test of a file also transforms React Native's lazily loaded modules.
-  testTimeout: 30_000,
+  testTimeout: 120_000,
+  // Each screen test file loads the whole app, so a worker's memory grows until it restarts.
+  workerIdleMemoryLimit: '1500MB',
 };

@@ -127,7 +127,7 @@ it('suggests a missing venue under the searched name', async () => {
 it('reports the photo in view', async () => {
   const {api} = await launchVenuePage('Foss Bank Gallery', EMPTY_QUEUE);
   const {width} = Dimensions.get('window');
-  await fireEvent.scroll(screen.getByLabelText('Photo 1 of 4'), {
+  await fireEvent.scroll(screen.getByTestId('photoCarousel'), {
     nativeEvent: {
       contentOffset: {x: width, y: 0},
       contentSize: {width: 4 * width, height: 300},

@@ -32,6 +32,7 @@ export function VenueHero({venue}: {venue: VenueResponse}): ReactElement {
       <FlatList
         horizontal
         pagingEnabled
+        testID="photoCarousel"
         tabIndex={0}
         showsHorizontalScrollIndicator={false}
         initialNumToRender={2}
