@@ -1088,7 +1088,7 @@ export type EditorEvent = {
 export type EditorVenue = {
   /** Null until an owner or a moderator has entered hours. */
   openingRules: OpeningRules | null;
-  /** The usual week of imported hours, which have no stored rules. Null for other hours. */
+  /** Imported hours as rules. Null for other hours, and for those that rules cannot hold. */
   importedRules: OpeningRules | null;
   id: string;
   name: string;
@@ -1505,7 +1505,7 @@ export type PendingHours = {
   createdAt: string;
   kind: "hours";
   venue: VenueSummary;
-  /** Null for unknown and for imported hours. `venue.openingIntervals` shows the latter. */
+  /** Null for unknown hours, and for imported ones that rules cannot hold. */
   before: OpeningRules | null;
   after: OpeningRules;
 };
@@ -1598,7 +1598,7 @@ export type AppliedCorrection = {
 export type VenueHoursResponse = {
   /** Null until an owner or a moderator has entered hours. */
   openingRules: OpeningRules | null;
-  /** The usual week of imported hours, which have no stored rules. Null for other hours. */
+  /** Imported hours as rules. Null for other hours, and for those that rules cannot hold. */
   importedRules: OpeningRules | null;
 };
 export type VenueHoursUpdate = {

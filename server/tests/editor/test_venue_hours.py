@@ -1,17 +1,6 @@
-from datetime import UTC, datetime
-
 import pytest
 
-from portico.hours.models import HoursSource, VenueHours
-from portico.hours.service import refresh_opening_intervals
-from tests.support.factories import build_daily_hours, create_venue
-
-
-def import_hours(session, venue, expression):
-    source = HoursSource.OPEN_STREET_MAP
-    session.add(VenueHours(venue_id=venue.id, source=source, expression=expression))
-    refresh_opening_intervals(session, [venue.id])
-    session.commit()
+from tests.support.factories import build_daily_hours, create_venue, import_hours
 
 
 def test_signed_out_caller_reads_the_stored_seasons(client, session):
@@ -24,8 +13,8 @@ def test_signed_out_caller_reads_the_stored_seasons(client, session):
     assert response.json()["openingRules"]["seasons"] == [season]
 
 
-def test_imported_week_ignores_a_bank_holiday(client, session, time_machine, venue):
-    time_machine.move_to(datetime(2027, 3, 27, 10, 0, tzinfo=UTC), tick=False)
+def test_imported_week_ignores_a_bank_holiday(client, session, clock, venue):
+    clock.move_to("2027-03-27T10:00:00Z")
     import_hours(session, venue, "Mo 10:00-17:00; PH 11:00-15:00")
 
     week = client.get(f"/venues/{venue.id}/hours").json()["importedRules"]["hours"]

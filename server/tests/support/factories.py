@@ -3,9 +3,9 @@ from uuid import uuid4
 
 from portico.accounts.models import User
 from portico.core.geography import Nation, Point
-from portico.hours.models import HoursSource
+from portico.hours.models import HoursSource, VenueHours
 from portico.hours.rules import OpeningRules
-from portico.hours.service import set_opening_rules
+from portico.hours.service import refresh_opening_intervals, set_opening_rules
 from portico.venues.enums import Subject, VenueType
 from portico.venues.models import Venue, VenueOwner
 
@@ -49,6 +49,13 @@ def create_venue(session, name="Test Museum", *, distance_miles=0.0, rules=None,
         set_opening_rules(session, venue_id=venue.id, rules=opening_rules, source=HoursSource.OWNER)
         session.commit()
     return venue
+
+
+def import_hours(session, venue, expression):
+    source = HoursSource.OPEN_STREET_MAP
+    session.add(VenueHours(venue_id=venue.id, source=source, expression=expression))
+    refresh_opening_intervals(session, [venue.id])
+    session.commit()
 
 
 def build_daily_hours(*time_ranges):

@@ -1,8 +1,7 @@
 """Lists the pending corrections, each with the stored value that it would replace."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
-from typing import Any
 from uuid import UUID
 
 from sqlalchemy import exists
@@ -13,6 +12,7 @@ from portico.core.context import Context
 from portico.core.tables import Visibility
 from portico.corrections.models import Correction, CorrectionState
 from portico.corrections.queue_schemas import PendingCorrection, PendingCorrectionList
+from portico.editor.hours import build_imported_rules, get_entered_rules
 from portico.hours.models import VenueHours
 from portico.moderation.content import CONTENT, IS_HIDDEN, list_content
 from portico.moderation.queues import MAX_QUEUE_ITEM_COUNT, count_rows, get_venue_summaries
@@ -26,8 +26,7 @@ class StoredValues:
     """What a page of corrections refers to, by id."""
 
     venues: dict[UUID, VenueSummary]
-    websites: dict[UUID, str | None]
-    opening_rules: dict[UUID, Mapping[str, Any] | None]
+    rows: dict[UUID, tuple[Venue, VenueHours | None]]
     targets: dict[UUID, ContentSummary]
 
 
@@ -51,15 +50,12 @@ def fetch_stored_values(
     venue_ids = [venue_id for correction in corrections for venue_id in correction.venue_ids]
     target_ids = [correction.target_id for correction in corrections if correction.target_id]
     rows = session.exec(
-        select(Venue.id, Venue.website, VenueHours.rules)
-        .outerjoin(VenueHours)
-        .where(col(Venue.id).in_(venue_ids))
+        select(Venue, VenueHours).outerjoin(VenueHours).where(col(Venue.id).in_(venue_ids))
     ).all()
     targets = list_content(session, context, CONTENT.c.target_id.in_(target_ids))
     return StoredValues(
         venues=get_venue_summaries(session, context.media, venue_ids),
-        websites={venue_id: website for venue_id, website, _ in rows},
-        opening_rules={venue_id: rules for venue_id, _, rules in rows},
+        rows={venue.id: (venue, hours) for venue, hours in rows},
         targets={target.target_id: target for target in targets},
     )
 
@@ -80,9 +76,12 @@ def build_pending_correction(correction: Correction, stored: StoredValues) -> Pe
     elif correction.duplicate_of_venue_id:
         values |= {"duplicate_of": stored.venues[correction.duplicate_of_venue_id]}
     elif request["kind"] == "hours":
-        values |= {"before": stored.opening_rules[venue_id], "after": request["openingRules"]}
+        venue, hours = stored.rows[venue_id]
+        rules = get_entered_rules(hours) or build_imported_rules(hours, venue.nation)
+        values |= {"before": rules, "after": request["openingRules"]}
     elif request["kind"] == "website":
-        values |= {"before": stored.websites[venue_id], "after": request["website"]}
+        venue, _ = stored.rows[venue_id]
+        values |= {"before": venue.website, "after": request["website"]}
     return PendingCorrection.model_validate(values)
 
 

@@ -23,7 +23,7 @@ class PendingHours(PendingFields):
     kind: Literal["hours"]
     venue: VenueSummary
     before: OpeningRules | None
-    """Null for unknown and for imported hours. `venue.openingIntervals` shows the latter."""
+    """Null for unknown hours, and for imported ones that rules cannot hold."""
     after: OpeningRules
 
 

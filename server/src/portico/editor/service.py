@@ -9,11 +9,11 @@ from portico.accounts.models import User
 from portico.core.errors import ServiceUnavailableError
 from portico.core.geography import Nation, Point
 from portico.editor.fields import InvalidFieldError
-from portico.editor.hours import get_opening_rules
+from portico.editor.hours import get_entered_rules
 from portico.editor.schemas import VenueCreate, VenueUpdate
 from portico.editor.venue_values import mark_fields_edited, update_venue_row
 from portico.editor.writes import find_retried_row, increment_version, lock_row
-from portico.hours.models import HoursSource
+from portico.hours.models import HoursSource, VenueHours
 from portico.hours.rules import OpeningRules
 from portico.hours.service import refresh_opening_intervals, set_opening_rules
 from portico.places.boundary import require_uk_point
@@ -86,7 +86,7 @@ def update_venue_hours(
 ) -> None:
     """Saving unchanged `rules` confirms them: it renews their date, and keeps the version."""
     lock_row(session, venue)
-    stored_rules = get_opening_rules(session, venue)
+    stored_rules = get_entered_rules(session.get(VenueHours, venue.id))
     if stored_rules is None or stored_rules.model_dump() != rules.model_dump():
         increment_version(venue, expected_version)
     is_owner = is_venue_owner(session, venue_id=venue.id, user_id=user.id)

@@ -84,11 +84,16 @@ def evaluate_expression(expression: str, first_date: date, last_date: date) -> l
     return intervals
 
 
+def evaluate_usual_days(expression: str, first_date: date, last_date: date) -> list[DatedInterval]:
+    """Return the intervals as if no date were a bank holiday."""
+    return evaluate_expression(HOLIDAY_PATTERN.sub("PH", expression), first_date, last_date)
+
+
 def evaluate_with_bank_holidays(
     expression: str, nation: Nation, first_date: date, last_date: date
 ) -> list[DatedInterval]:
     """Evaluate `PH` as no day, then as every day: the library has no calendar per nation."""
-    usual = evaluate_expression(HOLIDAY_PATTERN.sub("PH", expression), first_date, last_date)
+    usual = evaluate_usual_days(expression, first_date, last_date)
     if "PH" not in expression:
         return usual
     holiday_expression = HOLIDAY_PATTERN.sub(lambda match: match[1] or "Mo-Su", expression)

@@ -11,6 +11,8 @@ from portico.core.errors import UserInputError
 from portico.core.schemas import RequestModel, TimeOfDay
 from portico.hours.seasons import EASTER, do_seasons_overlap, validate_month_day
 
+MAX_SEASON_COUNT = 6
+
 MonthDay = Annotated[str, Field(pattern=r"^[0-9]{2}-[0-9]{2}$"), AfterValidator(validate_month_day)]
 
 
@@ -111,7 +113,7 @@ class OpeningRules(RequestModel):
     """Precedence: exception, bank holiday, season, week."""
 
     hours: Week
-    seasons: list[Season] = Field(default=[], max_length=6)
+    seasons: list[Season] = Field(default=[], max_length=MAX_SEASON_COUNT)
     bank_holidays: DayHours | None = None
     """Null keeps the usual hours on bank holidays."""
     exceptions: list[HoursException] = Field(default=[], max_length=100)

@@ -22,4 +22,4 @@ class VenueHoursResponse(ApiModel):
     opening_rules: OpeningRules | None
     """Null until an owner or a moderator has entered hours."""
     imported_rules: OpeningRules | None
-    """The usual week of imported hours, which have no stored rules. Null for other hours."""
+    """Imported hours as rules. Null for other hours, and for those that rules cannot hold."""

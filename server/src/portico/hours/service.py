@@ -23,6 +23,10 @@ RESOLVED_DAY_COUNT = SEARCHABLE_DAY_COUNT + 14
 REFRESH_BATCH_SIZE = 100
 
 
+def list_resolved_dates(today: date) -> list[date]:
+    return [today + timedelta(days=offset) for offset in range(RESOLVED_DAY_COUNT)]
+
+
 def resolve_venue_hours(
     hours: VenueHours, nation: Nation, dates: Sequence[date]
 ) -> ResolvedHours | None:
@@ -49,7 +53,7 @@ def store_summary_intervals(session: Session, venue_ids: Sequence[UUID], today: 
 def refresh_opening_intervals(session: Session, venue_ids: Sequence[UUID]) -> None:
     """Replace the intervals of `venue_ids`, from today on, in the caller's transaction."""
     today = get_uk_today()
-    dates = [today + timedelta(days=offset) for offset in range(RESOLVED_DAY_COUNT)]
+    dates = list_resolved_dates(today)
     # The row lock keeps the nightly run from overwriting a concurrent edit with older rules.
     rows = session.exec(
         select(VenueHours, Venue.nation)
