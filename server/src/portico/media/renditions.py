@@ -1,8 +1,10 @@
 import struct
+from contextlib import suppress
 from enum import StrEnum
+from io import BytesIO
 from typing import BinaryIO
 
-from PIL import Image, ImageOps
+from PIL import Image, ImageCms, ImageOps
 
 from portico.core.errors import InvalidRequestError
 
@@ -30,6 +32,21 @@ def validate_aspect_ratio(image: Image.Image) -> None:
         )
 
 
+def convert_to_srgb(image: Image.Image) -> Image.Image:
+    """Renditions have no colour profile, so Display P3 or Adobe RGB pixels would be misread."""
+    if image.mode == "I;16":
+        # `convert` clips 16-bit values to 255.
+        image = image.point(lambda value: value / 256).convert("L")
+    if icc_profile := image.info.get("icc_profile"):
+        with suppress(ImageCms.PyCMSError):
+            srgb_profile = ImageCms.createProfile("sRGB")
+            transform = ImageCms.buildTransform(
+                BytesIO(icc_profile), srgb_profile, image.mode, "RGB"
+            )
+            return transform.apply(image)
+    return image.convert("RGB")
+
+
 def decode_image(file: BinaryIO) -> Image.Image:
     """Return the upright RGB pixels of `file`, with none of its metadata."""
     too_many_pixels_error = InvalidRequestError(
@@ -44,7 +61,7 @@ def decode_image(file: BinaryIO) -> Image.Image:
                 raise too_many_pixels_error
             validate_aspect_ratio(source)
             source.thumbnail((MAX_EDGE_PIXELS[Rendition.HERO],) * 2)
-            upright_image = ImageOps.exif_transpose(source).convert("RGBA")
+            upright_image = ImageOps.exif_transpose(source)
     except Image.DecompressionBombError as error:
         raise too_many_pixels_error from error
     except (OSError, ValueError, SyntaxError, struct.error) as error:
@@ -55,7 +72,7 @@ def decode_image(file: BinaryIO) -> Image.Image:
         ) from error
 
     image = Image.new("RGB", upright_image.size, "white")
-    image.paste(upright_image, mask=upright_image)
+    image.paste(convert_to_srgb(upright_image), mask=upright_image.convert("RGBA"))
     return image
 
 
