@@ -61,13 +61,24 @@ def test_refused_upload_leaves_no_file(
     assert (response.json()["code"], count_stored_images()) == (expected_code, 0)
 
 
-def test_failed_commit_leaves_no_file(owner_client, photos_path, count_stored_images, monkeypatch):
-    def fail_commit(_session):
+@pytest.mark.parametrize(
+    ("page_path", "suffix"), [("/venues/{venue.id}", "/photos"), ("/events/{event.id}", "/image")]
+)
+def test_image_survives_a_commit_whose_reply_is_lost(
+    owner_client, session, venue, monkeypatch, page_path, suffix
+):
+    page_path = page_path.format(venue=venue, event=create_event(session, venue))
+    commit = Session.commit
+
+    def commit_and_disconnect(request_session):
+        commit(request_session)
         raise OperationalError("COMMIT", None, OSError())
 
-    monkeypatch.setattr(Session, "commit", fail_commit)
+    monkeypatch.setattr(Session, "commit", commit_and_disconnect)
+    upload_image(owner_client, page_path + suffix)
 
-    assert (upload_image(owner_client, photos_path).status_code, count_stored_images()) == (503, 0)
+    image_url = owner_client.get(page_path).json()["thumbnailUrl"]
+    assert owner_client.get(image_url).status_code == 200
 
 
 def test_photo_of_5_mb_is_accepted(owner_client, photos_path):

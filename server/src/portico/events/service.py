@@ -1,4 +1,3 @@
-from contextlib import ExitStack
 from typing import BinaryIO
 from uuid import UUID
 
@@ -49,11 +48,9 @@ def create_event(
         context.rate_limiter.record_attempt(EVENT_CREATION_LIMIT, str(user.id))
         entry = add_outbox_entry(session, FeedItemKind.NEW_EVENT, event.id, venue_id=venue.id)
 
-    with ExitStack() as stack:
-        if source_image_id and event.image_id is None:
-            event.image_id = context.media.copy_image(source_image_id)
-            stack.enter_context(context.media.delete_on_error(event.image_id))
-        session.commit()
+    if source_image_id and event.image_id is None:
+        event.image_id = context.media.copy_image(source_image_id)
+    session.commit()
     if entry:
         enqueue_fan_out(context, entry.id)
 
@@ -82,12 +79,9 @@ def replace_event_image(
     session: Session, media: MediaStore, *, event: Event, file: BinaryIO | None
 ) -> None:
     """A `file` of None removes the image. `version` covers the form's fields, and is unchanged."""
-    with ExitStack() as stack:
-        image_id = (
-            stack.enter_context(media.delete_on_error(media.save_image(file))) if file else None
-        )
-        lock_row(session, event)
-        previous_image_id, event.image_id = event.image_id, image_id
-        session.commit()
+    image_id = media.save_image(file) if file else None
+    lock_row(session, event)
+    previous_image_id, event.image_id = event.image_id, image_id
+    session.commit()
     if previous_image_id:
         media.delete_image(previous_image_id)

@@ -26,14 +26,17 @@ def parse_image_id(url: str) -> UUID:
 
 @dataclass(frozen=True)
 class MediaStore:
-    """Stores each image as `<directory>/<image_id>/<rendition>.jpg`. Files never change."""
+    """Stores each image as `<directory>/<image_id>/<rendition>.jpg`. Files never change.
+
+    A caller keeps the files if its commit raises, because PostgreSQL may have completed it.
+    """
 
     directory: Path
     public_base_url: str
 
     def save_image(self, file: BinaryIO) -> UUID:
         image = decode_image(file)
-        with self.delete_on_error(uuid4()) as image_id:
+        with self._delete_on_error(uuid4()) as image_id:
             (self.directory / str(image_id)).mkdir(parents=True)
             for rendition in Rendition:
                 create_rendition(image, rendition).save(
@@ -43,12 +46,12 @@ class MediaStore:
 
     def copy_image(self, source_image_id: UUID) -> UUID:
         """Each row has its own files, so that deleting one row's image keeps the other's."""
-        with self.delete_on_error(uuid4()) as image_id:
+        with self._delete_on_error(uuid4()) as image_id:
             shutil.copytree(self.directory / str(source_image_id), self.directory / str(image_id))
         return image_id
 
     @contextmanager
-    def delete_on_error(self, image_id: UUID) -> Iterator[UUID]:
+    def _delete_on_error(self, image_id: UUID) -> Iterator[UUID]:
         try:
             yield image_id
         except BaseException:

@@ -51,12 +51,10 @@ def add_photo(
             session, VenuePhoto, venue=venue, max_count=MAX_PHOTO_COUNT, added_count=1
         )
         sort_index = photos[-1].sort_index + 1 if photos else 0
-        with context.media.delete_on_error(context.media.save_image(file)) as image_id:
-            photo = VenuePhoto(
-                id=photo_id, venue_id=venue.id, image_id=image_id, sort_index=sort_index
-            )
-            session.add(photo)
-            session.commit()
+        image_id = context.media.save_image(file)
+        photo = VenuePhoto(id=photo_id, venue_id=venue.id, image_id=image_id, sort_index=sort_index)
+        session.add(photo)
+        session.commit()
         photos.append(photo)
     return next(item for item in build_editor_photos(context, venue, photos) if item.id == photo_id)
 
