@@ -1,12 +1,20 @@
+import sys
+
 from alembic import context
 from geoalchemy2 import alembic_helpers
 
 from portico.core.database import create_database_engine
-from portico.core.settings import Settings
+from portico.core.errors import ConfigurationError
+from portico.core.settings import read_settings
+from portico.core.startup_checks import check_database
 from portico.tables import metadata
 
-database_url = context.config.attributes.get("database_url") or Settings().database_url
-engine = create_database_engine(database_url)
+try:
+    database_url = context.config.attributes.get("database_url") or read_settings().database_url
+    engine = create_database_engine(database_url)
+    check_database(engine)
+except ConfigurationError as error:
+    sys.exit(str(error))
 
 with engine.connect() as connection:
     context.configure(

@@ -53,7 +53,9 @@ def test_app_starts_with_https_or_loopback(monkeypatch, url):
         ("TRUSTED_PROXIES", "*"),
         ("DATABASE_URL", "malformed"),
         ("DATABASE_URL", "postgresql://127.0.0.1:{port}/absent"),
+        ("DATABASE_URL", "postgresql://user:p@ss:word@127.0.0.1:{port}/absent"),
         ("REDIS_URL", "malformed"),
+        ("REDIS_URL", "redis://:pass/word@127.0.0.1:{port}"),
         ("REDIS_URL", "redis://127.0.0.1:{port}"),
     ],
 )

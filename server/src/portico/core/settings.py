@@ -8,10 +8,13 @@ from pydantic import (
     PositiveInt,
     SecretStr,
     ValidationError,
+    ValidationInfo,
     field_validator,
 )
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+from redis.connection import parse_url
 from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
 
 from portico.core.errors import ConfigurationError
 
@@ -52,6 +55,17 @@ class Settings(BaseSettings):
     @classmethod
     def split_at_commas(cls, value: object) -> object:
         return value.replace(",", " ").split() if isinstance(value, str) else value
+
+    @field_validator("database_url", "redis_url")
+    @classmethod
+    def validate_url_syntax(cls, url: str, info: ValidationInfo) -> str:
+        parse = make_url if info.field_name == "database_url" else parse_url
+        try:
+            parse(url)
+        except (ArgumentError, ValueError):
+            # The parser's message can quote a part of the password.
+            raise ValueError("malformed URL; percent-encode any symbol in its password") from None
+        return url
 
     @field_validator("public_base_url")
     @classmethod
