@@ -1,3 +1,4 @@
+import sys
 from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
@@ -143,3 +144,17 @@ def test_failed_send_is_logged_and_blocks_nothing(
 
     assert len(get_feed(follower)["items"]) == 1
     assert caplog.messages == ["Push to 1 tokens failed: ConnectionError"] * 2
+
+
+def test_push_interrupted_by_a_worker_exit_is_sent_by_the_next_task(
+    monkeypatch, follower, register_token, post_message, process_outbox, list_pushes
+):
+    register_token(follower)
+    post_message()
+
+    with monkeypatch.context() as patch:
+        patch.setattr(FakePushSender, "send", lambda *_: sys.exit())
+        with pytest.raises(SystemExit):
+            process_outbox()
+
+    assert list_pushes("tokens") == [["phone"]]

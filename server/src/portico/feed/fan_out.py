@@ -1,7 +1,7 @@
 """The worker's side of the fan-out.
 
 Each step commits together with its progress in the locked outbox entry. A repeated or concurrent
-task therefore continues the work, and never repeats it.
+task therefore continues the work. Only a batch of notifications whose commit fails is sent again.
 """
 
 from uuid import UUID
@@ -52,21 +52,16 @@ def notify_next_recipients(session: Session, context: Context, entry: OutboxEntr
     tokens_by_user_id = get_next_recipients(session, entry)
     if not tokens_by_user_id:
         session.delete(entry)
-        session.commit()
         return
+
     user_ids = list(tokens_by_user_id)
-    payload = build_push_payload(session, entry)
-    # A repeated update is harmless, and a repeated push is not: one precedes the commit, and the
-    # other follows it.
     publish_update(context, user_ids=user_ids, topics=[LiveTopic.FEED])
+    if payload := build_push_payload(session, entry):
+        tokens = [token for user_tokens in tokens_by_user_id.values() for token in user_tokens]
+        for start_index in range(0, len(tokens), PUSH_BATCH_SIZE):
+            batch = tokens[start_index : start_index + PUSH_BATCH_SIZE]
+            send_push_or_log_failure(context.push_sender, batch, payload)
     entry.last_notified_user_id = UUID(user_ids[-1])
-    session.commit()
-    if payload is None:
-        return
-    tokens = [token for user_tokens in tokens_by_user_id.values() for token in user_tokens]
-    for start_index in range(0, len(tokens), PUSH_BATCH_SIZE):
-        batch = tokens[start_index : start_index + PUSH_BATCH_SIZE]
-        send_push_or_log_failure(context.push_sender, batch, payload)
 
 
 def process_outbox_entry(context: Context, entry_id: UUID) -> None:
@@ -82,4 +77,4 @@ def process_outbox_entry(context: Context, entry_id: UUID) -> None:
             else:
                 session.exec(build_feed_item_insert(session, entry))
                 entry.has_feed_items = True
-                session.commit()
+            session.commit()
