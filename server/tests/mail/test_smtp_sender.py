@@ -4,6 +4,7 @@ import email.policy
 import ssl
 import subprocess
 from contextlib import contextmanager
+from dataclasses import replace
 from types import SimpleNamespace
 
 import pytest
@@ -20,15 +21,21 @@ MESSAGE = MailMessage(to="ann@example.com", subject="Café\nnews", text="It’s"
 
 
 @contextmanager
-def start_smtp_server(reply="250 OK", **options):
+def start_smtp_server(*refusals, **options):
+    """Yield the port and the messages of a server that answers its first RCPTs with `refusals`."""
     messages = []
+    replies = iter(refusals)
+
+    async def answer_recipient(_server, _session, envelope, address, _options):
+        envelope.rcpt_tos.append(address)
+        return next(replies, "250 OK")
 
     async def record_message(_server, _session, envelope):
         messages.append(email.message_from_bytes(envelope.content, policy=email.policy.default))
-        return reply
+        return "250 OK"
 
     with reserve_port() as port:
-        handler = SimpleNamespace(handle_DATA=record_message)
+        handler = SimpleNamespace(handle_RCPT=answer_recipient, handle_DATA=record_message)
         controller = Controller(handler, hostname="127.0.0.1", port=port, **options)
     controller.start()
     try:
@@ -45,6 +52,11 @@ def create_sender(port, **overrides):
         **overrides,
     )
     return SmtpMailSender(settings)
+
+
+@pytest.fixture(autouse=True)
+def immediate_retries(monkeypatch):
+    monkeypatch.setattr("portico.mail.smtp_sender.RETRY_DELAYS_SECONDS", (0, 0))
 
 
 @pytest.fixture
@@ -102,11 +114,43 @@ def test_untrusted_certificate_is_refused(tls_context, monkeypatch):
     assert messages == []
 
 
-def test_failure_is_logged_without_the_address(caplog):
-    with start_smtp_server("550 ann@example.com is unknown") as (port, _):
+@pytest.mark.parametrize(
+    ("refusals", "expected_count"),
+    [(["451 Busy"] * 2, 1), (["451 Busy"] * 3, 0), (["550 Unknown"], 0)],
+    ids=["transient", "beyond the last retry", "permanent"],
+)
+def test_only_a_transient_refusal_is_retried(refusals, expected_count):
+    with start_smtp_server(*refusals) as (port, messages):
         asyncio.run(send_mail_or_log_failure(create_sender(port, smtp_security="none"), MESSAGE))
 
-    assert "Mail delivery failed: SMTPDataError" in caplog.text
+    assert len(messages) == expected_count
+
+
+def test_unreachable_server_is_retried(caplog):
+    with reserve_port() as port:
+        asyncio.run(send_mail_or_log_failure(create_sender(port), MESSAGE))
+
+    assert caplog.messages == [
+        "Mail delivery failed with SMTPConnectError; retrying in 0 s",
+        "Mail delivery failed with SMTPConnectError; retrying in 0 s",
+        "Mail delivery failed: SMTPConnectError",
+    ]
+
+
+def test_internationalized_domain_needs_no_smtputf8():
+    with start_smtp_server(enable_SMTPUTF8=False) as (port, messages):
+        sender = create_sender(port, smtp_security="none")
+        asyncio.run(sender.send(replace(MESSAGE, to="ann@tŷ.example")))
+
+    assert [message["To"] for message in messages] == ["ann@xn--t-foa.example"]
+
+
+@pytest.mark.parametrize("code", [451, 550])
+def test_failure_is_logged_without_the_address(caplog, code):
+    with start_smtp_server(f"{code} ann@example.com is unknown") as (port, _):
+        asyncio.run(send_mail_or_log_failure(create_sender(port, smtp_security="none"), MESSAGE))
+
+    assert "SMTPRecipientsRefused" in caplog.text
     assert "ann@example.com" not in caplog.text
 
 
