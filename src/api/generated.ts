@@ -1244,7 +1244,7 @@ export type VenueUpdate = {
   hearingLoop?: Availability | null;
   blueBadgeParking?: Availability | null;
 };
-export type PlaceKind = "place" | "postcode" | "district";
+export type PlaceKind = "place" | "landmark" | "postcode" | "district";
 export type PlaceResponse = {
   label: string;
   region: string;

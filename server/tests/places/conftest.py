@@ -35,6 +35,9 @@ PLACES = [
     ("Boston", [], "Lincolnshire", ENGLAND, 45_000, 52.98, -0.03),
     ("Glencoe", [], "Highland", SCOTLAND, 0, 56.68, -5.1),
 ]
+LANDMARK = PlaceRecord(
+    100, "Rye Moor", [], None, ENGLAND, 0, 54.28, -1.14, is_settlement=False, is_landmark=True
+)
 FOREIGN_CITIES = {
     "Paris": 2_100_000,
     "Dublin": 1_020_000,
@@ -62,7 +65,8 @@ POSTCODES = [
 
 @pytest.fixture
 def gazetteer(session):
-    replace_places(session, [PlaceRecord(index, *place) for index, place in enumerate(PLACES)])
+    places = [PlaceRecord(index, *place) for index, place in enumerate(PLACES)]
+    replace_places(session, [*places, LANDMARK])
     replace_foreign_cities(session, FOREIGN_CITIES.items())
     replace_postcodes(session, POSTCODES)
     session.commit()

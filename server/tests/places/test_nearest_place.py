@@ -9,6 +9,7 @@ import pytest
         pytest.param(54.008, -1.07, "Haxby", id="town beside a city"),
         pytest.param(51.376, -0.098, "Croydon", id="town inside a city"),
         pytest.param(54.27, -1.13, "Rievaulx", id="countryside"),
+        pytest.param(54.28, -1.14, "Rievaulx", id="hamlet over a nearer landmark"),
     ],
 )
 def test_nearest_place_names_the_settlement(client, lat, lng, expected):

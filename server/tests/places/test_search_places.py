@@ -60,6 +60,9 @@ def test_postcode_region_names_its_town(client, text, expected):
         ("l", "London"),
         ("York, UK", "York"),
         ("York, North Yorkshire", "York"),
+        ("Helmsley York", "Helmsley"),
+        ("near York", "York"),
+        ("Manchester city centre", "Manchester"),
         ("Yrok", "York"),
         ("Manchestr", "Manchester"),
         ("Cardif, Wales", "Cardiff"),
@@ -90,7 +93,17 @@ def test_short_prefix_ignores_alternate_names(client):
 
 
 @pytest.mark.parametrize(
-    "text", ["Paris", "Dublin", "IM1 1AD", "JE2 3NF", "Venice", "France", "Perth, Australia"]
+    "text",
+    [
+        "Paris",
+        "Dublin",
+        "Dublin city centre",
+        "IM1 1AD",
+        "JE2 3NF",
+        "Venice",
+        "France",
+        "Perth, Australia",
+    ],
 )
 def test_foreign_place_is_outside_uk(client, text):
     assert search_places(client, text)["outsideUk"] is True

@@ -83,14 +83,20 @@ def build_boundary(west_lng=-8):
     return gzip.compress(json.dumps(feature).encode())
 
 
-def write_datasets(directory):
+def write_places(directory, *rows):
+    """Write `rows` of `format_geoname`, and some places in and around York."""
     places = [
         format_geoname(1, "York", "P.PPLA2", population=150_000, alternate_names="Efrog,QQY,Йорк"),
         format_geoname(2, "Haxby", "P.PPL"),
         format_geoname(3, "Wharram", "P.PPLQ"),
         format_geoname(4, "City of York", "A.ADM2"),
         format_geoname(5, "Cornwall", "A.ADM2", "GB.ENG.C6"),
+        *rows,
     ]
+    (directory / "geonames_gb.zip").write_bytes(build_archive("GB.txt", "".join(places)))
+
+
+def write_datasets(directory):
     cities = [
         format_geoname(6, "Köln", "P.PPL", "DE..", 1_020_000, "Cologne,Haxby"),
         format_geoname(7, "Cornwall", "P.PPL", "CA..", 47_000),
@@ -98,7 +104,6 @@ def write_datasets(directory):
     contents = {
         "wikidata_museums.csv": WIKIDATA_HEADER + b"Unlisted Museum,52,-1,https://example.org,\n",
         "uk_boundary.json.gz": build_boundary(),
-        "geonames_gb.zip": build_archive("GB.txt", "".join(places)),
         "geonames_cities15000.zip": build_archive("cities15000.txt", "".join(cities)),
         "codepo_gb.zip": build_archive("Data/CSV/yo.csv", CODE_POINT_CSV),
         "ni_postcodes.csv": (
@@ -108,6 +113,7 @@ def write_datasets(directory):
     }
     for file_name, content in contents.items():
         (directory / file_name).write_bytes(content)
+    write_places(directory)
     write_museums(directory)
     write_map_objects(directory)
 

@@ -13,3 +13,19 @@ it.each([
 ])('resolves %s', (_description, text, hasResults, expected) => {
   expect(resolveSubmission({text, hasResults, ...SUGGESTIONS})).toEqual(expected);
 });
+
+describe('the full name of a landmark', () => {
+  const text = 'edinburgh castle';
+  const landmark = {kind: 'landmark', label: 'Edinburgh Castle', lat: 55.949, lng: -3.2};
+  const localVenue = {name: 'Edinburgh Castle', lat: 55.948, lng: -3.201};
+  const distantVenue = {name: 'Edinburgh Castle Gallery', lat: 51.5, lng: -0.1};
+
+  it.each([
+    ['selects the landmark when no venue has the name', [], false, {place: landmark}],
+    ['opens the venue at the landmark', [distantVenue, localVenue], false, {venue: localVenue}],
+    ['ignores a distant venue with the name', [distantVenue], false, {place: landmark}],
+    ['keeps the results in range', [localVenue], true, {}],
+  ])('%s', (_description, venues, hasResults, expected) => {
+    expect(resolveSubmission({text, hasResults, places: [landmark], venues})).toEqual(expected);
+  });
+});

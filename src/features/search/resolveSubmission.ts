@@ -1,6 +1,9 @@
 import type {PlaceResponse, VenueSummary} from '../../api/generated';
+import {getDistanceMiles} from '../area/distance';
 import {isNamedPlace} from '../places/isNamedPlace';
 import {createNameMatcher} from './searchText';
+
+const SAME_SITE_MILES = 1;
 
 interface Submission {
   text: string;
@@ -16,12 +19,15 @@ export function resolveSubmission({text, hasResults, places, venues}: Submission
   venue?: VenueSummary;
 } {
   const namedPlace = places.find(place => isNamedPlace(place, text));
-  if (namedPlace !== undefined) {
+  if (namedPlace !== undefined && namedPlace.kind !== 'landmark') {
     return {place: namedPlace};
   }
-  const namedVenues = venues.filter(createNameMatcher(text));
+  // A landmark can be a venue, as Edinburgh Castle is. A venue elsewhere only shares its name.
+  const namedVenues = venues
+    .filter(createNameMatcher(text))
+    .filter(venue => !namedPlace || getDistanceMiles(namedPlace, venue) <= SAME_SITE_MILES);
   if (hasResults || namedVenues.length > 1) {
     return {};
   }
-  return namedVenues.length === 1 ? {venue: namedVenues[0]} : {place: places[0]};
+  return namedVenues.length === 1 ? {venue: namedVenues[0]} : {place: namedPlace ?? places[0]};
 }

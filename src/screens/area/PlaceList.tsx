@@ -1,9 +1,17 @@
 import type {ReactElement} from 'react';
 
-import type {PlaceResponse} from '../../api/generated';
+import type {PlaceKind, PlaceResponse} from '../../api/generated';
+import type {IconName} from '../../components/Icon';
 import {ListGroup} from '../../components/ListGroup';
 import {ListRow} from '../../components/ListRow';
 import {SeparatorLabel} from '../../components/SeparatorLabel';
+
+const PLACE_ICONS: Record<PlaceKind, IconName> = {
+  place: 'map-marker-outline',
+  landmark: 'map-marker-star-outline',
+  postcode: 'mailbox-outline',
+  district: 'mailbox-outline',
+};
 
 interface PlaceListProps {
   title: string;
@@ -22,7 +30,7 @@ export function PlaceList({title, places, onSelect}: PlaceListProps): ReactEleme
         {places.map(place => (
           <ListRow
             key={`${place.label},${place.lat},${place.lng}`}
-            icon={place.kind === 'place' ? 'map-marker-outline' : 'mailbox-outline'}
+            icon={PLACE_ICONS[place.kind]}
             title={place.label}
             subtitle={place.region}
             onPress={() => onSelect(place)}

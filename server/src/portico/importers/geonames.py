@@ -1,32 +1,18 @@
-"""GeoNames: the UK's populated places, and the world's cities."""
+"""GeoNames: the UK's settlements, counties and landmarks, and the world's cities."""
 
 import re
-import unicodedata
 from collections import Counter
-from collections.abc import Iterable, Iterator
 from dataclasses import replace
-from zipfile import ZipFile
 
-from pydantic import BaseModel, NonNegativeInt
-
-from portico.core.geography import Latitude, Longitude, Nation
-from portico.importers.context import FormatError, ImportContext, ImportResult
+from portico.importers.context import ImportContext, ImportResult
+from portico.importers.geonames_format import NATIONS, GeoName, list_alternate_names, read_geonames
+from portico.importers.landmarks import build_landmark_records, is_landmark
 from portico.places.foreign import MAJOR_CITY_POPULATION
 from portico.places.storage import PlaceRecord, replace_foreign_cities, replace_places
 
 PLACES_FILE_NAME = "geonames_gb.zip"
 CITIES_FILE_NAME = "geonames_cities15000.zip"
-COLUMN_NAMES = (
-    *("id", "name", "ascii_name", "alternate_names", "lat", "lng", "feature_class"),
-    *("feature_code", "country_code", "cc2", "admin1", "admin2", "admin3", "admin4"),
-    *("population", "elevation", "dem", "time_zone", "modification_date"),
-)
-NATIONS = {
-    "ENG": Nation.ENGLAND,
-    "SCT": Nation.SCOTLAND,
-    "WLS": Nation.WALES,
-    "NIR": Nation.NORTHERN_IRELAND,
-}
+POPULATED_FEATURE_CLASS = "P"
 DEFUNCT_FEATURE_CODES = {"PPLH", "PPLQ", "PPLW"}
 COUNTY_FEATURE_CODE = "ADM2"
 NON_SETTLEMENT_FEATURE_CODES = {"PPLL", "PPLX", COUNTY_FEATURE_CODE}
@@ -37,42 +23,6 @@ COUNCIL_TITLE_PATTERN = re.compile(
     r"| (County Borough|City|Council)$",
     re.IGNORECASE,
 )
-
-
-class GeoName(BaseModel):
-    id: int
-    name: str
-    alternate_names: str
-    lat: Latitude
-    lng: Longitude
-    feature_class: str
-    feature_code: str
-    country_code: str
-    admin1: str
-    admin2: str
-    population: NonNegativeInt
-
-
-def read_geonames(context: ImportContext, file_name: str, member_name: str) -> Iterator[GeoName]:
-    with context.open_file(file_name) as file, ZipFile(file) as archive:
-        if member_name not in archive.namelist():
-            raise FormatError(f"the archive has no {member_name}")
-        for line_number, line in enumerate(archive.open(member_name), start=1):
-            values = line.decode().split("\t")
-            if len(values) != len(COLUMN_NAMES):
-                raise FormatError(
-                    f"line {line_number} has {len(values)} fields, expected {len(COLUMN_NAMES)}"
-                )
-            yield GeoName.model_validate(dict(zip(COLUMN_NAMES, values, strict=True)))
-
-
-def list_alternate_names(geoname: GeoName) -> list[str]:
-    """Omit other scripts, their lower-case transliterations, and airport codes."""
-    return [
-        name
-        for name in geoname.alternate_names.split(",")
-        if name and unicodedata.name(name[0], "").startswith("LATIN CAPITAL") and not name.isupper()
-    ]
 
 
 def build_place_record(geoname: GeoName, county: str | None) -> PlaceRecord:
@@ -89,12 +39,17 @@ def build_place_record(geoname: GeoName, county: str | None) -> PlaceRecord:
     )
 
 
-def build_place_records(geonames: Iterable[GeoName], counties: list[GeoName]) -> list[PlaceRecord]:
-    """Return the places, and each county that is not named after a place within it."""
+def build_place_records(geonames: list[GeoName]) -> list[PlaceRecord]:
+    """Return the places, each county that is not named after a place within it, and landmarks."""
+    counties = [row for row in geonames if row.feature_code == COUNTY_FEATURE_CODE]
     county_names = {row.admin2: COUNCIL_TITLE_PATTERN.sub("", row.name) for row in counties}
-    places = [build_place_record(row, county_names.get(row.admin2)) for row in geonames]
+    places = [
+        build_place_record(row, county_names.get(row.admin2))
+        for row in geonames
+        if row.feature_class == POPULATED_FEATURE_CLASS
+    ]
     eponymous_names = {place.name for place in places if place.name == place.county}
-    return places + [
+    places += [
         replace(
             build_place_record(county, None),
             name=county_names[county.admin2],
@@ -103,26 +58,30 @@ def build_place_records(geonames: Iterable[GeoName], counties: list[GeoName]) ->
         for county in counties
         if county_names[county.admin2] not in eponymous_names
     ]
+    return places + build_landmark_records(filter(is_landmark, geonames), county_names, places)
+
+
+def find_skip_reason(geoname: GeoName) -> str | None:
+    is_populated = geoname.feature_class == POPULATED_FEATURE_CLASS
+    is_settlement = is_populated and not geoname.name.endswith(" County Borough")
+    if not (is_settlement or geoname.feature_code == COUNTY_FEATURE_CODE or is_landmark(geoname)):
+        return "not a destination"
+    if geoname.feature_code in DEFUNCT_FEATURE_CODES:
+        return "no longer inhabited"
+    return None if geoname.admin1 in NATIONS else "no nation"
 
 
 def import_places(context: ImportContext) -> list[ImportResult]:
-    counties: list[GeoName] = []
     geonames: dict[int, GeoName] = {}
     skip_counts: Counter[str] = Counter()
     for geoname in read_geonames(context, PLACES_FILE_NAME, "GB.txt"):
-        if geoname.feature_code == COUNTY_FEATURE_CODE:
-            counties.append(geoname)
-        elif geoname.feature_class != "P" or geoname.name.endswith(" County Borough"):
-            skip_counts["not a settlement"] += 1
-        elif geoname.feature_code in DEFUNCT_FEATURE_CODES:
-            skip_counts["no longer inhabited"] += 1
-        elif geoname.admin1 not in NATIONS:
-            skip_counts["no nation"] += 1
+        if reason := find_skip_reason(geoname):
+            skip_counts[reason] += 1
         else:
             geonames[geoname.id] = geoname
 
     context.register_file(PLACES_FILE_NAME, len(geonames))
-    places = build_place_records(geonames.values(), counties)
+    places = build_place_records(list(geonames.values()))
     return [ImportResult("Places", replace_places(context.session, places), skip_counts)]
 
 

@@ -1,7 +1,7 @@
 from typing import Any
 
 from geoalchemy2 import Geography, Geometry
-from sqlalchemy import Column, Computed, Index, Text, text
+from sqlalchemy import Column, Computed, Index, Text, false, text
 from sqlmodel import Field, SQLModel
 
 from portico.core.geography import WGS84_SRID, Nation, create_location_column
@@ -29,8 +29,9 @@ class Place(SQLModel, table=True):
     search_region: str
     nation: Nation = Field(sa_type=create_enum_type(Nation))
     population: int
-    # False for a neighbourhood or a county, which is searchable but never labels a point.
+    # False for a neighbourhood, county or landmark, which is searchable but never labels a point.
     is_settlement: bool
+    is_landmark: bool = Field(sa_column_kwargs={"server_default": false()})
     lat: float
     lng: float
     location: Any = Field(default=None, sa_column=create_location_column())
@@ -66,7 +67,7 @@ class PlaceName(SQLModel, table=True):
     initial: str
     weight: int
     is_primary: bool
-    # The primary name of a place with a known population: a candidate for spelling correction.
+    # The primary name of a place with a known population.
     is_town_name: bool
 
 

@@ -14,7 +14,7 @@ router = APIRouter(tags=["places"])
 async def search_places(
     context: AppContext, query: Annotated[TextQuery, Query()]
 ) -> PlaceSearchResponse:
-    """List the towns, postcodes and postcode districts that match the text, best first."""
+    """List the towns, landmarks, postcodes and districts that match the text, best first."""
     return await context.search_pool.run_search(
         lambda session: service.search_places(session, query.q)
     )

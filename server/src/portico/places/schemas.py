@@ -19,6 +19,7 @@ class RangeQuery(PointQuery):
 
 class PlaceKind(StrEnum):
     PLACE = "place"
+    LANDMARK = "landmark"
     POSTCODE = "postcode"
     DISTRICT = "district"
 

@@ -4,10 +4,10 @@ from sqlmodel import Session
 
 from portico.core.errors import NotFoundError
 from portico.core.geography import Point
-from portico.core.text import normalize_search_text
 from portico.places.boundary import require_uk_point
 from portico.places.foreign import is_foreign_name, is_foreign_postcode, load_country_names
-from portico.places.name_search import search_by_prefix, search_misspelt_towns
+from portico.places.name_format import normalize_place_name, remove_optional_words
+from portico.places.name_search import search_by_full_name, search_by_prefix, search_misspelt_names
 from portico.places.nearest import find_settlement
 from portico.places.postcode_format import parse_postcode_prefixes
 from portico.places.postcode_search import search_postcodes
@@ -24,7 +24,7 @@ def split_name_and_region(search_text: str, normalized_text: str) -> list[tuple[
     words = normalized_text.split()
     name_before_comma, comma, _ = search_text.partition(",")
     word_counts = (
-        [len(normalize_search_text(name_before_comma).split())]
+        [len(normalize_place_name(name_before_comma).split())]
         if comma
         else range(MAX_NAME_WORD_COUNT, 0, -1)
     )
@@ -35,8 +35,46 @@ def split_name_and_region(search_text: str, normalized_text: str) -> list[tuple[
     ]
 
 
+def search_name(session: Session, text: str) -> tuple[str, list[PlaceResponse]]:
+    """Return the form of `text` that has matches, with or without its optional words, and those."""
+    items = search_by_prefix(session, text)
+    short_name = remove_optional_words(text)
+    if items or short_name == text:
+        return text, items
+    items = search_by_full_name(session, short_name)
+    return short_name if items else text, items
+
+
+def search_qualified_name(session: Session, search_text: str, text: str) -> PlaceSearchResponse:
+    """Read `text`, with which no name starts, as a name and a region, or as a typing error."""
+    readings = split_name_and_region(search_text, text)
+    for name, region in readings:
+        items = search_by_prefix(session, name, region)
+        if items or region in load_country_names():
+            return PlaceSearchResponse(items=items, outside_uk=not items)
+
+    # People also name regions that a place's row does not record: "Leeds, West Yorkshire".
+    if "," in search_text and readings:
+        name, _ = readings[0]
+        return PlaceSearchResponse(items=search_places(session, name).items, outside_uk=False)
+    items = search_misspelt_names(session, text)
+    for name, region in readings:
+        if not items and search_by_full_name(session, region):
+            items = search_by_full_name(session, name)
+    return PlaceSearchResponse(items=items, outside_uk=False)
+
+
+def search_towns_in_region(session: Session, search_text: str, text: str) -> list[PlaceResponse]:
+    return [
+        item
+        for name, region in split_name_and_region(search_text, text)
+        for item in search_by_full_name(session, name, region)
+        if item.kind is PlaceKind.PLACE
+    ]
+
+
 def search_places(session: Session, search_text: str) -> PlaceSearchResponse:
-    full_text = normalize_search_text(search_text)[:MAX_NAME_LENGTH]
+    full_text = normalize_place_name(search_text)[:MAX_NAME_LENGTH]
     text = UK_SUFFIX_PATTERN.sub("", full_text)
     if not text:
         return PlaceSearchResponse(items=[], outside_uk=False)
@@ -46,24 +84,15 @@ def search_places(session: Session, search_text: str) -> PlaceSearchResponse:
             items=search_postcodes(session, prefixes), outside_uk=is_foreign_postcode(prefixes[0])
         )
 
-    items = search_by_prefix(session, text)
-    is_foreign = text == full_text and is_foreign_name(session, text)
-    if items or is_foreign:
-        return PlaceSearchResponse(items=items, outside_uk=is_foreign)
-
-    readings = split_name_and_region(search_text, text)
-    for name, region in readings:
-        items = search_by_prefix(session, name, region)
-        if items or region in load_country_names():
-            return PlaceSearchResponse(items=items, outside_uk=not items)
-
-    # People also name counties that the gazetteer does not record: "Leeds, West Yorkshire".
-    if "," in search_text and readings:
-        text, _ = readings[0]
-        items = search_by_prefix(session, text)
-    return PlaceSearchResponse(
-        items=items or search_misspelt_towns(session, text), outside_uk=False
-    )
+    name, items = search_name(session, text)
+    if text == full_text and any(is_foreign_name(session, form) for form in {text, name}):
+        return PlaceSearchResponse(items=items, outside_uk=True)
+    if not items:
+        return search_qualified_name(session, search_text, text)
+    # "Cardiff, Wales" means the town, although an airport's name starts with it.
+    if items[0].kind is PlaceKind.LANDMARK:
+        items = search_towns_in_region(session, search_text, text) or items
+    return PlaceSearchResponse(items=items, outside_uk=False)
 
 
 def get_nearest_place(session: Session, point: Point) -> PlaceResponse:

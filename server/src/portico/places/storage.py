@@ -7,10 +7,11 @@ from dataclasses import dataclass
 from sqlalchemy import select
 from sqlmodel import Session, col, func
 
-from portico.core.geography import Nation
+from portico.core.geography import Nation, Point
 from portico.core.table_sync import RowCounts, RowSource, synchronize_table
 from portico.core.text import normalize_search_text
 from portico.places.models import ForeignCity, Place, PlaceName, Postcode, PostcodeDistrict
+from portico.places.name_format import normalize_place_name
 from portico.places.regions import format_region
 
 PEOPLE_PER_SQUARE_KILOMETRE = 4000
@@ -19,6 +20,9 @@ MAX_RADIUS_METRES = 20_000
 # Added to every population, so that a hamlet recorded with 0 still has a weight.
 BASE_POPULATION = 100
 PRIMARY_NAME_FACTOR = 20
+HAMLET_WEIGHT = BASE_POPULATION * PRIMARY_NAME_FACTOR
+# A more notable landmark outranks such a hamlet, and a less notable one follows it.
+HAMLET_NOTABILITY = 20
 
 
 @dataclass(frozen=True)
@@ -32,6 +36,15 @@ class PlaceRecord:
     lat: float
     lng: float
     is_settlement: bool = True
+    is_landmark: bool = False
+    short_names: Sequence[str] = ()
+    """These rank as `name` does."""
+    notability: int = HAMLET_NOTABILITY
+    """A landmark's number of names in all languages."""
+
+    @property
+    def point(self) -> Point:
+        return Point(self.lat, self.lng)
 
 
 def estimate_radius_metres(place: PlaceRecord) -> float | None:
@@ -51,6 +64,7 @@ def build_place_row(place: PlaceRecord) -> Sequence[object]:
         place.nation.value,
         place.population,
         place.is_settlement,
+        place.is_landmark,
         place.lat,
         place.lng,
         estimate_radius_metres(place),
@@ -58,10 +72,11 @@ def build_place_row(place: PlaceRecord) -> Sequence[object]:
 
 
 def build_name_rows(place: PlaceRecord) -> Iterator[Sequence[object]]:
-    primary_name = normalize_search_text(place.name)
-    for name in {primary_name, *map(normalize_search_text, place.alternate_names)} - {""}:
-        is_primary = name == primary_name
-        weight = (place.population + BASE_POPULATION) * (PRIMARY_NAME_FACTOR if is_primary else 1)
+    primary_names = set(map(normalize_place_name, [place.name, *place.short_names]))
+    base_weight = BASE_POPULATION + place.population + place.notability - HAMLET_NOTABILITY
+    for name in {*primary_names, *map(normalize_place_name, place.alternate_names)} - {""}:
+        is_primary = name in primary_names
+        weight = base_weight * (PRIMARY_NAME_FACTOR if is_primary else 1)
         yield name, place.id, name[0], weight, is_primary, is_primary and place.population > 0
 
 
