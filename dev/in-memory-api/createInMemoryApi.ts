@@ -14,10 +14,16 @@ import {type ParsedRequest, parseRequest} from './parseRequest';
 import type {EndpointName, RequestContext} from './types';
 
 export const IN_MEMORY_BASE_URL = 'https://portico.example';
+export const SLOW_RESPONSE_DELAY_MS = 5000;
 
-/** `lostResponse` applies the request before it fails; `pending` never answers. */
+/** `lostResponse` and `slowResponse` apply the request at once; `pending` never answers. */
 export type Fault =
-  'unreachable' | 'lostResponse' | 'pending' | 'timeout' | {status: number; code: string};
+  | 'unreachable'
+  | 'lostResponse'
+  | 'slowResponse'
+  | 'pending'
+  | 'timeout'
+  | {status: number; code: string};
 
 export interface InMemoryApi {
   adapter: AxiosAdapter;
@@ -43,6 +49,10 @@ function createNetworkError(config: InternalAxiosRequestConfig): AxiosError {
   return new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
 }
 
+function waitForDuration(durationMs: number | undefined): Promise<void> {
+  return new Promise(resolve => setTimeout(resolve, durationMs));
+}
+
 /** A stand-in for the server, as an axios adapter, with the same routes and the demo data. */
 export function createInMemoryApi(
   getImageUri: ImageUriResolver = fileName => `${IN_MEMORY_BASE_URL}/media/${fileName}`,
@@ -60,7 +70,7 @@ export function createInMemoryApi(
       return new Promise(() => {});
     }
     if (fault === 'timeout') {
-      await new Promise<void>(resolve => setTimeout(resolve, config.timeout));
+      await waitForDuration(config.timeout);
       throw new AxiosError(
         `timeout of ${config.timeout} ms exceeded`,
         AxiosError.ECONNABORTED,
@@ -71,7 +81,7 @@ export function createInMemoryApi(
       throw createNetworkError(config);
     }
     try {
-      if (fault !== null && fault !== 'lostResponse') {
+      if (fault !== null && typeof fault === 'object') {
         throw new HttpError(fault.status, fault.code);
       }
       const handleRequest = handlers[request.name] as UntypedHandler;
@@ -81,6 +91,9 @@ export function createInMemoryApi(
       }
       if (fault === 'lostResponse') {
         throw createNetworkError(config);
+      }
+      if (fault === 'slowResponse') {
+        await waitForDuration(SLOW_RESPONSE_DELAY_MS);
       }
       return createResponse(config, request.successStatus, result);
     } catch (error) {

@@ -7,10 +7,14 @@ import {enterText, pressControl, type TestEnvironment} from './launchApp';
 export const VISITOR_EMAIL = 'visitor@example.com';
 export const OWNER_EMAIL = 'owner@example.com';
 
+export function getDemoPassword(email: string): string {
+  return demoAccounts.find(account => account.email === email)?.password ?? '';
+}
+
 /** Completes an open Sign in screen. The default is the demo account's password. */
 export async function submitPassword(
   email: string,
-  password = demoAccounts.find(account => account.email === email)?.password ?? '',
+  password = getDemoPassword(email),
 ): Promise<void> {
   await pressControl('Use a password instead');
   await enterText('E-mail', email);

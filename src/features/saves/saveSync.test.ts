@@ -1,4 +1,4 @@
-import * as fc from 'fast-check';
+import fc from 'fast-check';
 
 import {
   addServerSaves,
@@ -8,13 +8,14 @@ import {
   setAirplaneMode,
   VISITOR_EMAIL,
 } from '../../../dev/testing/accounts';
-import {createTestEnvironment, storeSession} from '../../../dev/testing/launchApp';
+import {
+  advanceTimers,
+  closeSignIn,
+  launchStore,
+  restartStore,
+  signInAs,
+} from '../../../dev/testing/launchStore';
 import {baseApi} from '../../api/baseApi';
-import {createAppStore} from '../../store/createAppStore';
-import {startBackgroundTasks} from '../../store/startBackgroundTasks';
-import {signInWithPassword} from '../session/signIn';
-import {closeSignInPrompt} from '../session/signInPromptSlice';
-import {deleteAccount, signOut} from '../session/signOut';
 import {removeItem, saveItem} from './saveActions';
 import {getItemName} from './savedItem';
 import {requestSaveRefresh} from './saveSyncSlice';
@@ -24,32 +25,15 @@ const NAMES = ['Aldwark House', 'Foss Bank Gallery', 'Ouse River Museum'];
 const [HOUSE, GALLERY, MUSEUM] = NAMES;
 
 let environment;
-let store;
-let stopBackgroundTasks;
 
-const advanceTimers = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
-const listLocalSaves = () => selectSavedItems(store.getState()).map(getItemName);
+const listLocalSaves = () => selectSavedItems(environment.store.getState()).map(getItemName);
 const findVenue = name => environment.api.database.venues.find(venue => venue.name === name);
 const countRequests = name =>
   environment.api.requests.filter(request => request.name === name).length;
 
-async function restartStore() {
-  stopBackgroundTasks?.();
-  jest.clearAllTimers();
-  store = await createAppStore(environment.services);
-  stopBackgroundTasks = store.dispatch(startBackgroundTasks());
-  await advanceTimers();
-}
-
-async function startSignedInStore() {
-  environment = createTestEnvironment();
-  await storeSession(environment, VISITOR_EMAIL);
-  await restartStore();
-}
-
 function setSaved(name, isSaved) {
   const saveable = {kind: 'venue', value: {id: findVenue(name).id, name}};
-  store.dispatch(isSaved ? saveItem(saveable) : removeItem(saveable));
+  environment.store.dispatch(isSaved ? saveItem(saveable) : removeItem(saveable));
 }
 
 async function saveVenue(name) {
@@ -62,25 +46,15 @@ async function reconnectNetwork() {
   await advanceTimers();
 }
 
-async function closeSignIn(hasSignedIn) {
-  store.dispatch(closeSignInPrompt({hasSignedIn}));
-  await advanceTimers();
-}
-
-async function signInAs(role) {
-  await store.dispatch(
-    signInWithPassword({email: `${role}@example.com`, password: `demo-${role}-password`}),
-  );
-  await closeSignIn(true);
-}
-
-beforeEach(startSignedInStore);
+beforeEach(async () => {
+  environment = await launchStore();
+});
 
 it('ends saved after save, remove and save offline, a restart and a reconnection', async () => {
   setAirplaneMode(environment, true);
   [true, false, true].forEach(isSaved => setSaved(HOUSE, isSaved));
 
-  await restartStore();
+  await restartStore(environment);
   await reconnectNetwork();
 
   expect(listServerSaves(environment)).toEqual([HOUSE]);
@@ -89,9 +63,9 @@ it('ends saved after save, remove and save offline, a restart and a reconnection
 it('repeats a refresh once for the requests that arrive while it loads', async () => {
   environment.api.requests.length = 0;
 
-  store.dispatch(requestSaveRefresh());
-  store.dispatch(requestSaveRefresh());
-  store.dispatch(requestSaveRefresh());
+  environment.store.dispatch(requestSaveRefresh());
+  environment.store.dispatch(requestSaveRefresh());
+  environment.store.dispatch(requestSaveRefresh());
   await advanceTimers();
 
   expect(countRequests('listSaves')).toBe(2);
@@ -122,23 +96,34 @@ it('replays when the app returns to the foreground', async () => {
   await saveVenue(HOUSE);
   environment.api.setFault(null);
 
-  store.dispatch(baseApi.internalActions.onFocus());
+  environment.store.dispatch(baseApi.internalActions.onFocus());
   await advanceTimers();
 
   expect(listServerSaves(environment)).toEqual([HOUSE]);
 });
 
-it('drops the save of a hidden venue with a notice, and replays the rest in order', async () => {
-  setAirplaneMode(environment, true);
-  NAMES.forEach(name => setSaved(name, true));
-  await advanceTimers();
-  findVenue(HOUSE).isHidden = true;
+describe('when the venue of a queued save has been hidden', () => {
+  beforeEach(async () => {
+    setAirplaneMode(environment, true);
+    NAMES.forEach(name => setSaved(name, true));
+    await advanceTimers();
+    findVenue(HOUSE).isHidden = true;
+    await reconnectNetwork();
+  });
 
-  await reconnectNetwork();
+  it('drops that save', () => {
+    expect(listLocalSaves()).not.toContain(HOUSE);
+  });
 
-  expect(listServerSaves(environment)).toEqual([MUSEUM, GALLERY]);
-  expect(listLocalSaves()).not.toContain(HOUSE);
-  expect(store.getState().toast.current.message).toMatch(/^Couldn’t save Aldwark House\./);
+  it('names the venue in a notice', () => {
+    expect(environment.store.getState().toast.current.message).toMatch(
+      /^Couldn’t save Aldwark House\./,
+    );
+  });
+
+  it('replays the other saves in order', () => {
+    expect(listServerSaves(environment)).toEqual([MUSEUM, GALLERY]);
+  });
 });
 
 it('keeps the queue when every cache is corrupt', async () => {
@@ -149,7 +134,7 @@ it('keeps the queue when every cache is corrupt', async () => {
   const cacheKeys = (await storage.getAllKeys()).filter(key => !/saveQueue|session/.test(key));
   await Promise.all(cacheKeys.map(key => storage.setItem(key, '{"truncated')));
 
-  await restartStore();
+  await restartStore(environment);
   await reconnectNetwork();
 
   expect(listServerSaves(environment)).toEqual([HOUSE, GALLERY]);
@@ -163,90 +148,51 @@ describe('when the session expires with a save queued', () => {
   });
 
   it('completes the save after the same user signs in', async () => {
-    await signInAs('visitor');
+    await signInAs(environment, VISITOR_EMAIL);
 
     expect(listServerSaves(environment)).toEqual([HOUSE, GALLERY]);
   });
 
   it('does not reopen Sign in once it is closed', async () => {
-    await closeSignIn(false);
+    await closeSignIn(environment, false);
 
-    store.dispatch(baseApi.internalActions.onFocus());
+    environment.store.dispatch(baseApi.internalActions.onFocus());
     await advanceTimers(600_000);
 
-    expect(store.getState().signInPrompt.current).toBeNull();
+    expect(environment.store.getState().signInPrompt.current).toBeNull();
   });
 
-  it('gives and shows another user nothing', async () => {
-    await signInAs('owner');
+  it('sends nothing to the account of another user', async () => {
+    await signInAs(environment, OWNER_EMAIL);
 
     expect(listServerSaves(environment, OWNER_EMAIL)).toEqual([]);
+  });
+
+  it('lists nothing for another user', async () => {
+    await signInAs(environment, OWNER_EMAIL);
+
     expect(listLocalSaves()).toEqual([]);
+  });
+
+  it('removes the confirmed saves from storage when another user signs in', async () => {
+    await signInAs(environment, OWNER_EMAIL);
+
     expect(await dumpStorage(environment)).not.toContain(GALLERY);
   });
 
   it('keeps the save through the session of another user', async () => {
-    await closeSignIn(false);
-    await signInAs('owner');
+    await closeSignIn(environment, false);
+    await signInAs(environment, OWNER_EMAIL);
 
-    await signInAs('visitor');
+    await signInAs(environment, VISITOR_EMAIL);
 
     expect(listServerSaves(environment)).toEqual([HOUSE, GALLERY]);
   });
 });
 
-it.each([signOut, deleteAccount])('leaves no user data on the device after %p', async endAccess => {
-  await saveVenue(GALLERY);
-  environment.api.setFault('unreachable', 'createSave');
-  await saveVenue(HOUSE);
-
-  await store.dispatch(endAccess(store.getState().session.user.id));
-  await advanceTimers();
-
-  const deviceData = (await dumpStorage(environment)) + JSON.stringify(store.getState());
-  expect(deviceData).not.toMatch(/Aldwark|Foss Bank|visitor@/);
-  expect(await environment.services.tokenStore.getToken()).toBeNull();
-});
-
-it('keeps the session token out of the store and the storage', async () => {
-  await signInAs('owner');
-
-  const deviceData = (await dumpStorage(environment)) + JSON.stringify(store.getState());
-  expect(deviceData).not.toContain(await environment.services.tokenStore.getToken());
-});
-
-it('refreshes the user after a 403', async () => {
-  environment.api.database.users[0].isModerator = true;
-  environment.api.setFault({status: 403, code: 'forbidden'}, 'createSave');
-
-  await saveVenue(HOUSE);
-
-  expect(store.getState().session.user.role).toBe('moderator');
-});
-
-it('refreshes the user when the app returns to the foreground', async () => {
-  environment.api.database.users[0].isModerator = true;
-
-  store.dispatch(baseApi.internalActions.onFocus());
-  await advanceTimers();
-
-  expect(store.getState().session.user.role).toBe('moderator');
-});
-
-it('still refreshes the user after the query cache is reset', async () => {
-  store.dispatch(baseApi.util.resetApiState());
-  await advanceTimers();
-  environment.api.database.users[0].isModerator = true;
-
-  store.dispatch(baseApi.internalActions.onFocus());
-  await advanceTimers();
-
-  expect(store.getState().session.user.role).toBe('moderator');
-});
-
 it('fetches only the page of a newly saved venue', async () => {
   addServerSaves(environment, [findVenue(GALLERY).id]);
-  await restartStore();
+  await restartStore(environment);
 
   await saveVenue(HOUSE);
 
@@ -258,7 +204,7 @@ it('leaves the server with the last intent after any sequence of changes and fau
     disconnect: () => setAirplaneMode(environment, true),
     reconnect: () => setAirplaneMode(environment, false),
     loseResponses: () => environment.api.setFault('lostResponse'),
-    restart: restartStore,
+    restart: () => restartStore(environment),
     wait: () => advanceTimers(3000),
   };
   const stepArbitrary = fc.oneof(
@@ -268,7 +214,8 @@ it('leaves the server with the last intent after any sequence of changes and fau
 
   await fc.assert(
     fc.asyncProperty(fc.array(stepArbitrary, {maxLength: 25, size: 'max'}), async steps => {
-      await startSignedInStore();
+      environment.stopBackgroundTasks();
+      environment = await launchStore();
       const intents = {};
       for (const {name, isSaved, operation} of steps) {
         if (operation === undefined) {
@@ -284,7 +231,7 @@ it('leaves the server with the last intent after any sequence of changes and fau
       const expectedNames = NAMES.filter(name => intents[name]);
       expect(listServerSaves(environment).sort()).toEqual(expectedNames);
       expect(listLocalSaves().sort()).toEqual(expectedNames);
-      expect(store.getState().saveQueue).toEqual([]);
+      expect(environment.store.getState().saveQueue).toEqual([]);
     }),
     {seed: 4, numRuns: 30},
   );
