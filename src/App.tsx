@@ -7,6 +7,8 @@ import {RootNavigator} from './navigation/RootNavigator';
 import {CrashBoundary} from './screens/shell/CrashBoundary';
 import type {Services} from './services/services';
 import {ServicesProvider} from './services/ServicesProvider';
+import {createAppStore} from './store/createAppStore';
+import {recoverAppStore} from './store/recoverAppStore';
 import {StoreProvider} from './store/StoreProvider';
 
 export function App({services}: {services: Services}): ReactElement {
@@ -15,11 +17,13 @@ export function App({services}: {services: Services}): ReactElement {
     <ServicesProvider value={services}>
       <GestureHandlerRootView>
         <SafeAreaProvider>
-          <StoreProvider>
-            <CrashBoundary crashReporter={services.crashReporter}>
-              <RootNavigator linking={linking} />
-            </CrashBoundary>
-          </StoreProvider>
+          <CrashBoundary crashReporter={services.crashReporter}>
+            {hasRestarted => (
+              <StoreProvider createStore={hasRestarted ? recoverAppStore : createAppStore}>
+                <RootNavigator linking={linking} />
+              </StoreProvider>
+            )}
+          </CrashBoundary>
         </SafeAreaProvider>
       </GestureHandlerRootView>
     </ServicesProvider>

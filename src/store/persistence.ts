@@ -14,13 +14,17 @@ function getStorageKey(slice: PersistedSlice): string {
   return `state:${slice.name}`;
 }
 
-/** Resolves to undefined when the stored state is absent or corrupt. */
+/**
+ * Resolves to undefined when the stored state is absent or corrupt. Rejects when `storage` does,
+ * because the next write would otherwise replace state that is intact.
+ */
 export async function readSliceState<State>(
   storage: KeyValueStorage,
   slice: PersistedSlice<State>,
 ): Promise<State | undefined> {
+  const json = await storage.getItem(getStorageKey(slice));
   try {
-    const {version, state} = JSON.parse((await storage.getItem(getStorageKey(slice))) ?? '');
+    const {version, state} = JSON.parse(json ?? '');
     const pendingMigrations = slice.migrations.slice(version - 1);
     return slice.schema.parse(pendingMigrations.reduce((value, migrate) => migrate(value), state));
   } catch {

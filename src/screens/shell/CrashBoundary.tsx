@@ -5,17 +5,18 @@ import {RecoveryScreen} from './RecoveryScreen';
 
 interface CrashBoundaryProps {
   crashReporter: CrashReporter;
-  children: ReactNode;
+  children: (hasRestarted: boolean) => ReactNode;
 }
 
 interface CrashBoundaryState {
   hasCrashed: boolean;
+  hasRestarted: boolean;
 }
 
 export class CrashBoundary extends Component<CrashBoundaryProps, CrashBoundaryState> {
-  override state: CrashBoundaryState = {hasCrashed: false};
+  override state: CrashBoundaryState = {hasCrashed: false, hasRestarted: false};
 
-  static getDerivedStateFromError(): CrashBoundaryState {
+  static getDerivedStateFromError(): Partial<CrashBoundaryState> {
     return {hasCrashed: true};
   }
 
@@ -25,8 +26,10 @@ export class CrashBoundary extends Component<CrashBoundaryProps, CrashBoundarySt
 
   override render(): ReactNode {
     if (this.state.hasCrashed) {
-      return <RecoveryScreen onRestart={() => this.setState({hasCrashed: false})} />;
+      return (
+        <RecoveryScreen onRestart={() => this.setState({hasCrashed: false, hasRestarted: true})} />
+      );
     }
-    return this.props.children;
+    return this.props.children(this.state.hasRestarted);
   }
 }
