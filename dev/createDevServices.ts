@@ -35,6 +35,7 @@ export function createDevServices(): Services {
     }),
     storage: createDeviceStorage('portico-dev'),
     tokenStore: createFakeTokenStore(createDeviceStorage('portico-dev-keychain')),
+    revocationTokenStore: createFakeTokenStore(createDeviceStorage('portico-dev-revocation')),
   };
   forwardDeliveries(api, fakes);
   const services = apiBaseUrl ? {...fakes, ...createLiveServices(apiBaseUrl)} : fakes;

@@ -51,6 +51,7 @@ export function createFakeServices({
     push: createFakePush(),
     storage: createFakeStorage(),
     tokenStore: createFakeTokenStore(),
+    revocationTokenStore: createFakeTokenStore(),
     generateUuid: generateFakeUuid,
     getPushToken: async () => generateFakeUuid(),
     DateTimePicker: FakeDateTimePicker,

@@ -28,7 +28,10 @@ export interface Services {
   photoPicker: PhotoPicker;
   push: PushService;
   storage: KeyValueStorage;
+  /** Holds the current session's token. */
   tokenStore: TokenStore;
+  /** Holds the tokens of signed-out sessions that the server has yet to revoke. */
+  revocationTokenStore: TokenStore;
   generateUuid: () => string;
   /** Resolves to the token by which the server's `PushSender` addresses this device. */
   getPushToken: () => Promise<string>;

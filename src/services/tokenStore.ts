@@ -1,4 +1,4 @@
-/** The only persistent location of the session token. */
+/** One keychain entry. Session tokens are persisted nowhere else. */
 export interface TokenStore {
   getToken(): Promise<string | null>;
   setToken(token: string): Promise<void>;

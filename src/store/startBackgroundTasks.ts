@@ -4,6 +4,7 @@ import {refreshDeviceArea} from '../features/area/locateDevice';
 import {removeOrphanedResponses} from '../features/offline/responseCache';
 import {watchDeviceState} from '../features/offline/watchDeviceState';
 import {resetExpiredCriteria} from '../features/search/criteriaSlice';
+import {watchPendingRevocations} from '../features/session/sessionRevocation';
 import type {AppThunk} from './types';
 import {runUserServices} from './userServices';
 
@@ -19,6 +20,8 @@ export function startBackgroundTasks(): AppThunk<() => void> {
   return dispatch => {
     dispatch(removeOrphanedResponses());
     dispatch(refreshStaleState());
+    // Precedes `watchDeviceState`, whose first report of a connection starts the revocations.
+    const stopWatchingRevocations = dispatch(watchPendingRevocations());
     const stopWatchingDeviceState = dispatch(watchDeviceState());
     const stopUserServices = dispatch(runUserServices());
     const appStateSubscription = AppState.addEventListener('change', appState => {
@@ -29,6 +32,7 @@ export function startBackgroundTasks(): AppThunk<() => void> {
     return () => {
       stopUserServices();
       stopWatchingDeviceState();
+      stopWatchingRevocations();
       appStateSubscription.remove();
     };
   };

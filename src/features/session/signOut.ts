@@ -1,10 +1,10 @@
 import {baseApi} from '../../api/baseApi';
-import {buildAuthorizationHeaders} from '../../api/httpClient';
 import {UNTRACKED_MUTATION} from '../../api/requestOptions';
 import type {AppThunk} from '../../store/types';
 import {discardUserChanges} from '../saves/saveQueueSlice';
 import {showToast} from '../toasts/toastSlice';
 import {sessionApi} from './sessionApi';
+import {addPendingRevocation, revokeSession} from './sessionRevocation';
 import {endSession} from './sessionSlice';
 
 function removeUserFromDevice(userId: string): AppThunk<Promise<void>> {
@@ -17,11 +17,13 @@ function removeUserFromDevice(userId: string): AppThunk<Promise<void>> {
 }
 
 export function signOut(userId: string): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, {httpClient, tokenStore}) => {
-    const headers = buildAuthorizationHeaders(await tokenStore.getToken());
-    // Bypasses the base query, so that it neither opens Sign in nor is aborted by the reset.
-    // If it fails, the only copy of the token is deleted all the same.
-    httpClient.post('/auth/sign-out', undefined, {headers}).catch(() => undefined);
+  return async (dispatch, _getState, services) => {
+    const {crashReporter, tokenStore} = services;
+    const token = await tokenStore.getToken();
+    if (token !== null) {
+      await addPendingRevocation(services, token).catch(crashReporter.captureError);
+      revokeSession(services, token).catch(crashReporter.captureError);
+    }
     await dispatch(removeUserFromDevice(userId));
     dispatch(showToast({message: 'You’ve signed out'}));
   };

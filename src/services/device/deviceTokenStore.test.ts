@@ -18,20 +18,21 @@ jest.mock('react-native-keychain', () => ({
 let storage;
 
 beforeEach(async () => {
+  mockKeychain.clear();
   storage = createFakeStorage();
-  await createDeviceTokenStore(storage).setToken('session-token');
+  await createDeviceTokenStore('session', storage).setToken('session-token');
 });
 
 it('returns the token after a restart', async () => {
-  expect(await createDeviceTokenStore(storage).getToken()).toBe('session-token');
+  expect(await createDeviceTokenStore('session', storage).getToken()).toBe('session-token');
 });
 
 it('returns no token on the first run after a reinstall', async () => {
-  expect(await createDeviceTokenStore(createFakeStorage()).getToken()).toBeNull();
+  expect(await createDeviceTokenStore('session', createFakeStorage()).getToken()).toBeNull();
 });
 
 it('clears the keychain on the first run after a reinstall', async () => {
-  await createDeviceTokenStore(createFakeStorage()).getToken();
+  await createDeviceTokenStore('session', createFakeStorage()).getToken();
 
   expect(mockKeychain.size).toBe(0);
 });
@@ -39,11 +40,11 @@ it('clears the keychain on the first run after a reinstall', async () => {
 it('returns no token when the keychain cannot be read', async () => {
   getGenericPassword.mockRejectedValueOnce(new Error('Decryption failed'));
 
-  expect(await createDeviceTokenStore(storage).getToken()).toBeNull();
+  expect(await createDeviceTokenStore('session', storage).getToken()).toBeNull();
 });
 
 it('stays signed out when the keychain entry cannot be deleted', async () => {
-  const tokenStore = createDeviceTokenStore(storage);
+  const tokenStore = createDeviceTokenStore('session', storage);
   resetGenericPassword
     .mockRejectedValueOnce(new Error('Keychain unavailable'))
     .mockRejectedValueOnce(new Error('Keychain unavailable'));
@@ -56,7 +57,16 @@ it('stays signed out when the keychain entry cannot be deleted', async () => {
 it('rejects when the keychain cannot be written', async () => {
   setGenericPassword.mockRejectedValueOnce(new Error('Keychain unavailable'));
 
-  await expect(createDeviceTokenStore(storage).setToken('new-token')).rejects.toThrow(
+  await expect(createDeviceTokenStore('session', storage).setToken('new-token')).rejects.toThrow(
     'Keychain unavailable',
   );
+});
+
+it('stores each entry under its own service name', async () => {
+  await createDeviceTokenStore('revocation', createFakeStorage()).setToken('previous-token');
+
+  expect(Object.fromEntries(mockKeychain)).toEqual({
+    'uk.portico.app.session': {password: 'session-token'},
+    'uk.portico.app.revocation': {password: 'previous-token'},
+  });
 });

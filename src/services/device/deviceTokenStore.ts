@@ -9,19 +9,20 @@ import {
 import type {KeyValueStorage} from '../storage';
 import type {TokenStore} from '../tokenStore';
 
-const KEYCHAIN_ENTRY = {service: 'uk.portico.app.session'};
 const HAS_TOKEN_KEY = 'hasToken';
-
-/** A failure is harmless: an entry without its flag is never read, and `getToken` retries. */
-async function deleteKeychainEntry(): Promise<void> {
-  await resetGenericPassword(KEYCHAIN_ENTRY).catch(() => undefined);
-}
 
 /**
  * The iOS keychain survives an uninstall and `storage` does not, so a flag in `storage` shows
  * whether the keychain entry belongs to this installation.
  */
-export function createDeviceTokenStore(storage: KeyValueStorage): TokenStore {
+export function createDeviceTokenStore(entryName: string, storage: KeyValueStorage): TokenStore {
+  const entry = {service: `uk.portico.app.${entryName}`};
+
+  /** A failure is harmless: an entry without its flag is never read, and `getToken` retries. */
+  async function deleteKeychainEntry(): Promise<void> {
+    await resetGenericPassword(entry).catch(() => undefined);
+  }
+
   return {
     async getToken() {
       if ((await storage.getItem(HAS_TOKEN_KEY)) === null) {
@@ -29,12 +30,12 @@ export function createDeviceTokenStore(storage: KeyValueStorage): TokenStore {
         return null;
       }
       // An entry that the Android keystore can no longer decrypt is equivalent to signing out.
-      const credentials = await getGenericPassword(KEYCHAIN_ENTRY).catch(() => null);
+      const credentials = await getGenericPassword(entry).catch(() => null);
       return credentials ? credentials.password : null;
     },
     async setToken(token) {
-      await setGenericPassword('session', token, {
-        ...KEYCHAIN_ENTRY,
+      await setGenericPassword(entryName, token, {
+        ...entry,
         accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
         storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
       });
