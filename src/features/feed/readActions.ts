@@ -52,6 +52,10 @@ function sendReadMarks(
     if (!error?.isTransient && error?.status !== 401) {
       dispatch(removeReadMarks({userId, ids}));
     }
+    if (error === undefined && listFeedPages.select(userId)(getState()).isLoading) {
+      // The response in flight can predate the marks.
+      dispatch(feedApi.util.invalidateTags(['Feed']));
+    }
     return error;
   };
 }

@@ -1,3 +1,4 @@
+import {SLOW_RESPONSE_DELAY_MS} from '../../../dev/in-memory-api/createInMemoryApi';
 import {advanceTimers, launchStore} from '../../../dev/testing/launchStore';
 import {sessionApi} from './sessionApi';
 import {selectCurrentUser} from './sessionSlice';
@@ -32,4 +33,18 @@ it('refreshes the user when the app returns to the foreground', async () => {
   await enterForeground();
 
   expect(getUser().role).toBe('moderator');
+});
+
+it('keeps a changed setting when an earlier refresh answers late', async () => {
+  api.setFault('slowResponse', 'getMe');
+  store.dispatch(sessionApi.util.invalidateTags(['Me']));
+  await advanceTimers();
+  api.setFault(null, 'getMe');
+
+  await store.dispatch(
+    sessionApi.endpoints.updateMe.initiate({userUpdate: {notificationsOn: false}}),
+  );
+  await advanceTimers(SLOW_RESPONSE_DELAY_MS);
+
+  expect(getUser().notificationsOn).toBe(false);
 });

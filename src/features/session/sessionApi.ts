@@ -11,6 +11,8 @@ export const sessionApi = generatedApi.enhanceEndpoints({
   endpoints: {
     getMe: {providesTags: ['Me']},
     setPassword: {invalidatesTags: ['Me']},
+    // A response to `getMe` that predates the update can arrive after it.
+    updateMe: {invalidatesTags: ['Me']},
   },
 });
 
@@ -18,16 +20,13 @@ export const sessionApi = generatedApi.enhanceEndpoints({
 export function watchCurrentUser(): AppThunk<() => void> {
   return dispatch => {
     const {getMe, updateMe} = sessionApi.endpoints;
-    let query = dispatch(getMe.initiate(undefined, {forceRefetch: true}));
+    const query = dispatch(getMe.initiate(undefined, {forceRefetch: true}));
     const unsubscribe = dispatch(
       subscribeToActions(action => {
         if (getMe.matchFulfilled(action) || updateMe.matchFulfilled(action)) {
           dispatch(updateCurrentUser(action.payload));
         } else if (isForbiddenRequest(action) && !getMe.matchRejected(action)) {
           dispatch(getMe.initiate(undefined, UNCACHED_QUERY));
-        } else if (sessionApi.util.resetApiState.match(action)) {
-          // A reset removes every subscription.
-          query = dispatch(getMe.initiate());
         }
       }),
     );
