@@ -8,6 +8,7 @@ import {
   setAirplaneMode,
   VISITOR_EMAIL,
 } from '../../../dev/testing/accounts';
+import {YORK_AREA} from '../../../dev/testing/launchApp';
 import {
   advanceTimers,
   closeSignIn,
@@ -16,9 +17,11 @@ import {
   signInAs,
 } from '../../../dev/testing/launchStore';
 import {baseApi} from '../../api/baseApi';
+import {editorApi} from '../editor/editorApi';
+import {signOut} from '../session/signOut';
 import {removeItem, saveItem} from './saveActions';
 import {getItemName} from './savedItem';
-import {requestSaveRefresh} from './saveSyncSlice';
+import {refreshSaves, requestSaveRefresh} from './saveSyncSlice';
 import {selectSavedItems} from './selectors';
 
 const NAMES = ['Aldwark House', 'Foss Bank Gallery', 'Ouse River Museum'];
@@ -188,6 +191,69 @@ describe('when the session expires with a save queued', () => {
 
     expect(listServerSaves(environment)).toEqual([HOUSE, GALLERY]);
   });
+});
+
+describe('when the account already has an area', () => {
+  const saveArea = fields =>
+    environment.store.dispatch(saveItem({kind: 'area', value: {...YORK_AREA, ...fields}}));
+  const listServerAreas = () => environment.api.database.users[0].areas;
+
+  beforeEach(async () => {
+    saveArea({id: 'first'});
+    await advanceTimers();
+  });
+
+  it('does not duplicate it for a save that waited for a sign-in', async () => {
+    await environment.store.dispatch(signOut(environment.api.database.users[0].id));
+    saveArea({id: 'second'});
+
+    await signInAs(environment, VISITOR_EMAIL);
+
+    expect(listServerAreas()).toMatchObject([{id: 'first'}]);
+  });
+
+  it('saves a replacement for it while its removal is queued', async () => {
+    setAirplaneMode(environment, true);
+    setSaved(HOUSE, true);
+    saveArea({id: 'second'});
+    environment.store.dispatch(removeItem({kind: 'area', value: {id: 'first'}}));
+    await advanceTimers();
+
+    await reconnectNetwork();
+
+    expect(listServerAreas()).toMatchObject([{id: 'second'}]);
+  });
+
+  it('changes its radius', async () => {
+    saveArea({id: 'first', radiusMiles: 20});
+    await advanceTimers();
+
+    expect(listServerAreas()).toMatchObject([{radiusMiles: 20}]);
+  });
+
+  it('saves a distant area that has the same label', async () => {
+    saveArea({id: 'second', lat: 53.8});
+    await advanceTimers();
+
+    expect(listServerAreas()).toMatchObject([{id: 'second'}, {id: 'first'}]);
+  });
+});
+
+it('refreshes a saved venue when its owner removes the cover photo', async () => {
+  await signInAs(environment, OWNER_EMAIL);
+  await saveVenue(GALLERY);
+  await environment.store.dispatch(refreshSaves());
+  const {
+    id: venueId,
+    photoRecords: [cover, nextPhoto],
+  } = findVenue(GALLERY);
+
+  environment.store.dispatch(
+    editorApi.endpoints.deleteVenuePhoto.initiate({venueId, photoId: cover.id}),
+  );
+  await advanceTimers();
+
+  expect(selectSavedItems(environment.store.getState())[0].value.thumbnailUrl).toBe(nextPhoto.url);
 });
 
 it('fetches only the page of a newly saved venue', async () => {

@@ -2,12 +2,13 @@ import {isAnyOf} from '@reduxjs/toolkit';
 
 import {type ApiError, getErrorMessage, normalizeError} from '../../api/apiError';
 import {baseApi} from '../../api/baseApi';
-import {generatedApi} from '../../api/generated';
 import {subscribeToActions} from '../../store/listeners';
 import type {AppThunk} from '../../store/types';
 import {showToast} from '../toasts/toastSlice';
+import {isDuplicateArea} from './areaMatching';
 import {setConfirmedSaves} from './confirmedSavesSlice';
-import {getItemName} from './savedItem';
+import {isContentChange} from './isContentChange';
+import {applyChanges, getItemName} from './savedItem';
 import {
   confirmChange,
   enqueueChange,
@@ -23,18 +24,6 @@ const INITIAL_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
 const {onFocus, onOnline} = baseApi.internalActions;
-const {endpoints} = generatedApi;
-
-/** Saves are outside the query cache, so a mutation's tags do not invalidate them. */
-const isContentChange = isAnyOf(
-  endpoints.applyCorrection.matchFulfilled,
-  endpoints.cancelEvent.matchFulfilled,
-  endpoints.hideContent.matchFulfilled,
-  endpoints.restoreContent.matchFulfilled,
-  endpoints.updateEvent.matchFulfilled,
-  endpoints.updateVenue.matchFulfilled,
-  endpoints.updateVenueHours.matchFulfilled,
-);
 const isRefreshTrigger = isAnyOf(onFocus, onOnline, requestSaveRefresh, isContentChange);
 
 function rollBackChange(change: QueuedChange, refusal: ApiError): AppThunk {
@@ -61,18 +50,17 @@ export function startSaveSync(userId: string): AppThunk<() => void> {
       return pendingRefreshCount > 0 || selectQueuedChanges(getState()).length > 0;
     }
 
-    async function runNextStep(): Promise<void> {
-      const [change] = selectQueuedChanges(getState());
-      if (change === undefined) {
-        // The response can predate a refresh that is requested while it loads.
-        const servedRefreshCount = pendingRefreshCount;
-        const items = await dispatch(fetchSavedItems());
-        pendingRefreshCount -= servedRefreshCount;
-        if (!isStopped) {
-          dispatch(setConfirmedSaves(items));
-        }
-        return;
+    async function refreshConfirmedSaves(): Promise<void> {
+      // The response can predate a refresh that is requested while it loads.
+      const servedRefreshCount = pendingRefreshCount;
+      const items = await dispatch(fetchSavedItems());
+      pendingRefreshCount -= servedRefreshCount;
+      if (!isStopped) {
+        dispatch(setConfirmedSaves(items));
       }
+    }
+
+    async function replayChange(change: QueuedChange): Promise<void> {
       const refusal = await dispatch(sendChange(change));
       if (isStopped) {
         return;
@@ -81,6 +69,19 @@ export function startSaveSync(userId: string): AppThunk<() => void> {
         dispatch(confirmChange(change));
       } else {
         dispatch(rollBackChange(change, refusal));
+      }
+    }
+
+    async function runNextStep(): Promise<void> {
+      const [change, ...laterChanges] = selectQueuedChanges(getState());
+      const laterRemovals = laterChanges.filter(({isSaved}) => !isSaved);
+      const {items, isLoaded} = getState().confirmedSaves;
+      if (change === undefined || (change.item.kind === 'area' && !isLoaded)) {
+        await refreshConfirmedSaves();
+      } else if (isDuplicateArea(change, applyChanges(items, laterRemovals))) {
+        dispatch(rejectChange(change));
+      } else {
+        await replayChange(change);
       }
     }
 

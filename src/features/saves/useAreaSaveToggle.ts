@@ -1,12 +1,9 @@
 import {useServices} from '../../services/ServicesProvider';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {type ActiveArea, setRadiusMiles} from '../area/areaSlice';
-import {getDistanceMiles} from '../area/distance';
+import {isSameArea} from './areaMatching';
 import {removeItem, saveItem} from './saveActions';
 import {selectSavedAreas} from './selectors';
-
-/** The device's position varies between readings of one place. */
-const MAX_MATCH_DISTANCE_MILES = 0.5;
 
 interface AreaSaveToggle {
   isSaved: boolean;
@@ -19,11 +16,7 @@ interface AreaSaveToggle {
 export function useAreaSaveToggle(area: ActiveArea): AreaSaveToggle {
   const dispatch = useAppDispatch();
   const {generateUuid} = useServices();
-  const savedArea = useAppSelector(selectSavedAreas).find(
-    candidate =>
-      candidate.label === area.label &&
-      getDistanceMiles(candidate, area) <= MAX_MATCH_DISTANCE_MILES,
-  );
+  const savedArea = useAppSelector(selectSavedAreas).find(candidate => isSameArea(candidate, area));
   return {
     isSaved: savedArea !== undefined,
     radiusMiles: (savedArea ?? area).radiusMiles,
