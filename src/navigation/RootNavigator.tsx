@@ -25,7 +25,8 @@ import {moderationScreens} from './moderationScreens';
 import type {StackRoutes} from './routes';
 import {Stack} from './Stack';
 import {TabNavigator} from './TabNavigator';
-import {useRouteRestoration, useSignInNavigation} from './useSignInNavigation';
+import {useRouteRestoration} from './useRouteRestoration';
+import {useSignInNavigation} from './useSignInNavigation';
 
 function useNavigationTheme(): Theme {
   const {colors, colorScheme} = useTheme();
@@ -68,7 +69,6 @@ export function RootNavigator({linking}: {linking: LinkingOptions<StackRoutes>})
         <Stack.Screen
           name="SignIn"
           component={SignInScreen}
-          getId={() => 'singleton'}
           options={{animation: 'slide_from_bottom'}}
         />
         <Stack.Screen name="Venue" component={VenueScreen} />

@@ -1,10 +1,21 @@
 import {CommonActions, type NavigationContainerRef} from '@react-navigation/native';
 import {useEffect} from 'react';
 
-import {restoreRoute, selectSignInPrompt} from '../features/session/signInPromptSlice';
-import {useAppDispatch, useAppSelector} from '../store/hooks';
-import {subscribeToActions} from '../store/listeners';
+import {selectSignInPrompt} from '../features/session/signInPromptSlice';
+import {useAppSelector} from '../store/hooks';
 import type {StackRoutes} from './routes';
+
+/**
+ * A link can open a screen above Sign in, where a new prompt would wait unseen. The native stack
+ * cannot reorder its screens, so Sign in closes, and the next prompt opens it again.
+ */
+function removeCoveredSignIn(navigation: NavigationContainerRef<StackRoutes>): void {
+  const state = navigation.getRootState();
+  if (state?.routes.slice(0, -1).some(({name}) => name === 'SignIn')) {
+    const routes = state.routes.filter(({name}) => name !== 'SignIn');
+    navigation.dispatch(CommonActions.reset({...state, routes, index: routes.length - 1}));
+  }
+}
 
 /** Opens Sign in for each prompt, which can come from outside React, such as from a 401. */
 export function useSignInNavigation(
@@ -12,32 +23,14 @@ export function useSignInNavigation(
   isReady: boolean,
 ): void {
   const prompt = useAppSelector(selectSignInPrompt);
+
   useEffect(() => {
     if (isReady && prompt !== null && navigation.getCurrentRoute()?.name !== 'SignIn') {
       navigation.navigate('SignIn');
     }
   }, [isReady, navigation, prompt]);
-}
-
-/** Handles `restoreRoute`: the system can terminate the app while the user is in the mail app. */
-export function useRouteRestoration(navigation: NavigationContainerRef<StackRoutes>): void {
-  const dispatch = useAppDispatch();
-  useEffect(() => {
-    function handleAction(action: unknown): void {
-      if (!restoreRoute.match(action)) {
-        return;
-      }
-      const state = navigation.getRootState();
-      const topRoute = state?.routes.at(-1);
-      if (
-        state &&
-        topRoute?.name === 'SignIn' &&
-        state.routes.every(({key}) => key !== action.payload.key)
-      ) {
-        const routes = [...state.routes.slice(0, -1), action.payload, topRoute];
-        navigation.dispatch(CommonActions.reset({...state, routes, index: routes.length - 1}));
-      }
-    }
-    return dispatch(subscribeToActions(handleAction));
-  }, [dispatch, navigation]);
+  useEffect(
+    () => navigation.addListener('state', () => removeCoveredSignIn(navigation)),
+    [navigation],
+  );
 }

@@ -22,7 +22,10 @@ export function SignInScreen({navigation, route}: ScreenProps<'SignIn'>): ReactE
   useEffect(
     () =>
       navigation.addListener('beforeRemove', () => {
-        dispatch(discardPendingAction());
+        // When another screen has replaced this one, a requested link still completes the action.
+        if (navigation.isFocused()) {
+          dispatch(discardPendingAction());
+        }
         dispatch(closeSignInPrompt({hasSignedIn: false}));
       }),
     [dispatch, navigation],
