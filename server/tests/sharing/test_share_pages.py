@@ -1,3 +1,4 @@
+from datetime import date
 from io import BytesIO
 
 import pytest
@@ -6,7 +7,7 @@ from PIL import Image
 from portico.sharing.covers import PALETTES
 from portico.venues.enums import Subject
 from tests.support.events import create_event
-from tests.support.factories import create_venue
+from tests.support.factories import build_daily_hours, create_venue
 from tests.support.moderation import create_photo
 
 MARKUP = '"><script>alert(1)</script>'
@@ -37,8 +38,29 @@ def test_venue_page_lists_the_week_from_today(client, session):
 
     html = client.get(f"/v/{venue.id}").text
 
-    assert "<dt>Today</dt><dd>10:00–16:00</dd>" in html
+    assert "<dt>Today</dt><dd>10am – 4pm</dd>" in html
     assert "<dt>Thursday</dt><dd>Closed</dd>" in html
+
+
+@pytest.mark.parametrize(
+    ("time_ranges", "expected"),
+    [
+        (["09:05-12:00", "14:00-16:30"], "9.05am – 12pm<br>2pm – 4.30pm"),
+        (["00:30-24:00"], "12.30am – midnight"),
+        (["00:00-24:00"], "24 hours"),
+    ],
+)
+def test_times_are_written_as_in_the_app(client, session, time_ranges, expected):
+    venue = create_venue(session, rules={"hours": build_daily_hours(*time_ranges)})
+
+    assert f"<dd>{expected}</dd>" in client.get(f"/v/{venue.id}").text
+
+
+def test_venue_closed_all_week_names_its_next_opening(client, session):
+    season = {"start": "04-01", "end": "10-31", "hours": build_daily_hours("10:00-17:00")}
+    venue = create_venue(session, rules={"hours": [], "seasons": [season]})
+
+    assert "Closed this week. Opens Thu 1 Apr 2027." in client.get(f"/v/{venue.id}").text
 
 
 def test_unknown_hours_are_not_shown_as_closed(client, session):
@@ -70,13 +92,20 @@ def test_every_subject_has_a_palette():
     assert set(PALETTES) == set(Subject)
 
 
+def test_one_day_event_shows_one_date(client, session):
+    venue = create_venue(session)
+    event = create_event(session, venue, end_date=date(2027, 1, 20), daily_start="19:00")
+
+    assert "<p>Wed 20 Jan 2027<br>7pm</p>" in client.get(f"/e/{event.id}").text
+
+
 def test_event_page_shows_dates_and_times(client, session):
     times = {"weekdays": [5, 6], "daily_start": "10:00", "daily_end": "12:00"}
     event = create_event(session, create_venue(session), **times)
 
     html = client.get(f"/e/{event.id}").text
 
-    assert "Wed 20 Jan – Wed 27 Jan 2027<br>Sat, Sun, 10:00–12:00" in html
+    assert "Wed 20 Jan – Wed 27 Jan 2027<br>Sat, Sun, 10am – 12pm" in html
 
 
 @pytest.mark.parametrize(("status", "expected"), [("scheduled", True), ("cancelled", False)])

@@ -100,7 +100,7 @@ footer {
 .content {
   display: grid;
   gap: 12px;
-  padding: 24px;
+  padding: 24px clamp(16px, 5vw, 24px);
 }
 
 .button {

@@ -1,4 +1,5 @@
 {% extends "share.html" %}
+{% from "components.html" import render_section %}
 {% set is_cancelled = event.status == "cancelled" %}
 {% block title %}{{ event.title }}{% endblock %}
 {% block summary %}{{ "Cancelled" if is_cancelled else dates }} · {{ event.location_text }}{% endblock %}
@@ -12,16 +13,13 @@
   {% endif %}
 </div>
 {% if event.description %}<p class="description">{{ event.description }}</p>{% endif %}
-<section>
-  <h2>When</h2>
+{% call render_section("When", "calendar") %}
   <p>{{ dates }}{% if times %}<br>{{ times }}{% endif %}</p>
-</section>
-<section>
-  <h2>Where</h2>
+{% endcall %}
+{% call render_section("Where", "pin") %}
   <p>{{ event.location_text }}{% if event.address %}<br>{{ event.address }}{% endif %}</p>
-</section>
-<section>
-  <h2>Organiser</h2>
+{% endcall %}
+{% call render_section("Organiser", "person") %}
   <p>{{ event.organiser.name }}</p>
-</section>
+{% endcall %}
 {% endblock %}

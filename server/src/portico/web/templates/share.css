@@ -1,12 +1,12 @@
 :root {
-  --positive: #0b6b43;
-  --negative: #b3261e;
+  --positive: #22692a;
+  --negative: #9e3a1b;
 }
 
 @media (prefers-color-scheme: dark) {
   :root {
-    --positive: #5fd6a0;
-    --negative: #ff9a92;
+    --positive: #6ccb70;
+    --negative: #ee8a6c;
   }
 }
 
@@ -43,7 +43,8 @@ h1 {
 }
 
 .badge,
-.button.secondary {
+.button.secondary,
+section svg {
   background: color-mix(in srgb, currentColor 12%, transparent);
   color: var(--accent);
 }
@@ -72,21 +73,39 @@ h1 {
 }
 
 section {
+  display: grid;
+  grid-template-columns: 36px 1fr;
+  gap: 12px;
   margin-top: 4px;
   padding-top: 16px;
   border-top: 1px solid var(--border);
 }
 
+section svg {
+  padding: 8px;
+  border-radius: 10px;
+  fill: none;
+  stroke: currentColor;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+  stroke-width: 2;
+}
+
 h2 {
-  margin-bottom: 6px;
-  font-size: 1.0625rem;
+  font-size: 1rem;
+  line-height: 1.2;
   font-weight: 800;
 }
 
+dl {
+  margin-top: 6px;
+  font-size: 0.875rem;
+}
+
 dl div {
-  display: grid;
-  grid-template-columns: max-content 1fr;
-  gap: 16px;
+  display: flex;
+  flex-wrap: wrap;
+  column-gap: 4px;
   padding: 3px 0;
   color: var(--secondary-text);
 }
@@ -97,7 +116,7 @@ dl div:first-child {
 }
 
 dd {
-  font-variant-numeric: tabular-nums;
+  margin-left: auto;
   text-align: right;
 }
 

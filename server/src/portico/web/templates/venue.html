@@ -1,4 +1,5 @@
 {% extends "share.html" %}
+{% from "components.html" import render_section %}
 {% block title %}{{ venue.name }}{% endblock %}
 {% block summary %}{{ (venue.description or type_label ~ " in " ~ venue.town) | truncate(200, end="…") }}{% endblock %}
 {% block eyebrow %}<p class="eyebrow">{{ type_label }} · {{ venue.town }}</p>{% endblock %}
@@ -16,12 +17,11 @@
   {% endif %}
 </div>
 {% if venue.description %}<p class="description">{{ venue.description }}</p>{% endif %}
-<section>
-  <h2>Opening hours</h2>
+{% call render_section("Opening hours", "clock") %}
   {% if venue.opening_intervals %}
   <dl>
     {% for day_name, time_ranges in week %}
-    <div><dt>{{ day_name }}</dt><dd>{{ time_ranges | join(", ") or "Closed" }}</dd></div>
+    <div><dt>{{ day_name }}</dt><dd>{{ time_ranges | join("<br>" | safe) or "Closed" }}</dd></div>
     {% endfor %}
   </dl>
   {% elif next_opening_date %}
@@ -30,9 +30,8 @@
   <p>{{ "Closed this week" if venue.has_opening_hours else "Hours not known" }}</p>
   {% endif %}
   {% if venue.hours_details and venue.hours_details.note %}<p>{{ venue.hours_details.note }}</p>{% endif %}
-</section>
-<section>
-  <h2>Address</h2>
+{% endcall %}
+{% call render_section("Address", "pin") %}
   <p>{{ [venue.address, venue.town, venue.postcode] | select | join(", ") }}</p>
-</section>
+{% endcall %}
 {% endblock %}
