@@ -3,7 +3,8 @@
 import pytest
 
 from dev.processes import create_cluster, kill_process
-from tests.support.clients import create_client_with, get_error
+from portico.accounts.sessions import create_session_token
+from tests.support.clients import create_client_with, get_error, reserve_port
 from tests.support.database_proxy import DatabaseProxy
 from tests.support.events import create_event
 from tests.support.factories import YORK, create_user, create_venue
@@ -53,6 +54,16 @@ def test_routes_answer_503_while_postgresql_is_down(client, proxy, browse_routes
     assert set(map(get_error, browse_routes(client))) == {(503, "service_unavailable")}
 
 
+def test_socket_is_told_to_reconnect_while_postgresql_is_down(client, proxy, session, settings):
+    token = create_session_token(session, settings, user=create_user(session))
+    proxy.stop()
+
+    with client.websocket_connect("/live") as socket:
+        socket.send_json({"token": token})
+
+        assert socket.receive()["code"] == 1013
+
+
 def test_routes_recover_after_a_postgresql_outage(client, proxy, start_proxy, browse_routes):
     proxy.stop()
     browse_routes(client)
@@ -76,3 +87,12 @@ def test_browsing_works_while_redis_is_down(settings, browse_routes):
             kill_process(redis_process)
 
             assert {response.status_code for response in browse_routes(client)} == {200}
+
+
+def test_sign_out_works_while_redis_is_down(settings, session, sign_in):
+    headers = sign_in(create_user(session))
+
+    with reserve_port() as port:
+        client = create_client_with(settings, redis_url=f"redis://127.0.0.1:{port}")
+
+        assert client.post("/auth/sign-out", headers=headers).status_code == 204

@@ -77,12 +77,17 @@ def test_link_expires_after_15_minutes(client, clock, path):
     assert get_error(client.post(path, json={"token": token})) == (401, "link_expired")
 
 
-def test_inspection_names_the_account_without_consuming_the_link(client):
-    token = request_link_token(client)
-
-    response = client.post("/auth/magic-link/inspect", json={"token": token})
+def test_inspection_names_the_account(client):
+    response = client.post("/auth/magic-link/inspect", json={"token": request_link_token(client)})
 
     assert response.json() == {"email": "ann@example.com"}
+
+
+def test_inspection_leaves_the_link_valid(client):
+    token = request_link_token(client)
+
+    client.post("/auth/magic-link/inspect", json={"token": token}).raise_for_status()
+
     assert verify_link(client, token).status_code == 200
 
 

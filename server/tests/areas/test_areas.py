@@ -68,10 +68,15 @@ def test_deletion_is_idempotent(client, headers):
     assert (statuses, list_labels(client, headers)) == ([204, 204], [])
 
 
-def test_areas_are_private(client, headers, session, sign_in):
+def test_another_user_cannot_list_the_area(client, headers, session, sign_in):
+    post_area(client, headers).raise_for_status()
+
+    assert list_labels(client, sign_in(create_user(session))) == []
+
+
+def test_another_user_cannot_delete_the_area(client, headers, session, sign_in):
     post_area(client, headers)
-    other_headers = sign_in(create_user(session))
 
-    client.delete(f"/areas/{AREA_ID}", headers=other_headers)
+    client.delete(f"/areas/{AREA_ID}", headers=sign_in(create_user(session)))
 
-    assert (list_labels(client, headers), list_labels(client, other_headers)) == (["York"], [])
+    assert list_labels(client, headers) == ["York"]

@@ -64,6 +64,23 @@ def test_unknown_path_is_not_found(client, path):
     assert get_error(client.get(path)) == (404, "not_found")
 
 
+@pytest.mark.parametrize(
+    ("method", "path"),
+    [
+        ("GET", "/organisers/{}/events"),
+        ("POST", "/events/{}/cancel"),
+        ("POST", "/moderation/claims/{}/approve"),
+        ("POST", "/moderation/feedback/{}/resolve"),
+    ],
+)
+def test_unknown_id_is_not_found(client, session, sign_in, method, path):
+    headers = sign_in(create_user(session, is_moderator=True))
+
+    response = client.request(method, path.format(uuid4()), headers=headers)
+
+    assert get_error(response) == (404, "not_found")
+
+
 def test_unsupported_method_has_the_error_shape(client):
     assert get_error(client.put("/feedback")) == (405, "method_not_allowed")
 

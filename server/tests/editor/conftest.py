@@ -12,6 +12,11 @@ def venue(session):
 
 
 @pytest.fixture
+def venue_path(venue):
+    return f"/venues/{venue.id}"
+
+
+@pytest.fixture
 def owner_client(client, session, sign_in, venue):
     client.headers.update(sign_in(create_owner(session, venue)))
     return client

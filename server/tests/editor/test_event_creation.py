@@ -32,15 +32,17 @@ def list_upcoming_titles(client, venue):
     return [item["title"] for item in client.get(f"/venues/{venue.id}").json()["upcomingEvents"]]
 
 
-def test_location_and_organiser_default_to_the_venue(client, post_event):
+def test_location_defaults_to_the_venue(client, post_event):
     post_event()
 
     page = client.get(f"/events/{EVENT_ID}").json()
-    assert (page["locationText"], page["lat"], page["organiser"]["name"]) == (
-        "Test Museum",
-        53.959,
-        "Test Museum",
-    )
+    assert (page["locationText"], page["lat"]) == ("Test Museum", 53.959)
+
+
+def test_organiser_defaults_to_the_venue(client, post_event):
+    post_event()
+
+    assert client.get(f"/events/{EVENT_ID}").json()["organiser"]["name"] == "Test Museum"
 
 
 def test_event_held_elsewhere_has_no_venue_id(post_event):

@@ -15,7 +15,11 @@ def event_path(session, venue):
 def test_omitted_fields_are_unchanged(owner_client, event_path):
     event = owner_client.patch(event_path, json={"title": "Renamed"}).json()
 
-    assert (event["title"], event["description"], event["version"]) == ("Renamed", "Original", 2)
+    assert (event["title"], event["description"]) == ("Renamed", "Original")
+
+
+def test_edit_increments_the_version(owner_client, event_path):
+    assert owner_client.patch(event_path, json={"title": "Renamed"}).json()["version"] == 2
 
 
 def test_end_date_is_checked_against_the_stored_start_date(owner_client, event_path):

@@ -1,8 +1,9 @@
 from datetime import date
+from uuid import uuid4
 
 import pytest
 
-from tests.support.clients import send_concurrently
+from tests.support.clients import get_error, send_concurrently
 from tests.support.events import create_event, create_organiser
 from tests.support.factories import create_venue
 
@@ -16,11 +17,12 @@ EDITS = {"features": {"title": "Cellar Tour"}, "organisers": {"name": "Patrons"}
 
 @pytest.mark.parametrize("collection", BODIES)
 def test_retry_creates_no_duplicate(owner_client, venue, collection):
-    send_concurrently(
+    status_codes = send_concurrently(
         lambda: owner_client.post(f"/venues/{venue.id}/{collection}", json=BODIES[collection]), 4
     )
 
-    assert len(owner_client.get(f"/venues/{venue.id}/editor").json()[collection]) == 1
+    items = owner_client.get(f"/venues/{venue.id}/editor").json()[collection]
+    assert (status_codes, len(items)) == ([201] * 4, 1)
 
 
 @pytest.mark.parametrize("collection", BODIES)
@@ -56,12 +58,35 @@ def test_organiser_of_another_venue_is_not_found(owner_client, session, venue):
     assert owner_client.delete(f"/venues/{venue.id}/organisers/{organiser.id}").status_code == 404
 
 
-@pytest.mark.parametrize(("end_day", "expected_status"), [(12, 204), (13, 409)])
-def test_only_a_current_event_keeps_its_organiser(
-    owner_client, session, venue, end_day, expected_status
-):
-    event = create_event(session, venue, end_date=date(2027, 1, end_day))
+def test_organiser_of_a_current_event_cannot_be_deleted(owner_client, session, venue):
+    event = create_event(session, venue, end_date=date(2027, 1, 13))
 
     response = owner_client.delete(f"/venues/{venue.id}/organisers/{event.organiser_id}")
 
-    assert response.status_code == expected_status
+    assert get_error(response) == (409, "organiser_in_use")
+
+
+def test_ended_event_of_a_deleted_organiser_gets_the_default_one(owner_client, session, venue):
+    event = create_event(session, venue, end_date=date(2027, 1, 12))
+
+    owner_client.delete(f"/venues/{venue.id}/organisers/{event.organiser_id}")
+
+    editor = owner_client.get(f"/venues/{venue.id}/editor").json()
+    names = {organiser["id"]: organiser["name"] for organiser in editor["organisers"]}
+    assert names == {editor["events"][0]["organiserId"]: "Test Museum"}
+
+
+@pytest.mark.parametrize(
+    ("collection", "constant_name"),
+    [("features", "MAX_FEATURE_COUNT"), ("organisers", "MAX_ORGANISER_COUNT")],
+)
+def test_item_beyond_the_maximum_is_refused(
+    owner_client, monkeypatch, venue, collection, constant_name
+):
+    monkeypatch.setattr(f"portico.{collection}.service.{constant_name}", 1)
+    path = f"/venues/{venue.id}/{collection}"
+    owner_client.post(path, json=BODIES[collection]).raise_for_status()
+
+    response = owner_client.post(path, json=BODIES[collection] | {"id": str(uuid4())})
+
+    assert get_error(response) == (409, "limit_reached")

@@ -36,9 +36,12 @@ def test_photo_is_served_upright(owner_client, photos_path):
 def test_rendition_has_no_metadata(owner_client, photos_path, rendition):
     exif = Image.Exif()
     exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitudeRef: "N"}
-    photo = upload_image(owner_client, photos_path, encode_image(exif=exif)).json()
+    content = encode_image(exif=exif, xmp=b"<location/>", comment="At home")
 
-    assert "exif" not in download_image(owner_client, photo["url"].replace("hero", rendition)).info
+    photo = upload_image(owner_client, photos_path, content).json()
+
+    image = download_image(owner_client, photo["url"].replace("hero", rendition))
+    assert image.info.keys() & {"exif", "xmp", "comment"} == set()
 
 
 @pytest.mark.parametrize(

@@ -13,11 +13,6 @@ NEW_VENUE = {"name": "New Gallery", "type": "gallery", "town": "York", "lat": 53
 DAILY_RULES = {"hours": build_daily_hours("09:00-17:00")}
 
 
-@pytest.fixture
-def venue_path(venue):
-    return f"/venues/{venue.id}"
-
-
 def test_owner_lists_only_owned_venues(owner_client, session):
     create_venue(session, "Another Museum")
 
@@ -128,30 +123,6 @@ def test_default_organiser_follows_the_venue_except_where_edited(
     assert [(item["name"], item["about"]) for item in editor["organisers"]] == [
         ("Renamed", "Edited")
     ]
-
-
-@pytest.mark.parametrize("role", ["owner", "moderator"])
-def test_hours_record_their_source(request, venue_path, role):
-    client = request.getfixturevalue(f"{role}_client")
-
-    client.put(f"{venue_path}/hours", json=DAILY_RULES)
-
-    assert client.get(venue_path).json()["hoursDetails"]["source"] == role
-
-
-def test_hours_are_marked_edited(owner_client, session, venue, venue_path):
-    owner_client.put(f"{venue_path}/hours", json=DAILY_RULES)
-
-    session.refresh(venue)
-    assert venue.edited_fields == ["hours"]
-
-
-def test_stale_hours_form_is_a_version_conflict(owner_client, venue_path):
-    owner_client.put(f"{venue_path}/hours", json=DAILY_RULES)
-
-    response = owner_client.put(f"{venue_path}/hours", json={"hours": [], "expectedVersion": 1})
-
-    assert (response.status_code, response.json()["code"]) == (409, "version_conflict")
 
 
 @pytest.mark.usefixtures("demo_gazetteer")

@@ -2,6 +2,8 @@ import pytest
 
 from tests.support.factories import build_daily_hours, create_venue, import_hours
 
+DAILY_RULES = {"hours": build_daily_hours("09:00-17:00")}
+
 
 def test_signed_out_caller_reads_the_stored_seasons(client, session):
     season = {"name": "Winter", "start": "11-01", "end": "03-31", "hours": []}
@@ -43,3 +45,27 @@ def test_hours_of_a_hidden_venue_are_not_found(client, session):
     venue = create_venue(session, status="hidden")
 
     assert client.get(f"/venues/{venue.id}/hours").status_code == 404
+
+
+@pytest.mark.parametrize("role", ["owner", "moderator"])
+def test_hours_record_their_source(request, venue_path, role):
+    client = request.getfixturevalue(f"{role}_client")
+
+    client.put(f"{venue_path}/hours", json=DAILY_RULES)
+
+    assert client.get(venue_path).json()["hoursDetails"]["source"] == role
+
+
+def test_hours_are_marked_edited(owner_client, session, venue, venue_path):
+    owner_client.put(f"{venue_path}/hours", json=DAILY_RULES)
+
+    session.refresh(venue)
+    assert venue.edited_fields == ["hours"]
+
+
+def test_stale_hours_form_is_a_version_conflict(owner_client, venue_path):
+    owner_client.put(f"{venue_path}/hours", json=DAILY_RULES)
+
+    response = owner_client.put(f"{venue_path}/hours", json={"hours": [], "expectedVersion": 1})
+
+    assert (response.status_code, response.json()["code"]) == (409, "version_conflict")

@@ -19,11 +19,18 @@ def list_titles(client, path, key="items"):
     return [item["title"] for item in client.get(path, params=YORK_PARAMETERS).json()[key]]
 
 
-def test_latest_events_are_those_of_the_last_30_days_newest_first(client, session, venue):
-    for day in (13, 15, 20):
+def test_latest_events_are_those_of_the_last_30_days(client, session, venue):
+    for day in (13, 15):
         create_event(session, venue, f"Day {day}", created_at=datetime(2026, 12, day, tzinfo=UTC))
 
-    assert list_titles(client, "/events/latest") == ["Day 20", "Day 15"]
+    assert list_titles(client, "/events/latest") == ["Day 15"]
+
+
+def test_latest_events_are_listed_newest_first(client, session, venue):
+    for day in (2, 3, 1):
+        create_event(session, venue, f"Day {day}", created_at=datetime(2027, 1, day, tzinfo=UTC))
+
+    assert list_titles(client, "/events/latest") == ["Day 3", "Day 2", "Day 1"]
 
 
 @pytest.mark.parametrize("path", ["/events", "/events/latest"])
@@ -70,7 +77,7 @@ def test_list_holds_at_most_20_events(client, session, venue, path, key):
 @pytest.mark.parametrize("path", ["/events", "/events/latest", "/venues/{}"])
 def test_query_count_does_not_grow_with_events(client, context, session, venue, path):
     def send_request():
-        client.get(path.format(venue.id), params=YORK_PARAMETERS)
+        client.get(path.format(venue.id), params=YORK_PARAMETERS).raise_for_status()
 
     expected_count = count_queries(context.engine, send_request)
     for _ in range(3):

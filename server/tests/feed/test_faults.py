@@ -56,20 +56,26 @@ def wait_for_recipient_ids(session):
 
 
 def test_posts_during_a_redis_outage_are_delivered_after_it(
-    cluster, redis_process, client, session, follower, follower_token, post_event, post_message
+    cluster, redis_process, session, follower, post_event, post_message
 ):
-    socket = cluster.connect_socket(client, follower_token)
     post_message()
-    wait_for_frame(socket, "update")
-    kill_process(redis_process)
+    wait_for_recipient_ids(session)
 
-    status_codes = [post_event().status_code, post_message().status_code]
+    kill_process(redis_process)
+    post_event()
+    post_message().raise_for_status()
     cluster.start_redis()
 
-    assert status_codes == [201, 201]
     assert wait_for_recipient_ids(session) == [follower.id] * 3
-    # Only the catch-up frame that follows the new subscription has this topic.
-    wait_until(lambda: "claim" in wait_for_frame(socket, "update")["topics"])
+
+
+def test_socket_gets_every_topic_after_a_redis_outage(cluster, redis_process, follower_token):
+    socket = cluster.connect_socket(cluster.start_api(), follower_token)
+
+    kill_process(redis_process)
+    cluster.start_redis()
+
+    assert wait_for_frame(socket, "update")["topics"] == ["feed", "claim"]
 
 
 def test_worker_killed_during_the_insert_loses_and_duplicates_no_item(

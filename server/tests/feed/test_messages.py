@@ -51,16 +51,23 @@ def test_id_of_another_owner_is_a_conflict(client, session, venue, sign_in, post
     assert response.status_code == 409
 
 
-@pytest.mark.usefixtures("follower")
-def test_list_has_recent_messages_and_counts(client, clock, venue, owner_headers, post_message):
+def test_messages_are_listed_newest_first(client, clock, venue, owner_headers, post_message):
     post_message(text="First")
     clock.shift(60)
     post_message(text="Second")
 
     body = client.get(f"/venues/{venue.id}/messages", headers=owner_headers).json()
 
-    assert [item["text"] for item in body.pop("items")] == ["Second", "First"]
-    assert body == {"followerCount": 1, "dailyLimit": 5, "remainingCount": 3}
+    assert [item["text"] for item in body["items"]] == ["Second", "First"]
+
+
+@pytest.mark.usefixtures("follower")
+def test_list_has_the_counts_that_the_form_shows(client, venue, owner_headers, post_message):
+    post_message()
+
+    body = client.get(f"/venues/{venue.id}/messages", headers=owner_headers).json()
+
+    assert (body["followerCount"], body["dailyLimit"], body["remainingCount"]) == (1, 5, 4)
 
 
 def test_concurrent_posts_respect_the_daily_limit(post_message):
@@ -73,12 +80,18 @@ def test_retry_is_accepted_at_the_daily_limit(post_message):
     assert post_message(id=message_ids[-1]).status_code == 201
 
 
-def test_daily_limit_lasts_until_uk_midnight(clock, post_message):
+def test_refusal_gives_the_seconds_until_uk_midnight(clock, post_message):
     clock.move_to("2027-04-01T22:30:00Z")
     send_concurrently(post_message, 5)
 
     refusal = post_message()
-    clock.shift(1800)
 
     assert (*get_error(refusal), refusal.headers["Retry-After"]) == (429, "rate_limited", "1800")
+
+
+def test_daily_limit_resets_at_uk_midnight(clock, post_message):
+    clock.move_to("2027-04-01T22:59:59Z")
+    send_concurrently(post_message, 5)
+    clock.shift(1)
+
     assert post_message().status_code == 201

@@ -111,11 +111,10 @@ def test_hidden_message_is_not_pushed(session, follower, register_token, post_me
     assert list_pushes("tokens") == []
 
 
-def test_concurrent_tasks_push_each_token_once_in_bounded_batches(
+def test_concurrent_tasks_push_each_token_once(
     monkeypatch, context, session, venue, register_token, post_message, list_pushes
 ):
     monkeypatch.setattr(fan_out, "RECIPIENT_BATCH_SIZE", 3)
-    monkeypatch.setattr(fan_out, "PUSH_BATCH_SIZE", 2)
     for token in "abcdefg":
         register_token(create_follower(session, venue), token)
     post_message()
@@ -126,23 +125,48 @@ def test_concurrent_tasks_push_each_token_once_in_bounded_batches(
 
     batches = list_pushes("tokens")
     assert sorted(token for batch in batches for token in batch) == list("abcdefg")
-    assert max(map(len, batches)) == 2
 
 
-def test_failed_send_is_logged_and_blocks_nothing(
-    monkeypatch, caplog, follower, register_token, post_message, get_feed
+def test_tokens_are_sent_in_batches(
+    monkeypatch, follower, register_token, post_message, list_pushes
 ):
+    monkeypatch.setattr(fan_out, "PUSH_BATCH_SIZE", 2)
+    for token in "abc":
+        register_token(follower, token)
+
+    post_message()
+
+    assert [len(batch) for batch in list_pushes("tokens")] == [2, 1]
+
+
+@pytest.fixture
+def failing_sender(monkeypatch):
     def raise_error(_sender, tokens, _payload):
         raise ConnectionError(f"cannot send to {tokens}")
 
     monkeypatch.setattr(FakePushSender, "send", raise_error)
-    monkeypatch.setattr(fan_out, "PUSH_BATCH_SIZE", 1)
-    register_token(follower, "phone")
-    register_token(follower, "tablet")
+
+
+@pytest.mark.usefixtures("failing_sender")
+def test_failed_send_keeps_the_feed_item(follower, register_token, post_message, get_feed):
+    register_token(follower)
 
     post_message()
 
     assert len(get_feed(follower)["items"]) == 1
+
+
+@pytest.mark.usefixtures("failing_sender")
+def test_each_failed_batch_is_logged_without_its_tokens(
+    monkeypatch, caplog, follower, register_token, post_message, process_outbox
+):
+    monkeypatch.setattr(fan_out, "PUSH_BATCH_SIZE", 1)
+    register_token(follower, "phone")
+    register_token(follower, "tablet")
+    post_message()
+
+    process_outbox()
+
     assert caplog.messages == ["Push to 1 tokens failed: ConnectionError"] * 2
 
 

@@ -70,14 +70,19 @@ def test_removal_is_idempotent(client, session):
     assert (statuses, list_names(client)) == ([204, 204], ["Test Event"])
 
 
-def test_saves_are_private(client, session, sign_in):
+def test_another_user_cannot_list_the_save(client, session, sign_in):
+    post_save(client, create_venue(session)).raise_for_status()
+
+    assert list_names(client, sign_in(create_user(session))) == []
+
+
+def test_another_user_cannot_remove_the_save(client, session, sign_in):
     venue = create_venue(session)
     post_save(client, venue)
-    other_headers = sign_in(create_user(session))
 
-    client.delete("/saves", params=build_target(venue), headers=other_headers)
+    client.delete("/saves", params=build_target(venue), headers=sign_in(create_user(session)))
 
-    assert (list_names(client), list_names(client, other_headers)) == (["Test Museum"], [])
+    assert list_names(client) == ["Test Museum"]
 
 
 @pytest.mark.parametrize("target_type", ["venue", "event"])
@@ -108,12 +113,18 @@ def test_ended_event_leaves_the_list(client, session, clock):
     assert list_names(client) == []
 
 
-def test_maximum_refuses_only_a_new_save(client, session, monkeypatch):
+def test_new_save_is_refused_at_the_maximum(client, session, monkeypatch):
+    monkeypatch.setattr("portico.saves.service.MAX_SAVE_COUNT", 1)
+    post_save(client, create_venue(session))
+
+    assert get_error(post_save(client, create_venue(session))) == (409, "save_limit_reached")
+
+
+def test_retry_is_accepted_at_the_maximum(client, session, monkeypatch):
     monkeypatch.setattr("portico.saves.service.MAX_SAVE_COUNT", 1)
     venue = create_venue(session)
     post_save(client, venue)
 
-    assert get_error(post_save(client, create_venue(session))) == (409, "save_limit_reached")
     assert post_save(client, venue).status_code == 201
 
 
