@@ -5,7 +5,7 @@ from fastapi import APIRouter, BackgroundTasks
 from sqlmodel import Session
 
 from portico.accounts.dependencies import AuthenticatedUser, Moderator
-from portico.claims import review, service
+from portico.claims import queue, review, service
 from portico.claims.models import Claim
 from portico.claims.schemas import (
     ClaimCreate,
@@ -52,7 +52,7 @@ def list_my_claims(session: DatabaseSession, user: AuthenticatedUser) -> ClaimLi
 @router.get("/moderation/claims")
 def list_pending_claims(session: DatabaseSession, media: Media, _: Moderator) -> PendingClaimList:
     """List the pending claims, oldest first."""
-    return review.list_pending_claims(session, media)
+    return queue.list_pending_claims(session, media)
 
 
 @router.post("/moderation/claims/{claim_id}/approve")

@@ -23,10 +23,6 @@ class RowCounts:
     unchanged: int = 0
     removed: int = 0
 
-    @property
-    def total(self) -> int:
-        return self.added + self.updated + self.unchanged
-
 
 @contextmanager
 def create_temporary_table(session: Session, name: str, *columns: Column[Any]) -> Iterator[Table]:

@@ -1,6 +1,6 @@
 from sqlmodel import Session, select
 
-from portico.claims.review import select_pending_claims
+from portico.claims.queue import select_pending_claims
 from portico.corrections.queue import select_pending_corrections
 from portico.feedback.service import select_feedback
 from portico.moderation.content import CONTENT, IS_HIDDEN
