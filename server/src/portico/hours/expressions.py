@@ -55,8 +55,8 @@ def prepare_expression(expression: str) -> str:
 def split_at_midnight(start: datetime, end: datetime) -> Iterator[DatedInterval]:
     while start < end:
         midnight = datetime.combine(start.date() + ONE_DAY, time.min)
-        close = "24:00" if end >= midnight else f"{end:%H:%M}"
-        yield DatedInterval(start.date(), f"{start:%H:%M}", close)
+        close = "24:00" if end >= midnight else end.time().isoformat("minutes")
+        yield DatedInterval(start.date(), start.time().isoformat("minutes"), close)
         start = midnight
 
 
