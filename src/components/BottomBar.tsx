@@ -32,7 +32,6 @@ const useStyles = createThemedStyles(colors => ({
     paddingTop: SPACING.md,
     borderTopWidth: 1,
     borderTopColor: colors.border,
-    backgroundColor: colors.page,
   },
   action: {flexGrow: 1},
 }));

@@ -4,6 +4,7 @@ import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 
 import {RADII, SIZES} from '../theme/tokens';
+import {useIsTextLarge} from '../theme/useFontScale';
 import {CoverArt, type CoverArtProps} from './CoverArt';
 
 const FADE_IN_MS = 200;
@@ -37,7 +38,10 @@ export function CoverImage({url, style, ...artProps}: CoverImageProps): ReactEle
 export function Thumbnail({
   size = SIZES.thumbnail,
   ...source
-}: CoverSource & {size?: number}): ReactElement {
+}: CoverSource & {size?: number}): ReactElement | null {
+  if (useIsTextLarge()) {
+    return null;
+  }
   return <CoverImage {...source} height={size} style={[styles.thumbnail, {width: size}]} />;
 }
 

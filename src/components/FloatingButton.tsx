@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {ActivityIndicator} from 'react-native';
 
-import {FLOATING_SHADOW, RADII, SIZES, SPACING} from '../theme/tokens';
+import {FLOATING_SHADOW, MAX_FONT_SCALES, RADII, SIZES, SPACING} from '../theme/tokens';
 import {createThemedStyles, useTheme} from '../theme/useTheme';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
@@ -35,7 +35,7 @@ export function FloatingButton({
       ) : (
         <Icon name={icon} size={18} color="page" />
       )}
-      <AppText variant="label" color="page">
+      <AppText variant="label" color="page" maxFontSizeMultiplier={MAX_FONT_SCALES.bar}>
         {label}
       </AppText>
     </Touchable>

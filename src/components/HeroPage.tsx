@@ -1,7 +1,7 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {LinearGradient} from 'expo-linear-gradient';
 import {type ReactElement, type ReactNode, useState} from 'react';
-import {ScrollView, StatusBar, View} from 'react-native';
+import {ScrollView, StatusBar, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import type {QueryState} from '../api/queryState';
@@ -14,8 +14,7 @@ import {OfflineBanner} from './OfflineBanner';
 import {QueryView} from './QueryView';
 import {useRefreshControl} from './useRefreshControl';
 
-export const HERO_HEIGHT = 300;
-
+const HERO_WINDOW_HEIGHT_RATIO = 0.36;
 const BAR_HEIGHT = SIZES.touchTarget + 2 * SPACING.sm;
 const STATUS_BAR_SCRIM = ['rgba(0, 0, 0, 0.4)', 'rgba(0, 0, 0, 0)'] as const;
 
@@ -24,7 +23,7 @@ export type HeroButtonVariant = 'overlay' | 'surface';
 interface HeroPageProps<Data> {
   query: QueryState<Data>;
   getTitle: (data: Data) => string;
-  renderHero: (data: Data) => ReactNode;
+  renderHero: (data: Data, height: number) => ReactNode;
   renderActions?: (data: Data, variant: HeroButtonVariant) => ReactNode;
   renderBottomBar: (data: Data) => ReactNode;
   children: (data: Data) => ReactNode;
@@ -43,12 +42,13 @@ export function HeroPage<Data>({
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const heroHeight = Math.round(useWindowDimensions().height * HERO_WINDOW_HEIGHT_RATIO);
   const refreshControl = useRefreshControl(query.refetch);
   const [isPastHero, setIsPastHero] = useState(false);
 
   const isBarOverHero = query.data !== undefined && !isPastHero;
   const buttonVariant = isBarOverHero ? 'overlay' : 'surface';
-  const scrollThreshold = HERO_HEIGHT - BAR_HEIGHT - insets.top;
+  const scrollThreshold = heroHeight - BAR_HEIGHT - insets.top;
 
   return (
     <View style={styles.page}>
@@ -76,7 +76,7 @@ export function HeroPage<Data>({
       </View>
       <QueryView
         query={query}
-        skeleton={<HeroPageSkeleton heroHeight={HERO_HEIGHT} />}
+        skeleton={<HeroPageSkeleton heroHeight={heroHeight} />}
         showsOfflineBanner={false}>
         {data => (
           <>
@@ -86,7 +86,7 @@ export function HeroPage<Data>({
               onScroll={event =>
                 setIsPastHero(event.nativeEvent.contentOffset.y > scrollThreshold)
               }>
-              {renderHero(data)}
+              {renderHero(data, heroHeight)}
               <LinearGradient
                 colors={STATUS_BAR_SCRIM}
                 style={[styles.scrim, {height: insets.top * 2}]}

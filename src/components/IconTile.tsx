@@ -2,13 +2,22 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import type {Tone} from '../theme/colors';
+import {useIsTextLarge} from '../theme/useFontScale';
 import {useTheme} from '../theme/useTheme';
 import {Icon, type IconName} from './Icon';
 
 export const ICON_TILE_SIZE = 36;
 
-export function IconTile({icon, tone = 'accent'}: {icon: IconName; tone?: Tone}): ReactElement {
+interface IconTileProps {
+  icon: IconName;
+  tone?: Tone;
+}
+
+export function IconTile({icon, tone = 'accent'}: IconTileProps): ReactElement | null {
   const {colors} = useTheme();
+  if (useIsTextLarge()) {
+    return null;
+  }
   return (
     <View style={[styles.tile, {backgroundColor: colors[`${tone}Tint`]}]}>
       <Icon name={icon} color={tone} />

@@ -2,17 +2,23 @@ import type {ReactElement} from 'react';
 import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 
 import type {Tone} from '../theme/colors';
-import {RADII, SIZES, SPACING} from '../theme/tokens';
+import {MAX_FONT_SCALES, RADII, SIZES, SPACING} from '../theme/tokens';
+import {useFontScale} from '../theme/useFontScale';
 import {useTheme} from '../theme/useTheme';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 import {Touchable} from './Touchable';
+
+/** The action moves below a message that would be narrower. */
+const MIN_MESSAGE_WIDTH = 110;
 
 interface NoticeProps {
   message: string;
   tone?: Tone;
   icon?: IconName;
   action?: {label: string; onPress: () => void};
+  /** Limits the text size of a notice that stays in view while the content scrolls. */
+  isPinned?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -22,27 +28,32 @@ export function Notice({
   tone = 'warning',
   icon = 'alert-circle-outline',
   action,
+  isPinned = false,
   style,
 }: NoticeProps): ReactElement {
   const {colors} = useTheme();
+  const flexBasis = MIN_MESSAGE_WIDTH * useFontScale();
   return (
     <View style={[styles.notice, {backgroundColor: colors[`${tone}Tint`]}, style]}>
       <Icon name={icon} size={18} color={tone} />
-      <AppText
-        role="alert"
-        aria-live="polite"
-        variant="secondaryStrong"
-        color={tone}
-        style={styles.message}>
-        {message}
-      </AppText>
-      {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <AppText variant="secondaryStrong" color={tone} style={styles.actionLabel}>
-            {action.label}
-          </AppText>
-        </Touchable>
-      )}
+      <View style={styles.content}>
+        <AppText
+          role="alert"
+          aria-live="polite"
+          variant="secondaryStrong"
+          color={tone}
+          maxFontSizeMultiplier={isPinned ? MAX_FONT_SCALES.bar : MAX_FONT_SCALES.content}
+          style={[styles.message, {flexBasis}]}>
+          {message}
+        </AppText>
+        {action && (
+          <Touchable onPress={() => action.onPress()} style={styles.action}>
+            <AppText variant="secondaryStrong" color={tone} style={styles.actionLabel}>
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
     </View>
   );
 }
@@ -55,7 +66,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     borderRadius: RADII.button,
   },
-  message: {flex: 1, paddingVertical: 10},
-  action: {minHeight: SIZES.touchTarget, maxWidth: '40%', justifyContent: 'center'},
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
+  message: {flexGrow: 1, flexShrink: 1, paddingVertical: 10},
+  action: {minHeight: SIZES.touchTarget, justifyContent: 'center'},
   actionLabel: {textDecorationLine: 'underline'},
 });

@@ -1,7 +1,8 @@
 import type {ReactElement} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 
-import {MIN_REGULAR_WIDTH, SIZES, SPACING} from '../theme/tokens';
+import {SIZES, SPACING} from '../theme/tokens';
+import {useIsCompactLayout} from '../theme/useIsCompactLayout';
 import {createThemedStyles} from '../theme/useTheme';
 import {AppText} from './AppText';
 import {Touchable} from './Touchable';
@@ -19,7 +20,7 @@ export function Segments<Value extends string>({
   onSelect,
 }: SegmentsProps<Value>): ReactElement {
   const styles = useStyles();
-  const isCompact = useWindowDimensions().width < MIN_REGULAR_WIDTH;
+  const isCompact = useIsCompactLayout();
   return (
     <View role="tablist" style={styles.segments}>
       {options.map(({value, label}) => {

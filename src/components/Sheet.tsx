@@ -14,10 +14,12 @@ interface SheetProps {
   title: string;
   isVisible: boolean;
   onClose: () => void;
+  /** A `BottomBar`, which stays in view while `children` scroll. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
-export function Sheet({title, isVisible, onClose, children}: SheetProps): ReactElement {
+export function Sheet({title, isVisible, onClose, footer, children}: SheetProps): ReactElement {
   const styles = useStyles();
   const contentStyle = useScrollContentStyle();
   const insets = useSafeAreaInsets();
@@ -41,16 +43,21 @@ export function Sheet({title, isVisible, onClose, children}: SheetProps): ReactE
           onAccessibilityEscape={onClose}
           style={[styles.sheet, !isMotionReduced && animations.enter]}>
           <View style={styles.header}>
-            <AppText role="heading" variant="section" style={styles.title}>
+            <AppText role="heading" variant="section" numberOfLines={3} style={styles.title}>
               {title}
             </AppText>
             <IconButton icon="close" variant="plain" accessibilityLabel="Close" onPress={onClose} />
           </View>
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[contentStyle, styles.content]}>
+            contentContainerStyle={[
+              contentStyle,
+              styles.content,
+              footer !== undefined && styles.contentAboveFooter,
+            ]}>
             {children}
           </ScrollView>
+          {footer}
         </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
@@ -83,4 +90,5 @@ const useStyles = createThemedStyles(colors => ({
   },
   title: {flex: 1, paddingVertical: SPACING.sm},
   content: {gap: SPACING.md},
+  contentAboveFooter: {paddingBottom: SPACING.lg},
 }));

@@ -11,15 +11,17 @@ export function StackHeader({title}: {title: string}): ReactElement {
   return (
     <View style={styles.header}>
       <IconButton icon="chevron-left" accessibilityLabel="Back" onPress={navigation.goBack} />
-      <AppText
-        role="heading"
-        variant="rowTitle"
-        numberOfLines={2}
-        maxFontSizeMultiplier={MAX_FONT_SCALES.bar}
-        style={styles.title}>
-        {title}
-      </AppText>
-      <View style={styles.spacer} />
+      <View style={styles.titleArea}>
+        <AppText
+          role="heading"
+          variant="rowTitle"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.bar}
+          style={styles.title}>
+          {title}
+        </AppText>
+        <View style={styles.spacer} />
+      </View>
     </View>
   );
 }
@@ -33,6 +35,15 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.sm,
     paddingBottom: SPACING.lg,
   },
-  title: {flex: 1, fontSize: 18, lineHeight: 23, textAlign: 'center'},
-  spacer: {width: SIZES.touchTarget},
+  titleArea: {flex: 1, flexDirection: 'row'},
+  title: {
+    maxWidth: '100%',
+    flexGrow: 1,
+    flexShrink: 0,
+    fontSize: 18,
+    lineHeight: 23,
+    textAlign: 'center',
+  },
+  // Mirrors the Back button to centre the title, and shrinks before the title wraps.
+  spacer: {width: SIZES.touchTarget + SPACING.sm, flexShrink: 1},
 });

@@ -1,8 +1,8 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
-import {MIN_REGULAR_WIDTH, SIZES, SPACING} from '../theme/tokens';
-import {useFontScale} from '../theme/useFontScale';
+import {SIZES, SPACING} from '../theme/tokens';
+import {useIsCompactLayout} from '../theme/useIsCompactLayout';
 import {Card} from './Card';
 import {type CoverSource, Thumbnail} from './CoverImage';
 import {type AccessibilityActionProps, Touchable} from './Touchable';
@@ -24,8 +24,7 @@ export function ThumbnailRow({
   children,
   ...touchableProps
 }: ThumbnailRowProps): ReactElement {
-  const {width} = useWindowDimensions();
-  const isCompact = width < MIN_REGULAR_WIDTH * useFontScale();
+  const isCompact = useIsCompactLayout();
   return (
     <Card style={styles.card}>
       <Touchable aria-label={accessibilityLabel} style={styles.content} {...touchableProps}>

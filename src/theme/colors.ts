@@ -28,6 +28,8 @@ const DARK_COLORS = {
   heart: '#E5484D',
   /** Text and icons on a fill, a photo or a scrim. */
   onFill: '#FFFFFF',
+  /** Surrounds a photo that is shown whole. */
+  letterbox: '#000000',
   scrim: 'rgba(8, 10, 14, 0.74)',
   scrimBorder: 'rgba(255, 255, 255, 0.18)',
   backdrop: 'rgba(8, 10, 14, 0.62)',

@@ -12,13 +12,10 @@ export const SIZES = {
   compactThumbnail: 56,
 } as const;
 
-/** A narrower window gets the compact layout of rows, cards and segments. */
-export const MIN_REGULAR_WIDTH = 360;
-
 export const FLOATING_SHADOW = '0 4px 14px rgba(0, 0, 0, 0.28)';
 
 /** Limits on the system's text size. `bar` is for text that stays in view while content scrolls. */
-export const MAX_FONT_SCALES = {content: 2, heading: 1.7, bar: 1.4} as const;
+export const MAX_FONT_SCALES = {content: 2, heading: 1.7, title: 1.4, bar: 1.4} as const;
 
 export const TYPOGRAPHY = {
   tabTitle: {fontSize: 34, lineHeight: 40, fontWeight: '900', letterSpacing: -1},

@@ -42,7 +42,7 @@ export function FormScreen({
         {children}
       </ScrollBody>
       {errorMessage !== undefined && (
-        <Notice tone="danger" message={errorMessage} style={styles.error} />
+        <Notice isPinned tone="danger" message={errorMessage} style={styles.error} />
       )}
       <BottomBar>
         {secondaryAction}

@@ -13,7 +13,13 @@ it.each([
   ['2026-12-20', '2027-12-22', '20 Dec 2026 – 22 Dec 2027'],
   ['2028-02-01', '2028-03-14', '1 Feb – 14 Mar 2028'],
 ])('formats the range %s to %s as %s', (startDate, endDate, expectedText) => {
-  expect(formatDateRange({startDate, endDate}, TODAY)).toBe(expectedText);
+  expect(formatDateRange({startDate, endDate}, TODAY).replace(/\s/g, ' ')).toBe(expectedText);
+});
+
+it('lets a range wrap only between its dates', () => {
+  const text = formatDateRange({startDate: '2027-01-09', endDate: '2027-03-14'}, TODAY);
+
+  expect(text).toBe('9\u00A0January – 14\u00A0March');
 });
 
 it.each([

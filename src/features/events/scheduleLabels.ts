@@ -1,3 +1,4 @@
+import {preventLineBreaks} from '../text/lineBreaks';
 import {
   formatDate,
   formatDateWithOptionalYear,
@@ -16,7 +17,8 @@ export function formatDateRange(
   today: string,
 ): string {
   if (startDate === endDate) {
-    return formatDateWithOptionalYear(startDate, today, 'EEEE d MMMM');
+    const dayAndMonth = formatDateWithOptionalYear(startDate, today, 'd MMMM');
+    return `${formatDate(startDate, 'EEEE')} ${preventLineBreaks(dayAndMonth)}`;
   }
   const isSameYear = startDate.slice(0, 4) === endDate.slice(0, 4);
   const showsYear = !isSameYear || isYearAmbiguous(endDate, today);
@@ -25,7 +27,8 @@ export function formatDateRange(
   const isSameMonth = startDate.slice(0, 7) === endDate.slice(0, 7);
   const sameYearPattern = isSameMonth ? 'd' : dayPattern;
   const startPattern = isSameYear ? sameYearPattern : endPattern;
-  return `${formatDate(startDate, startPattern)} – ${formatDate(endDate, endPattern)}`;
+  const dates = [formatDate(startDate, startPattern), formatDate(endDate, endPattern)];
+  return dates.map(preventLineBreaks).join(' – ');
 }
 
 /** "10am – 5pm", "From 7pm", or null for an event without times. */

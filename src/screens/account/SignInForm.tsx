@@ -56,6 +56,7 @@ export function SignInForm({onLinkSent, onSignedIn}: SignInFormProps): ReactElem
   return (
     <>
       <SignInHeading
+        isAboveForm
         icon={prompt?.pendingAction ? 'heart-outline' : 'account-outline'}
         title={prompt?.reason ?? 'Sign in to Portico'}
         message={message}

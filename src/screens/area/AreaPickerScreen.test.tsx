@@ -103,6 +103,15 @@ it.each([
   expect(await screen.findByText(expectedMessage)).toBeVisible();
 });
 
+it('offers UK cities in place of a foreign one', async () => {
+  await searchPlaces('Paris');
+  await screen.findByText('Only UK places are covered.');
+
+  await pressControl('Cardiff, Wales');
+
+  expect(await screen.findByText('Cardiff · 5 miles')).toBeVisible();
+});
+
 it('searches the venues for text that names no place', async () => {
   await searchPlaces('Lamplight Rooms');
 

@@ -9,7 +9,6 @@ import {StackHeader} from '../../components/StackHeader';
 import {type AreaSelection, selectActiveArea, setActiveArea} from '../../features/area/areaSlice';
 import {findBestPlace} from '../../features/area/findBestPlace';
 import {useDeviceLocator} from '../../features/area/useDeviceLocator';
-import {MAJOR_CITIES} from '../../features/places/majorCities';
 import {usePlaceSearch} from '../../features/places/usePlaceSearch';
 import {DEFAULT_FILTERS} from '../../features/search/criteria';
 import {updateCriteria} from '../../features/search/criteriaSlice';
@@ -18,8 +17,8 @@ import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {SPACING} from '../../theme/tokens';
 import {CurrentAreaSection} from './CurrentAreaSection';
 import {LocationProblemNotice} from './LocationProblemNotice';
-import {PlaceList} from './PlaceList';
 import {PlaceResults} from './PlaceResults';
+import {PopularCities} from './PopularCities';
 import {SavedAreasSection} from './SavedAreasSection';
 
 export function AreaPickerScreen({navigation, route}: ScreenProps<'AreaPicker'>): ReactElement {
@@ -80,7 +79,7 @@ export function AreaPickerScreen({navigation, route}: ScreenProps<'AreaPicker'>)
         <ScrollBody>
           {currentAreaSection}
           <SavedAreasSection onSelect={selectArea} />
-          <PlaceList title="Popular cities" places={MAJOR_CITIES} onSelect={selectArea} />
+          <PopularCities onSelect={selectArea} />
         </ScrollBody>
       ) : (
         <PlaceResults

@@ -28,7 +28,7 @@ export function AreaPrompt(): ReactElement {
           Find somewhere worth the trip
         </AppText>
         <AppText color="neutral" style={styles.centred}>
-          See which museums and galleries are near you and open, anywhere in the&nbsp;UK.
+          See which museums and galleries are near you and open, anywhere in&nbsp;the&nbsp;UK.
         </AppText>
       </View>
       <View style={styles.actions}>

@@ -11,6 +11,7 @@ import {Skeleton, SkeletonBlock} from '../../components/Skeleton';
 import {RADII, SPACING} from '../../theme/tokens';
 import {OutsideUkNotice} from './OutsideUkNotice';
 import {PlaceList} from './PlaceList';
+import {PopularCities} from './PopularCities';
 
 interface PlaceResultsProps {
   query: QueryState<PlaceSearchResponse>;
@@ -54,6 +55,7 @@ export function PlaceResults({
         <ScrollBody>
           {outsideUk && <OutsideUkNotice />}
           <PlaceList title="Places" places={items} onSelect={onSelect} />
+          {outsideUk && <PopularCities onSelect={onSelect} />}
           {footer}
         </ScrollBody>
       )}

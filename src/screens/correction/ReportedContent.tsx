@@ -34,6 +34,6 @@ export function ReportedContent({
 
 const useStyles = createThemedStyles(colors => ({
   content: {overflow: 'hidden', borderRadius: RADII.button, backgroundColor: colors.input},
-  image: {width: '100%', aspectRatio: 3 / 2},
+  image: {width: '100%', aspectRatio: 3 / 2, backgroundColor: colors.letterbox},
   text: {padding: SPACING.md},
 }));

@@ -7,7 +7,7 @@ import {Touchable} from '../../components/Touchable';
 import type {ActiveArea} from '../../features/area/areaSlice';
 import {formatRadiusMiles} from '../../features/area/distance';
 import {useAppNavigation} from '../../navigation/routes';
-import {SIZES, SPACING} from '../../theme/tokens';
+import {MAX_FONT_SCALES, SIZES, SPACING} from '../../theme/tokens';
 
 export function AreaButton({area}: {area: ActiveArea}): ReactElement {
   const navigation = useAppNavigation();
@@ -18,7 +18,13 @@ export function AreaButton({area}: {area: ActiveArea}): ReactElement {
       onPress={() => navigation.navigate('AreaPicker')}
       style={styles.button}>
       <Icon name="map-marker" size={16} color="accent" />
-      <AppText variant="overline" color="accent" numberOfLines={1} style={styles.label}>
+      <AppText
+        variant="overline"
+        color="accent"
+        numberOfLines={1}
+        ellipsizeMode="middle"
+        maxFontSizeMultiplier={MAX_FONT_SCALES.bar}
+        style={styles.label}>
         {label}
       </AppText>
       <Icon name="chevron-down" size={18} color="accent" />

@@ -53,6 +53,22 @@ it('lists major venues as highlights', async () => {
   ).toBeVisible();
 });
 
+it('opens a single highlight', async () => {
+  await launchApp({arrange: ({api}) => keepOnlyVenues(api, 'Ouse River Museum')});
+
+  await pressControl('Ouse River Museum, Maritime, 0.2 mi');
+
+  expect(await screen.findByRole('heading', {name: 'Ouse River Museum'})).toBeVisible();
+});
+
+it('omits the subjects of a short list', async () => {
+  await launchApp({arrange: ({api}) => keepOnlyVenues(api, 'Ouse River Museum', 'Aldwark House')});
+
+  await screen.findByText('Nearby');
+
+  expect(screen.queryByText('Browse by subject')).toBeNull();
+});
+
 it('widens an empty range in one press', async () => {
   await launchApp({area: {...YORK_AREA, label: 'Harrogate', lat: 53.992, lng: -1.541}});
 

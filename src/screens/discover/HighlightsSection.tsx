@@ -1,8 +1,7 @@
 import {memo, type ReactElement} from 'react';
 
 import type {VenueSummary} from '../../api/generated';
-import {ArchCard} from '../../components/ArchCard';
-import {HorizontalList} from '../../components/HorizontalList';
+import {ArchCardList} from '../../components/ArchCardList';
 import {SectionHeader} from '../../components/SectionHeader';
 import {listHighlights} from '../../features/discover/listHighlights';
 import {formatDistanceOrTown, joinDetails, SUBJECT_LABELS} from '../../features/venues/labels';
@@ -18,24 +17,17 @@ export const HighlightsSection = memo(function HighlightsSection({
   if (highlights.length === 0) {
     return null;
   }
+  const cards = highlights.map(venue => ({
+    cover: {id: venue.id, subject: venue.subject, url: venue.cardImageUrl},
+    overline: SUBJECT_LABELS[venue.subject],
+    title: venue.name,
+    subtitle: joinDetails(formatDistanceOrTown(venue), venue.admission === 'free' && 'Free'),
+    onPress: () => openVenue(venue),
+  }));
   return (
     <>
       <SectionHeader title="Highlights" />
-      <HorizontalList>
-        {highlights.map(venue => (
-          <ArchCard
-            key={venue.id}
-            cover={{id: venue.id, subject: venue.subject, url: venue.cardImageUrl}}
-            overline={SUBJECT_LABELS[venue.subject]}
-            title={venue.name}
-            subtitle={joinDetails(
-              formatDistanceOrTown(venue),
-              venue.admission === 'free' && 'Free',
-            )}
-            onPress={() => openVenue(venue)}
-          />
-        ))}
-      </HorizontalList>
+      <ArchCardList cards={cards} />
     </>
   );
 });

@@ -12,11 +12,12 @@ import {formatOpenStatus, getOpenStatus} from '../../features/hours/openStatus';
 import {useUkNow} from '../../features/time/useUkNow';
 import {formatDistanceOrTown, getKindLabel, joinDetails} from '../../features/venues/labels';
 import {COLORS} from '../../theme/colors';
-import {RADII, SPACING} from '../../theme/tokens';
+import {MAX_FONT_SCALES, RADII, SPACING} from '../../theme/tokens';
 import {useOpenVenue} from '../venue/useOpenVenue';
 
 export const SUGGESTION_CARD_HEIGHT = 216;
 
+const MAX_FULL_SIZE_NAME_LENGTH = 36;
 const CAPTION_SCRIM = ['rgba(6, 8, 12, 0)', 'rgba(6, 8, 12, 0.62)', 'rgba(6, 8, 12, 0.9)'] as const;
 
 export const SomewhereDifferentCard = memo(function SomewhereDifferentCard({
@@ -64,7 +65,11 @@ export const SomewhereDifferentCard = memo(function SomewhereDifferentCard({
           <AppText variant="overline" color="onFill">
             Somewhere different
           </AppText>
-          <AppText variant="cardTitle" color="onFill" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+          <AppText
+            variant={venue.name.length > MAX_FULL_SIZE_NAME_LENGTH ? 'section' : 'cardTitle'}
+            color="onFill"
+            numberOfLines={3}
+            maxFontSizeMultiplier={MAX_FONT_SCALES.title}>
             {venue.name}
           </AppText>
           <AppText variant="secondary" color="onFill" numberOfLines={2}>

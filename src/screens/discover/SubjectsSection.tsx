@@ -12,6 +12,8 @@ import {useAppNavigation} from '../../navigation/routes';
 import {useAppDispatch} from '../../store/hooks';
 import {SPACING} from '../../theme/tokens';
 
+/** Fewer venues are quicker to read in the list than to filter. */
+const MIN_VENUE_COUNT = 6;
 const MIN_SUBJECT_COUNT = 2;
 const MAX_SINGLE_ROW_LENGTH = 5;
 
@@ -23,7 +25,7 @@ export const SubjectsSection = memo(function SubjectsSection({
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const subjectCounts = countSubjects(venues);
-  if (subjectCounts.length < MIN_SUBJECT_COUNT) {
+  if (venues.length < MIN_VENUE_COUNT || subjectCounts.length < MIN_SUBJECT_COUNT) {
     return null;
   }
   const rowCount = subjectCounts.length > MAX_SINGLE_ROW_LENGTH ? 2 : 1;

@@ -2,8 +2,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
 import type {EventSummary} from '../../api/generated';
-import {ArchCard} from '../../components/ArchCard';
-import {HorizontalList} from '../../components/HorizontalList';
+import {ArchCardList} from '../../components/ArchCardList';
 import {SectionHeader} from '../../components/SectionHeader';
 import {getEventOverline} from '../../features/events/eventStatus';
 import {filterUnexpired} from '../../features/events/schedule';
@@ -32,25 +31,21 @@ export function EventCarousel({
   if (listedEvents.length === 0) {
     return null;
   }
+  const cards = listedEvents.map(event => {
+    const {text, tone} = getEventOverline(event, now);
+    return {
+      cover: {id: event.id, subject: event.subject, url: event.cardImageUrl},
+      overline: text,
+      overlineTone: tone,
+      title: event.title,
+      subtitle: getSubtitle(event),
+      onPress: () => navigation.push('Event', {eventId: event.id}),
+    };
+  });
   return (
     <View>
       <SectionHeader title={title} onSeeAll={onSeeAll} />
-      <HorizontalList>
-        {listedEvents.map(event => {
-          const {text, tone} = getEventOverline(event, now);
-          return (
-            <ArchCard
-              key={event.id}
-              cover={{id: event.id, subject: event.subject, url: event.cardImageUrl}}
-              overline={text}
-              overlineTone={tone}
-              title={event.title}
-              subtitle={getSubtitle(event)}
-              onPress={() => navigation.push('Event', {eventId: event.id})}
-            />
-          );
-        })}
-      </HorizontalList>
+      <ArchCardList cards={cards} />
     </View>
   );
 }

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 
 import {AppText} from '../../components/AppText';
 import {CoverImage} from '../../components/CoverImage';
-import {HERO_HEIGHT, HeroPage} from '../../components/HeroPage';
+import {HeroPage} from '../../components/HeroPage';
 import {ListGroup} from '../../components/ListGroup';
 import {ListRow} from '../../components/ListRow';
 import {useEventPage} from '../../features/events/useEventPage';
@@ -25,14 +25,8 @@ export function EventScreen({navigation, route}: ScreenProps<'Event'>): ReactEle
       key={eventId}
       query={query}
       getTitle={event => event.title}
-      renderHero={({id, subject, image, cardImageUrl}) => (
-        <CoverImage
-          id={id}
-          subject={subject}
-          url={image ?? cardImageUrl}
-          height={HERO_HEIGHT}
-          isWide
-        />
+      renderHero={({id, subject, image, cardImageUrl}, height) => (
+        <CoverImage id={id} subject={subject} url={image ?? cardImageUrl} height={height} isWide />
       )}
       renderActions={({id, title}, variant) => (
         <ShareButton page={{type: 'event', id, title}} variant={variant} />

@@ -35,6 +35,15 @@ describe('search field', () => {
     expect(screen.getByLabelText(SEARCH_FIELD)).toHaveDisplayValue('');
   });
 
+  it('offers UK cities in place of a foreign one', async () => {
+    await launchSearch();
+    await typeSearchText('Paris');
+
+    await pressControl('Cardiff, Wales');
+
+    expect(await screen.findByRole('button', {name: 'Area: Cardiff, 5 miles'})).toBeVisible();
+  });
+
   it('filters by a typed subject', async () => {
     await launchSearch();
     await typeSearchText('trains');

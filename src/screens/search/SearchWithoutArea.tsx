@@ -5,13 +5,12 @@ import {Button} from '../../components/Button';
 import {ErrorState} from '../../components/ErrorState';
 import {Notice} from '../../components/Notice';
 import {ScrollBody} from '../../components/ScrollBody';
-import {MAJOR_CITIES} from '../../features/places/majorCities';
 import {usePlaceSearch} from '../../features/places/usePlaceSearch';
 import {useSearchCriteria} from '../../features/search/useSearchCriteria';
 import {useSuggestions} from '../../features/search/useSuggestions';
 import {SUBJECT_LABELS} from '../../features/venues/labels';
 import {SPACING} from '../../theme/tokens';
-import {PlaceList} from '../area/PlaceList';
+import {PopularCities} from '../area/PopularCities';
 import {useLocateAction} from '../area/useLocateAction';
 import {HintsCard} from './list/HintsCard';
 import {NoMatches} from './list/NoMatches';
@@ -49,7 +48,7 @@ export function SearchWithoutArea(): ReactElement {
               />
               <HintsCard onFocusField={focusField} />
             </View>
-            <PlaceList title="Popular cities" places={MAJOR_CITIES} onSelect={choosePlace} />
+            <PopularCities onSelect={choosePlace} />
           </ScrollBody>
         ) : (
           <ScrollBody>

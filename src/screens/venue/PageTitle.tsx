@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 
 import {AppText} from '../../components/AppText';
+import {MAX_FONT_SCALES} from '../../theme/tokens';
 
 const MAX_FULL_SIZE_LENGTH = 50;
 
@@ -8,7 +9,7 @@ const MAX_FULL_SIZE_LENGTH = 50;
 export function PageTitle({title}: {title: string}): ReactElement {
   const variant = title.length > MAX_FULL_SIZE_LENGTH ? 'cardTitle' : 'pageTitle';
   return (
-    <AppText role="heading" variant={variant} maxFontSizeMultiplier={1.4}>
+    <AppText role="heading" variant={variant} maxFontSizeMultiplier={MAX_FONT_SCALES.title}>
       {title}
     </AppText>
   );

@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 
 import type {VenueResponse} from '../../api/generated';
 import {BottomBar} from '../../components/BottomBar';
@@ -16,6 +17,7 @@ export function VenueActions({venue}: {venue: VenueResponse}): ReactElement {
         icon={hasWebsite ? 'web' : undefined}
         variant="secondary"
         onPress={() => dispatch(openExternalUrl(getVenueWebUrl(venue)))}
+        style={styles.webButton}
       />
       <Button
         label="Directions"
@@ -25,3 +27,8 @@ export function VenueActions({venue}: {venue: VenueResponse}): ReactElement {
     </BottomBar>
   );
 }
+
+const styles = StyleSheet.create({
+  // "Search the web" needs the button's whole width in a 320-point window.
+  webButton: {paddingHorizontal: 0},
+});

@@ -5,7 +5,6 @@ import type {VenueResponse} from '../../api/generated';
 import {AppText} from '../../components/AppText';
 import {CoverArt} from '../../components/CoverArt';
 import {CoverImage} from '../../components/CoverImage';
-import {HERO_HEIGHT} from '../../components/HeroPage';
 import {Icon} from '../../components/Icon';
 import {Touchable} from '../../components/Touchable';
 import {useAppNavigation} from '../../navigation/routes';
@@ -13,12 +12,12 @@ import {RADII, SIZES, SPACING} from '../../theme/tokens';
 import {createThemedStyles} from '../../theme/useTheme';
 
 /** The photo carousel, or the cover art of a venue that has no photo. */
-export function VenueHero({venue}: {venue: VenueResponse}): ReactElement {
+export function VenueHero({venue, height}: {venue: VenueResponse; height: number}): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const {width} = useWindowDimensions();
   const [pageIndex, setPageIndex] = useState(0);
-  const artProps = {id: venue.id, subject: venue.subject, height: HERO_HEIGHT, isWide: true};
+  const artProps = {id: venue.id, subject: venue.subject, height, isWide: true};
   const photoCount = venue.photos.length;
   // Overscroll, or a photo's removal, can leave `pageIndex` out of range.
   const photoIndex = Math.max(0, Math.min(pageIndex, photoCount - 1));

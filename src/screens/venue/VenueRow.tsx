@@ -5,10 +5,9 @@ import {AppText} from '../../components/AppText';
 import {Icon} from '../../components/Icon';
 import {ThumbnailRow, type ThumbnailRowProps} from '../../components/ThumbnailRow';
 import {formatOpenStatus, type OpenStatus} from '../../features/hours/openStatus';
+import {NO_BREAK_SPACE} from '../../features/text/lineBreaks';
 import {formatDistanceOrTown, joinDetails, SUBJECT_LABELS} from '../../features/venues/labels';
 import {OpenStatusText} from './OpenStatusText';
-
-const NO_BREAK_SPACE = '\u00A0';
 
 interface VenueRowProps extends Omit<
   ThumbnailRowProps,

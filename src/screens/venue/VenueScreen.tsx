@@ -43,7 +43,7 @@ export function VenueScreen({navigation, route}: ScreenProps<'Venue'>): ReactEle
       key={venueId}
       query={{...query, refetch: refreshPage}}
       getTitle={venue => venue.name}
-      renderHero={venue => <VenueHero venue={venue} />}
+      renderHero={(venue, height) => <VenueHero venue={venue} height={height} />}
       renderActions={(venue, variant) => (
         <>
           {canEdit && <EditVenueButton venueId={venue.id} variant={variant} />}

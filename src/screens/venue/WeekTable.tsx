@@ -5,10 +5,11 @@ import type {HoursDetails, HoursSource, VenueResponse} from '../../api/generated
 import {AppText} from '../../components/AppText';
 import {ICON_TILE_SIZE} from '../../components/IconTile';
 import {formatDayHours, listCoveredDates} from '../../features/hours/weekHours';
+import {preventLineBreaks} from '../../features/text/lineBreaks';
 import {formatDate} from '../../features/time/formatters';
 import {getUkDateTime} from '../../features/time/ukTime';
 import {SPACING} from '../../theme/tokens';
-import {useFontScale} from '../../theme/useFontScale';
+import {useIsCompactLayout} from '../../theme/useIsCompactLayout';
 
 const SOURCE_LABELS: Record<HoursSource, string> = {
   owner: 'the venue',
@@ -16,17 +17,17 @@ const SOURCE_LABELS: Record<HoursSource, string> = {
   openStreetMap: 'OpenStreetMap',
 };
 
-const MAX_INDENTED_FONT_SCALE = 1.3;
 const TODAY_TEXT = {variant: 'label', color: 'text'} as const;
 const OTHER_DAY_TEXT = {variant: 'body', color: 'neutral'} as const;
 
 function formatProvenance({source, updatedAt}: HoursDetails): string {
   const {date} = getUkDateTime(Date.parse(updatedAt));
-  return `From ${SOURCE_LABELS[source]} · updated ${formatDate(date, 'd\u00A0MMM\u00A0yyyy')}`;
+  const updateLabel = preventLineBreaks(`updated ${formatDate(date, 'd MMM yyyy')}`);
+  return `From ${SOURCE_LABELS[source]} · ${updateLabel}`;
 }
 
 export function WeekTable({venue, today}: {venue: VenueResponse; today: string}): ReactElement {
-  const isIndented = useFontScale() <= MAX_INDENTED_FONT_SCALE;
+  const isIndented = !useIsCompactLayout();
   const dates = listCoveredDates(venue).filter(date => date >= today);
   return (
     <View style={[styles.table, isIndented && styles.indent]}>

@@ -1,6 +1,7 @@
 import {type ReactElement, useState} from 'react';
 
 import {AppText} from '../../../components/AppText';
+import {BottomBar} from '../../../components/BottomBar';
 import {Button} from '../../../components/Button';
 import {FieldFrame} from '../../../components/form/FieldFrame';
 import {getRadioRowProps} from '../../../components/form/radioRowProps';
@@ -33,8 +34,23 @@ export function ConflictSheet({conflict, onMerged}: ConflictSheetProps): ReactEl
     );
   }
 
+  const actions = (
+    <BottomBar>
+      <Button
+        label="Combine and save"
+        onPress={() => {
+          conflict.mergeChanges(remoteLabels);
+          onMerged();
+        }}
+      />
+    </BottomBar>
+  );
   return (
-    <Sheet isVisible title="Someone saved changes first" onClose={conflict.dismissConflict}>
+    <Sheet
+      isVisible
+      title="Someone saved changes first"
+      footer={actions}
+      onClose={conflict.dismissConflict}>
       <AppText color="neutral">
         We’ll combine their changes with yours. Where you both changed the same thing, choose one.
       </AppText>
@@ -56,13 +72,6 @@ export function ConflictSheet({conflict, onMerged}: ConflictSheetProps): ReactEl
           )}
         </FieldFrame>
       ))}
-      <Button
-        label="Combine and save"
-        onPress={() => {
-          conflict.mergeChanges(remoteLabels);
-          onMerged();
-        }}
-      />
     </Sheet>
   );
 }

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../../components/AppText';
+import {BottomBar} from '../../../components/BottomBar';
 import {Button} from '../../../components/Button';
 import {Chip} from '../../../components/Chip';
 import {ListGroup} from '../../../components/ListGroup';
@@ -24,8 +25,21 @@ export function FilterSheet({isVisible, onClose}: FilterSheetProps): ReactElemen
   const criteria = useAppSelector(selectCriteria);
   const {subjects} = criteria;
 
+  const actions = (
+    <BottomBar>
+      <Button
+        label="Clear"
+        variant="secondary"
+        isDisabled={countSheetFilters(criteria) === 0}
+        onPress={() =>
+          dispatch(updateCriteria({freeAdmission: false, stepFree: false, subjects: []}))
+        }
+      />
+      <Button label="Show results" onPress={onClose} />
+    </BottomBar>
+  );
   return (
-    <Sheet title="Filters" isVisible={isVisible} onClose={onClose}>
+    <Sheet title="Filters" footer={actions} isVisible={isVisible} onClose={onClose}>
       <ListGroup>
         <SwitchRow
           icon="ticket-outline"
@@ -55,18 +69,6 @@ export function FilterSheet({isVisible, onClose}: FilterSheetProps): ReactElemen
           />
         ))}
       </View>
-      <View style={styles.actions}>
-        <Button
-          label="Clear"
-          variant="secondary"
-          isDisabled={countSheetFilters(criteria) === 0}
-          onPress={() =>
-            dispatch(updateCriteria({freeAdmission: false, stepFree: false, subjects: []}))
-          }
-          style={styles.clearButton}
-        />
-        <Button label="Show results" onPress={onClose} style={styles.showButton} />
-      </View>
     </Sheet>
   );
 }
@@ -74,7 +76,4 @@ export function FilterSheet({isVisible, onClose}: FilterSheetProps): ReactElemen
 const styles = StyleSheet.create({
   heading: {marginTop: SPACING.xs},
   subjects: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 6},
-  actions: {flexDirection: 'row', gap: SPACING.md},
-  clearButton: {flex: 1},
-  showButton: {flex: 2},
 });

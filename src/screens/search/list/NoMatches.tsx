@@ -2,7 +2,9 @@ import type {ReactElement} from 'react';
 
 import type {ActiveArea} from '../../../features/area/areaSlice';
 import type {Suggestions} from '../../../features/search/useSuggestions';
+import {PopularCities} from '../../area/PopularCities';
 import {SearchEmptyState} from '../SearchEmptyState';
+import {useSearchActions} from '../useSearchActions';
 import {ResultSkeleton} from './ResultSkeleton';
 
 interface NoMatchesProps {
@@ -12,11 +14,11 @@ interface NoMatchesProps {
 
 /** The empty state, once the text is known not to name a place or a subject. */
 export function NoMatches({area, suggestions}: NoMatchesProps): ReactElement | null {
-  if (
-    suggestions.isOutsideUk ||
-    suggestions.namedPlaces.length > 0 ||
-    suggestions.subjects.length > 0
-  ) {
+  const {choosePlace} = useSearchActions();
+  if (suggestions.isOutsideUk) {
+    return <PopularCities onSelect={choosePlace} />;
+  }
+  if (suggestions.namedPlaces.length > 0 || suggestions.subjects.length > 0) {
     return null;
   }
   return suggestions.isPending ? (

@@ -1,0 +1,11 @@
+export const NO_BREAK_SPACE = '\u00A0';
+const ZERO_WIDTH_SPACE = '\u200B';
+
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', NO_BREAK_SPACE);
+}
+
+/** Lets a long `email` wrap before its "@" or a dot, instead of inside a word. */
+export function addEmailLineBreaks(email: string): string {
+  return email.replace(/[@.]/g, `${ZERO_WIDTH_SPACE}$&`);
+}
