@@ -33,6 +33,9 @@ test('missing venue', async ({app}) => {
 
 test('photo report', async ({app}) => {
   await app.openPath(`/v/${getDemoVenueId('Foss Bank Gallery')}`);
+  await app.pressControl('Photo 2 of 4');
+  await app.captureScreen('venue-photo-viewer', app.getControl('Report this photo'));
+
   await app.pressControl('Report this photo');
   await app.pressControl('Not this venue', 'radio');
   await app.captureScreen('correction-report', app.getControl('Send report'));

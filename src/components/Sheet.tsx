@@ -1,6 +1,5 @@
-import {useIsFocused} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
-import {KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import Animated, {css, useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -9,6 +8,7 @@ import {createThemedStyles} from '../theme/useTheme';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 import {useScrollContentStyle} from './Screen';
+import {ScreenModal} from './ScreenModal';
 
 interface SheetProps {
   title: string;
@@ -24,17 +24,8 @@ export function Sheet({title, isVisible, onClose, footer, children}: SheetProps)
   const contentStyle = useScrollContentStyle();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
-  // A modal would cover a screen that opens above its own, such as Sign in after a 401.
-  const isFocused = useIsFocused();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={isMotionReduced ? 'none' : 'fade'}
-      aria-label={title}
-      visible={isVisible && isFocused}
-      onRequestClose={onClose}>
+    <ScreenModal accessibilityLabel={title} isVisible={isVisible} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.backdrop, {paddingTop: insets.top + SPACING.section}]}>
@@ -60,7 +51,7 @@ export function Sheet({title, isVisible, onClose, footer, children}: SheetProps)
           {footer}
         </Animated.View>
       </KeyboardAvoidingView>
-    </Modal>
+    </ScreenModal>
   );
 }
 

@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, within} from '@testing-library/react-native';
 import {Dimensions} from 'react-native';
 
 import {getDemoEventId} from '../../../dev/testing/demoEventIds';
@@ -127,7 +127,8 @@ it('suggests a missing venue under the searched name', async () => {
 it('reports the photo in view', async () => {
   const {api} = await launchVenuePage('Foss Bank Gallery', EMPTY_QUEUE);
   const {width} = Dimensions.get('window');
-  await fireEvent.scroll(screen.getByTestId('photoCarousel'), {
+  await pressControl('Photo 1 of 4');
+  await fireEvent.scroll(within(screen.getByLabelText('Photos')).getByTestId('photoPager'), {
     nativeEvent: {
       contentOffset: {x: width, y: 0},
       contentSize: {width: 4 * width, height: 300},

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 
 import {AppText} from '../../components/AppText';
-import {CoverImage} from '../../components/CoverImage';
 import {HeroPage} from '../../components/HeroPage';
+import {HeroPhotos} from '../../components/HeroPhotos';
 import {ListGroup} from '../../components/ListGroup';
 import {ListRow} from '../../components/ListRow';
 import {useEventPage} from '../../features/events/useEventPage';
@@ -25,9 +25,10 @@ export function EventScreen({navigation, route}: ScreenProps<'Event'>): ReactEle
       key={eventId}
       query={query}
       getTitle={event => event.title}
-      renderHero={({id, subject, image, cardImageUrl}, height) => (
-        <CoverImage id={id} subject={subject} url={image ?? cardImageUrl} height={height} isWide />
-      )}
+      renderHero={({id, subject, image, cardImageUrl}, height) => {
+        const url = image ?? cardImageUrl;
+        return <HeroPhotos id={id} subject={subject} urls={url ? [url] : []} height={height} />;
+      }}
       renderActions={({id, title}, variant) => (
         <ShareButton page={{type: 'event', id, title}} variant={variant} />
       )}

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, within} from '@testing-library/react-native';
 
 import {getLatestLinkUrl, submitLinkRequest, VISITOR_EMAIL} from '../../../dev/testing/accounts';
 import {getDemoVenueId, UNKNOWN_ID} from '../../../dev/testing/demoIds';
@@ -55,6 +55,24 @@ it('shows the photos in a carousel', async () => {
   await openVenue('Foss Bank Gallery');
 
   expect(screen.getByLabelText('Photo 1 of 4')).toBeVisible();
+});
+
+it('opens the viewer at the pressed photo', async () => {
+  await openVenue('Foss Bank Gallery');
+
+  await pressControl('Photo 2 of 4');
+
+  const viewer = within(screen.getByLabelText('Photos'));
+  expect(viewer.getByText('2 / 4', {includeHiddenElements: true})).toBeOnTheScreen();
+});
+
+it('closes the photo viewer', async () => {
+  await openVenue('Foss Bank Gallery');
+  await pressControl('Photo 1 of 4');
+
+  await pressControl('Close');
+
+  expect(screen.queryByLabelText('Photos')).toBeNull();
 });
 
 it('opens directions in the maps app', async () => {

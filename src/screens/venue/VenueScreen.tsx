@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 
 import {HeroPage} from '../../components/HeroPage';
+import {HeroPhotos} from '../../components/HeroPhotos';
 import {Notice} from '../../components/Notice';
 import {Skeleton, SkeletonBlock} from '../../components/Skeleton';
 import {refreshOwnership, useVenueOwnership} from '../../features/claims/claimsApi';
@@ -22,7 +23,6 @@ import {VenueActions} from './VenueActions';
 import {VenueCorrectionSection} from './VenueCorrectionSection';
 import {VenueFeaturesSection} from './VenueFeaturesSection';
 import {VenueHeading} from './VenueHeading';
-import {VenueHero} from './VenueHero';
 import {VenueHoursSection} from './VenueHoursSection';
 import {VenueVisitSection} from './VenueVisitSection';
 
@@ -43,7 +43,15 @@ export function VenueScreen({navigation, route}: ScreenProps<'Venue'>): ReactEle
       key={venueId}
       query={{...query, refetch: refreshPage}}
       getTitle={venue => venue.name}
-      renderHero={(venue, height) => <VenueHero venue={venue} height={height} />}
+      renderHero={({id, subject, photos}, height) => (
+        <HeroPhotos
+          id={id}
+          subject={subject}
+          urls={photos}
+          height={height}
+          onReport={photoUrl => navigation.navigate('Report', {photoUrl})}
+        />
+      )}
       renderActions={(venue, variant) => (
         <>
           {canEdit && <EditVenueButton venueId={venue.id} variant={variant} />}
