@@ -29,7 +29,7 @@ it('saves imported hours as the owner’s own', async () => {
     record.openingRules.hours = [{weekday: 5, open: '11:00', close: '16:00'}];
   });
   await pressControl('Opening hours, Not confirmed yet');
-  await screen.findByText(/^We’ve started from the weekly hours/);
+  await screen.findByText(/^We’ve started from the hours/);
 
   await pressControl('Save hours');
 

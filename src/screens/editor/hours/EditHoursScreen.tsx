@@ -43,7 +43,7 @@ function VenueHoursForm({venue}: {venue: EditorVenue}): ReactElement {
         <Notice
           tone="accent"
           icon="information-outline"
-          message="We’ve started from the weekly hours on your page. Check them before you save."
+          message="We’ve started from the hours on your page. Check them before you save."
         />
       )}
     </HoursForm>
