@@ -4,11 +4,12 @@ import {createTextSchema, nameSchema} from './fieldSchemas';
 
 export const MISSING_PIN_MESSAGE = 'Enter a postcode, or place the pin.';
 const MAX_ADDRESS_LENGTH = 300;
+const POSTCODE_SEPARATOR_PATTERN = /[\s.,–-]/g;
 const POSTCODE_PATTERN = /^([A-Z]{1,2}\d[A-Z\d]?)(\d[A-Z]{2})$/;
 
 /** Returns "LE5 2EL" for "le52el", or null if `text` is not a complete postcode. */
 export function normalizePostcode(text: string): string | null {
-  const match = POSTCODE_PATTERN.exec(text.replace(/\s/g, '').toUpperCase());
+  const match = POSTCODE_PATTERN.exec(text.replace(POSTCODE_SEPARATOR_PATTERN, '').toUpperCase());
   return match && `${match[1]} ${match[2]}`;
 }
 
