@@ -64,25 +64,46 @@ test('new hours make the version of the details stale', async ({api}) => {
   expect(response).toMatchObject({status: 409, body: {code: 'version_conflict'}});
 });
 
-test('photos follow retried uploads, a removal and a new order', async ({api}) => {
+async function createVenueWithPhotos(api, photoIds) {
   const {moderator, venueId} = await createTestVenue(api);
-  const [firstId, secondId, thirdId] = [randomUUID(), randomUUID(), randomUUID()];
-  for (const id of [firstId, firstId, secondId, thirdId]) {
+  for (const id of photoIds) {
     await moderator.callEndpoint('uploadVenuePhoto', {
       venueId,
       id,
       bodyUploadVenuePhoto: buildImageBody(),
     });
   }
-  await moderator.callEndpoint('deleteVenuePhoto', {venueId, photoId: secondId});
+  return {moderator, venueId};
+}
+
+test('a retried upload stores one photo', async ({api}) => {
+  const photoId = randomUUID();
+
+  const {venueId} = await createVenueWithPhotos(api, [photoId, photoId]);
+
+  expect((await api.callEndpoint('getVenue', {venueId})).body.photos).toHaveLength(1);
+});
+
+test('a deleted photo leaves the venue page', async ({api}) => {
+  const photoId = randomUUID();
+  const {moderator, venueId} = await createVenueWithPhotos(api, [photoId]);
+
+  await moderator.callEndpoint('deleteVenuePhoto', {venueId, photoId});
+
+  expect((await api.callEndpoint('getVenue', {venueId})).body.photos).toEqual([]);
+});
+
+test('the first photo of a partial order becomes the cover', async ({api}) => {
+  const [firstId, secondId] = [randomUUID(), randomUUID()];
+  const {moderator, venueId} = await createVenueWithPhotos(api, [firstId, secondId]);
 
   const {body} = await moderator.callEndpoint('reorderVenuePhotos', {
     venueId,
-    photoOrder: {photoIds: [thirdId]},
+    photoOrder: {photoIds: [secondId]},
   });
 
   expect(body.items).toMatchObject([
-    {id: thirdId, isCover: true},
+    {id: secondId, isCover: true},
     {id: firstId, isCover: false},
   ]);
 });

@@ -53,9 +53,14 @@ test('an organiser’s events are listed by start date', async ({api}) => {
   expect(listTitles(body.items)).toEqual([LANTERNS, WALK, HIGH_WATER]);
 });
 
-test('a venue page has its features and the events held there', async ({api}) => {
+test('a venue page has the events held there', async ({api}) => {
   const {body} = await api.callEndpoint('getVenue', {venueId: getDemoVenueId('Ouse River Museum')});
 
   expect(listTitles(body.upcomingEvents)).toEqual([LANTERNS, HIGH_WATER]);
+});
+
+test('a verified venue’s page has its features', async ({api}) => {
+  const {body} = await api.callEndpoint('getVenue', {venueId: getDemoVenueId('Ouse River Museum')});
+
   expect(listTitles(body.features)).toEqual(['Dredged Up', 'Cellars and Hoists']);
 });

@@ -23,18 +23,27 @@ test('the demo visitor’s feed has an item for each reason', async ({api}) => {
   );
 });
 
-test('a repeated message reaches a follower once', async ({
-  venue: {moderator, follower, venueId},
-}) => {
-  const message = {text: 'Late opening', link: 'https://example.org/late'};
+async function postMessageTwice({moderator, venueId}, message) {
   const request = {venueId, messageCreate: {id: randomUUID(), ...message}};
-
   await moderator.callEndpoint('createMessage', request);
   await moderator.callEndpoint('createMessage', request);
+}
 
-  await expect.poll(() => listFeedItems(follower)).toMatchObject([{message, read: false}]);
-  expect((await moderator.callEndpoint('listVenueMessages', {venueId})).body).toMatchObject({
-    items: [message],
+test('a repeated message reaches a follower once', async ({venue}) => {
+  const message = {text: 'Late opening', link: 'https://example.org/late'};
+
+  await postMessageTwice(venue, message);
+
+  await expect.poll(() => listFeedItems(venue.follower)).toMatchObject([{message, read: false}]);
+});
+
+test('a repeated message counts once towards the daily limit', async ({venue}) => {
+  await postMessageTwice(venue, {text: 'Late opening'});
+
+  const {body} = await venue.moderator.callEndpoint('listVenueMessages', {venueId: venue.venueId});
+
+  expect(body).toMatchObject({
+    items: [{text: 'Late opening'}],
     followerCount: 1,
     dailyLimit: 5,
     remainingCount: 4,

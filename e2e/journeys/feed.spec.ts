@@ -28,49 +28,58 @@ const test = baseTest.extend({
   },
 });
 
-test('acceptance 7: a new event reaches a follower, with a push if enabled', async ({
+function postMessage({owner, venueId}, message) {
+  return owner.callEndpoint('createMessage', {
+    venueId,
+    messageCreate: {id: randomUUID(), ...message},
+  });
+}
+
+test('a new event reaches a follower’s feed', async ({app, venue: {owner, venueId}}) => {
+  await postEvent(owner, venueId, 'Net Mending');
+
+  await expect(app.getControl(/^Unread, New at Harbour Net Loft, Net Mending/)).toBeVisible();
+});
+
+test('a new event sends a push to a follower', async ({app, venue: {owner, venueId}}) => {
+  await postEvent(owner, venueId, 'Net Mending');
+
+  await expect(app.getControl('Notification: New at Harbour Net Loft, Net Mending')).toBeVisible();
+  await expect.poll(() => listDeliveredPushBodies(venueId)).toEqual(['Net Mending']);
+});
+
+test('a new event sends no push when notifications are off', async ({
   app,
   page,
   venue: {owner, venueId},
 }) => {
-  await postEvent(owner, venueId, 'Net Mending');
-
-  await expect(app.getControl('Notification: New at Harbour Net Loft, Net Mending')).toBeVisible();
-  await app.pressControl('Dismiss notification');
-  await expect(app.getControl(/^Unread, New at Harbour Net Loft, Net Mending/)).toBeVisible();
-
   await app.openTab('Settings');
   const update = page.waitForResponse(response => response.request().method() === 'PATCH');
   await app.pressControl(/^Notifications/, 'switch');
   await update;
   await app.openTab('Activity');
-  await postEvent(owner, venueId, 'Knot Tying');
 
-  await expect(app.getControl(/^Unread, New at Harbour Net Loft, Knot Tying/)).toBeVisible();
+  await postEvent(owner, venueId, 'Knot Tying');
+  await app.getControl(/^Unread, New at Harbour Net Loft, Knot Tying/).waitFor();
+
   expect(await app.getControl(/^Notification:/).count()).toBe(0);
-  expect(await listDeliveredPushBodies(venueId)).toEqual(['Net Mending']);
+  expect(await listDeliveredPushBodies(venueId)).toEqual([]);
 });
 
-test('acceptance 8: a message opens its link, or else its venue', async ({
-  app,
-  page,
-  venue: {owner, venueId},
-}) => {
-  for (const message of [
-    {text: 'Book now', link: 'https://example.org/book'},
-    {text: 'Open late'},
-  ]) {
-    await owner.callEndpoint('createMessage', {
-      venueId,
-      messageCreate: {id: randomUUID(), ...message},
-    });
-  }
+test('a message opens its link', async ({app, page, venue}) => {
+  await postMessage(venue, {text: 'Book now', link: 'https://example.org/book'});
 
   await app.pressControl(/^Unread, From Harbour Net Loft, Book now, opens example.org/);
+
   expect(await page.evaluate(() => porticoTestHooks.services.links.openedUrls)).toEqual([
     'https://example.org/book',
   ]);
+});
+
+test('a message without a link opens its venue', async ({app, venue}) => {
+  await postMessage(venue, {text: 'Open late'});
 
   await app.pressControl(/^Unread, From Harbour Net Loft, Open late/);
+
   await expect(app.getControl('Remove Harbour Net Loft from Saved')).toBeVisible();
 });
