@@ -1,4 +1,5 @@
 import {TZDate} from '@date-fns/tz';
+import fc from 'fast-check';
 
 import {buildPickerOptions, formatPickerValue} from './pickerValues';
 
@@ -16,4 +17,22 @@ it.each([
   [{mode: 'time', value: '24:00'}, '00:00'],
 ])('opens %j at %s', (props, expected) => {
   expect(formatPickerValue(buildPickerOptions(props).value, props.mode)).toBe(expected);
+});
+
+it('returns any date or time unchanged when the picker is not moved', () => {
+  const arbitraryInstant = fc.date({
+    min: new Date('2027-01-01'),
+    max: new Date('2029-01-01'),
+    noInvalidDate: true,
+  });
+
+  fc.assert(
+    fc.property(arbitraryInstant, fc.constantFrom('date', 'time'), (instant, mode) => {
+      const [date, time] = instant.toISOString().split('T');
+      const value = mode === 'date' ? date : time.slice(0, 5);
+
+      expect(formatPickerValue(buildPickerOptions({mode, value}).value, mode)).toBe(value);
+    }),
+    {seed: 1},
+  );
 });
