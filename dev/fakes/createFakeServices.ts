@@ -4,7 +4,6 @@ import type {Services} from '../../src/services/services';
 import {createFakeCalendar, type FakeCalendar} from './fakeCalendar';
 import {createFakeCrashReporter, type FakeCrashReporter} from './fakeCrashReporter';
 import {FakeDateTimePicker} from './FakeDateTimePicker';
-import {createFakeHaptics, type FakeHaptics} from './fakeHaptics';
 import {createFakeLinks, type FakeLinks} from './fakeLinks';
 import {createFakeLiveConnection, type FakeLiveConnection} from './fakeLiveConnection';
 import {createFakeLocation, type FakeLocation} from './fakeLocation';
@@ -25,7 +24,6 @@ interface FakeServicesOptions {
 export interface FakeServices extends Services {
   calendar: FakeCalendar;
   crashReporter: FakeCrashReporter;
-  haptics: FakeHaptics;
   links: FakeLinks;
   liveConnection: FakeLiveConnection;
   location: FakeLocation;
@@ -41,7 +39,7 @@ export function createFakeServices({
   return {
     calendar: createFakeCalendar(),
     crashReporter: createFakeCrashReporter(),
-    haptics: createFakeHaptics(),
+    haptics: {playImpact: () => undefined},
     httpClient,
     links: createFakeLinks(),
     liveConnection: createFakeLiveConnection(),

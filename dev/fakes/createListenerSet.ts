@@ -1,4 +1,4 @@
-export interface ListenerSet<Value> {
+interface ListenerSet<Value> {
   subscribe(listener: (value: Value) => void): () => void;
   emit(value: Value): void;
 }

@@ -4,8 +4,8 @@ import {removeOrphanedResponses} from '../features/offline/responseCache';
 import {startPushNotifications} from '../features/push/pushNotifications';
 import {watchSavedVenuePages} from '../features/saves/savedVenuePages';
 import {startSaveSync} from '../features/saves/saveSync';
-import {watchCurrentUser} from '../features/session/sessionApi';
 import {selectCurrentUserId} from '../features/session/sessionSlice';
+import {watchCurrentUser} from '../features/session/watchCurrentUser';
 import {subscribeToActions} from './listeners';
 import type {AppThunk} from './types';
 

@@ -4,16 +4,12 @@ import type {Coordinates} from '../../services/location';
 import type {AppThunk} from '../../store/types';
 import {type AreaSelection, setDeviceArea} from './areaSlice';
 import {getDistanceMiles} from './distance';
+import {roundCoordinates} from './roundCoordinates';
 
 const FALLBACK_LABEL = 'Near you';
 const MIN_MOVE_MILES = 0.25;
 
 export type LocationProblem = 'denied' | 'unavailable' | 'outsideUk';
-
-/** Three decimals are about 100 m: enough for a search, too coarse to identify a home. */
-function roundCoordinates({lat, lng}: Coordinates): Coordinates {
-  return {lat: Number(lat.toFixed(3)), lng: Number(lng.toFixed(3))};
-}
 
 function fetchAreaAt(
   point: Coordinates,

@@ -7,13 +7,12 @@ import type {
   VenueSummary,
 } from '../../api/generated';
 import {formatSeasonTitle} from '../editor/hoursLabels';
-import {formatDates} from '../editor/labels';
+import {formatDates, SHORT_WEEKDAY_NAMES} from '../editor/labels';
 import {formatDayHours, listCoveredDates} from '../hours/weekHours';
-import {formatTimeRange, WEEKDAY_NAMES} from '../time/formatters';
+import {formatTimeRange} from '../time/formatters';
 import {getWeekday} from '../time/ukTime';
 
 const IMPORTED_RULES_TEXT = 'Any seasons or holidays imported from OpenStreetMap';
-const SHORT_WEEKDAY_NAMES = WEEKDAY_NAMES.map(name => name.slice(0, 3));
 
 interface HoursComparison {
   days: {label: string; before: string; after: string}[];

@@ -1,5 +1,5 @@
 import type {Season} from '../../api/generated';
-import {formatDate, formatTimeRange, WEEKDAY_NAMES} from '../time/formatters';
+import {formatDate, formatTimeRange} from '../time/formatters';
 import type {FieldGroup} from './conflicts';
 import {
   type DayValues,
@@ -10,7 +10,7 @@ import {
   type WeekdayInterval,
 } from './hoursSchema';
 import {LEAP_YEAR} from './hoursValues';
-import {formatDates} from './labels';
+import {formatDates, SHORT_WEEKDAY_NAMES} from './labels';
 import {listDayIntervals} from './weekEdits';
 
 /** Null is a bank holiday that keeps the usual hours. */
@@ -26,11 +26,11 @@ export function formatLastEntryMinutes(minutes: number | null): string {
 }
 
 function formatWeek(week: readonly WeekdayInterval[]): string {
-  return WEEKDAY_NAMES.map((dayName, weekday) => {
+  return SHORT_WEEKDAY_NAMES.map((dayName, weekday) => {
     const ranges = listDayIntervals(week, weekday).map(({open, close}) =>
       formatTimeRange(open, close),
     );
-    return `${dayName.slice(0, 3)} ${ranges.join(', ') || 'closed'}`;
+    return `${dayName} ${ranges.join(', ') || 'closed'}`;
   }).join('\n');
 }
 

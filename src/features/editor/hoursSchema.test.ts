@@ -44,15 +44,16 @@ it.each([
   expect(listIssuePaths(rules)).toEqual([expectedPath]);
 });
 
-it('drops a past exception, and keeps a range that is under way', () => {
-  const exceptions = [
-    {closed: true, date: '2027-01-01'},
-    {closed: true, date: '2027-01-04', endDate: TODAY},
-  ];
+it('drops a past exception', () => {
+  const exceptions = [{closed: true, date: '2027-01-01'}];
 
-  expect(buildHoursValues({hours: [], exceptions}, TODAY).exceptions).toMatchObject([
-    {date: '2027-01-04'},
-  ]);
+  expect(buildHoursValues({hours: [], exceptions}, TODAY).exceptions).toEqual([]);
+});
+
+it('keeps an exception whose range includes today', () => {
+  const exceptions = [{closed: true, date: '2027-01-04', endDate: TODAY}];
+
+  expect(buildHoursValues({hours: [], exceptions}, TODAY).exceptions).toMatchObject(exceptions);
 });
 
 it('keeps a week valid when any day is reopened and copied to the others', () => {

@@ -2,6 +2,7 @@ import {formatDate, WEEKDAY_NAMES} from '../time/formatters';
 import type {PinValues} from './locationSchema';
 
 export const HIDDEN_LABEL = 'Hidden by a moderator';
+export const SHORT_WEEKDAY_NAMES = WEEKDAY_NAMES.map(name => name.slice(0, 3));
 
 /** "No followers", "1 follower", "1,204 followers" */
 export function formatCount(count: number, noun: string): string {
@@ -12,9 +13,7 @@ export function formatCount(count: number, noun: string): string {
 
 /** "Every day", "Tue – Sun", "Sat, Sun" */
 export function formatShortWeekdays(weekdays: readonly number[]): string {
-  const names = WEEKDAY_NAMES.filter((_name, weekday) => weekdays.includes(weekday)).map(name =>
-    name.slice(0, 3),
-  );
+  const names = SHORT_WEEKDAY_NAMES.filter((_name, weekday) => weekdays.includes(weekday));
   if (names.length === WEEKDAY_NAMES.length) {
     return 'Every day';
   }

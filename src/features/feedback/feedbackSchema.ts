@@ -1,19 +1,13 @@
 import {z} from 'zod';
 
 import type {FeedbackCreate} from '../../api/generated';
+import {createTextSchema} from '../editor/fieldSchemas';
 import {emailSchema, INVALID_EMAIL_MESSAGE} from '../session/schemas';
 
 export const MAX_FEEDBACK_LENGTH = 2000;
 
 const fieldsSchema = z.object({
-  text: z
-    .string()
-    .trim()
-    .min(1, 'Write a few words first.')
-    .refine(
-      text => [...text].length <= MAX_FEEDBACK_LENGTH,
-      `Use ${MAX_FEEDBACK_LENGTH} characters or fewer.`,
-    ),
+  text: createTextSchema(MAX_FEEDBACK_LENGTH).min(1, 'Write a few words first.'),
   contactOk: z.boolean(),
   email: z.string(),
 });

@@ -1,6 +1,7 @@
 import type {Coordinates} from '../../services/location';
 import type {MapRegion} from '../../services/map';
 import {type ActiveArea, MAX_RADIUS_MILES, MIN_RADIUS_MILES} from '../area/areaSlice';
+import {roundCoordinates} from '../area/roundCoordinates';
 
 export const TILE_SIZE = 256;
 const MILES_PER_LATITUDE_DEGREE = 69.09;
@@ -22,8 +23,7 @@ export function getCircleOf({lat, lng, lngDelta}: MapRegion): Circle {
   const widthMiles = lngDelta * getLongitudeScale(lat) * MILES_PER_LATITUDE_DEGREE;
   const radiusMiles = Math.round(widthMiles / 2);
   return {
-    lat: Number(lat.toFixed(3)),
-    lng: Number(lng.toFixed(3)),
+    ...roundCoordinates({lat, lng}),
     radiusMiles: Math.min(MAX_RADIUS_MILES, Math.max(MIN_RADIUS_MILES, radiusMiles)),
   };
 }

@@ -7,7 +7,7 @@ import {selectOpenedVenue} from './openedVenueSlice';
 
 const FALLBACK_DELAY_MS = 2000;
 
-export interface VenuePageQuery extends QueryState<VenueResponse> {
+interface VenuePageQuery extends QueryState<VenueResponse> {
   /** `data` was built from a summary, and its other fields are empty. */
   isPartial: boolean;
 }

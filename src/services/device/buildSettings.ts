@@ -2,7 +2,7 @@ import {Platform} from 'react-native';
 
 const DEBUG_API_BASE_URL = 'http://localhost:8000';
 
-export interface BuildSettings {
+interface BuildSettings {
   apiBaseUrl: string;
   hasMapsKey: boolean;
   sentryDsn: string | null;
