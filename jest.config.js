@@ -39,4 +39,6 @@ module.exports = {
   testTimeout: 120_000,
   // Each screen test file loads the whole app, so a worker's memory grows until it restarts.
   workerIdleMemoryLimit: '1500MB',
+  // A worker that restarts after its last file must also start up within this timeout.
+  workerGracefulExitTimeout: 10_000,
 };
