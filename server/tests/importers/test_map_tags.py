@@ -1,6 +1,6 @@
 import pytest
 
-from portico.importers.map_tags import build_visitor_details
+from portico.importers.map_tags import build_visitor_details, is_public_gallery
 
 
 @pytest.mark.parametrize(
@@ -23,3 +23,18 @@ from portico.importers.map_tags import build_visitor_details
 )
 def test_build_visitor_details(tags, expected):
     assert build_visitor_details(tags).model_dump(exclude_defaults=True) == expected
+
+
+@pytest.mark.parametrize(
+    ("tags", "expected"),
+    [
+        ({"website": "https://www.example.org/visit"}, True),
+        ({"contact:website": "gallery.example.ac.uk"}, True),
+        ({"name": "Keel Community Gallery"}, True),
+        ({"operator": "York Council"}, True),
+        ({"website": "https://example.com/easel.org"}, False),
+        ({"name": "Easel Collective", "fee": "no", "wikidata": "Q1"}, False),
+    ],
+)
+def test_is_public_gallery(tags, expected):
+    assert is_public_gallery(tags) is expected

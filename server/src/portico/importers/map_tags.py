@@ -7,7 +7,7 @@ from portico.core.clock import get_uk_today
 from portico.importers.museum_subjects import UNCLASSIFIED, Classification, classify_subject_matter
 from portico.importers.open_street_map import Tags
 from portico.importers.venue_record import ImportedHours, VisitorDetails
-from portico.importers.websites import normalize_website
+from portico.importers.websites import get_host, normalize_website
 from portico.venues.enums import Admission, Availability, Subject, VenueType
 
 ADMISSIONS = {"no": Admission.FREE, "donation": Admission.FREE, "yes": Admission.PAID}
@@ -30,8 +30,11 @@ PUBLIC_TAGS = {
     *(("operator:type", value) for value in ("charitable", "government", "public", "university")),
 }
 PUBLIC_NAME_PATTERN = re.compile(
-    r"\b(arts? centre|college|council|foundation|library|museum|national|trust|university)\b", re.I
+    r"\b(centre|collections?|college|community|council|exhibition|foundation|library|museum"
+    r"|national|trust|university)\b",
+    re.I,
 )
+NON_COMMERCIAL_DOMAINS = (".ac.uk", ".gov.uk", ".org", ".org.uk")
 
 
 def get_website(tags: Tags) -> str | None:
@@ -86,4 +89,9 @@ def classify_tags(tags: Tags) -> Classification:
 def is_public_gallery(tags: Tags) -> bool:
     """Free entry and a Wikipedia article are no evidence, because dealers have both."""
     names = f"{tags.get('name', '')} {tags.get('operator', '')}"
-    return bool(PUBLIC_TAGS & tags.items() or "museum" in tags or PUBLIC_NAME_PATTERN.search(names))
+    return bool(
+        PUBLIC_TAGS & tags.items()
+        or "museum" in tags
+        or PUBLIC_NAME_PATTERN.search(names)
+        or get_host(get_website(tags)).endswith(NON_COMMERCIAL_DOMAINS)
+    )
