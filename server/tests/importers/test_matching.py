@@ -77,3 +77,37 @@ def test_object_of_a_closed_museum_is_not_added():
     closed_museum = build_museum("Keel Museum", Year_closed="2015:2015")
 
     assert list_venues([closed_museum], build_element("The Keel Museum", 200)) == []
+
+
+def test_object_whose_website_has_the_former_name_matches_the_museum():
+    renamed = build_element("River Story", 600, website="https://keelboats.example")
+
+    assert list_venues([build_museum("Keelboat Museum")], renamed) == [
+        ("Keelboat Museum", ["River Story"])
+    ]
+
+
+@pytest.mark.parametrize(
+    ("museum_name", "website"),
+    [
+        pytest.param("York Museum", "https://yorkwaxworks.example", id="only the town's name"),
+        pytest.param("Keel Museum", "https://keel.example/waxworks", id="not the home page"),
+    ],
+)
+def test_website_does_not_match_the_museum(museum_name, website):
+    neighbour = build_element("Waxworks", 600, website=website)
+
+    assert list_venues([build_museum(museum_name)], neighbour)[1] == (None, ["Waxworks"])
+
+
+@pytest.mark.parametrize("name", ["Discovery Centre, York Museum", "Workshop"])
+def test_annex_of_a_museum_is_not_added(name):
+    elements = [build_element("York Museum"), build_element(name, 250)]
+
+    assert list_venues([build_museum("York Museum")], *elements) == [
+        ("York Museum", ["York Museum"])
+    ]
+
+
+def test_former_gallery_is_not_added():
+    assert list_venues([], build_element("Former Keel Gallery", tourism="gallery")) == []

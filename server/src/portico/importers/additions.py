@@ -81,7 +81,10 @@ def is_part_of_site(
     if neighbour.museum is None:
         has_gallery = map_object.is_gallery or neighbour.objects[0].is_gallery
         return not has_gallery and metres <= SAME_BUILDING_METRES
-    if not map_object.is_gallery and metres <= ADJACENT_METRES:
+    has_museum_name = any(name.phrase in map_object.names[0].phrase for name in neighbour.names)
+    if not map_object.is_gallery and metres <= (
+        SITE_METRES if has_museum_name else ADJACENT_METRES
+    ):
         return True
     exhibit_count = sum(
         not item.is_gallery and not is_independent(item, neighbour)

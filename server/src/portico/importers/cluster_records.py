@@ -9,7 +9,6 @@ from portico.importers.context import DatasetError
 from portico.importers.names import Similarity, compare_names, parse_name, parse_names
 from portico.importers.spatial_grid import measure_distance_metres
 from portico.importers.venue_record import VenueRecord
-from portico.importers.websites import normalize_website
 from portico.places.models import Place
 from portico.places.nearest import find_settlement
 from portico.places.postcode_format import normalize_postcode
@@ -100,6 +99,5 @@ def build_cluster_record(session: Session, cluster: Cluster) -> VenueRecord:
     record.postcode = record.postcode or normalize_postcode(tags.get("addr:postcode", "")) or ""
     record.hours = map_tags.get_hours(tags)
     record.details = map_tags.build_visitor_details(tags)
-    if cluster.wikidata_item and not record.details.website:
-        record.details.website = normalize_website(cluster.wikidata_item.website)
+    record.details.website = cluster.website
     return record

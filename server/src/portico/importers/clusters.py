@@ -6,6 +6,7 @@ from dataclasses import dataclass, field
 from typing import Protocol, Self, TypeVar
 
 from portico.core.geography import Point
+from portico.importers.map_tags import get_website
 from portico.importers.mapping_museums import Museum
 from portico.importers.models import SourceKey
 from portico.importers.names import (
@@ -19,6 +20,7 @@ from portico.importers.names import (
 )
 from portico.importers.open_street_map import MapObject, Tags
 from portico.importers.spatial_grid import Located, SpatialGrid
+from portico.importers.websites import normalize_website
 from portico.importers.wikidata import WikidataItem
 
 # Mapping Museums' points are often postcode centroids, so a closer name may lie further away.
@@ -69,8 +71,18 @@ class Cluster:
         return {key: value for item in reversed(self.objects) for key, value in item.tags.items()}
 
     @property
+    def website(self) -> str | None:
+        item = self.wikidata_item
+        return get_website(self.tags) or (normalize_website(item.website) if item else None)
+
+    @property
     def is_closed(self) -> bool:
         return self.museum is not None and not self.museum.is_open
+
+    @property
+    def is_unmatched(self) -> bool:
+        """Return whether this is an open museum without an OpenStreetMap object."""
+        return not self.objects and not self.is_closed
 
     @property
     def is_art_venue(self) -> bool:

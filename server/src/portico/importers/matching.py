@@ -21,6 +21,7 @@ from portico.importers.clusters import (
 from portico.importers.mapping_museums import Museum
 from portico.importers.names import Similarity
 from portico.importers.open_street_map import MapObject
+from portico.importers.renamings import merge_renamed_museums
 from portico.importers.spatial_grid import SpatialGrid, is_in_uk_bounds
 from portico.importers.wikidata import WikidataItem
 
@@ -62,9 +63,8 @@ def is_object_match(
 
 def is_renamed_museum(cluster: Cluster, map_object: MapObject, metres: float) -> bool:
     """Return whether a notable object occupies the building of a museum that matched none."""
-    is_unlocated = not cluster.objects and not cluster.is_closed
     is_notable_museum = "wikidata" in map_object.tags and not map_object.is_gallery
-    return is_unlocated and is_notable_museum and metres <= SAME_BUILDING_METRES
+    return cluster.is_unmatched and is_notable_museum and metres <= SAME_BUILDING_METRES
 
 
 def find_same_venue(grid: SpatialGrid[Cluster], map_object: MapObject) -> Cluster | None:
@@ -126,7 +126,7 @@ def cluster_sources(
 
     for cluster, item in pair_best_matches(clusters, wikidata_items, is_close_match):
         cluster.wikidata_item = item
-    return MatchResult(clusters, skip_counts)
+    return MatchResult(merge_renamed_museums(clusters), skip_counts)
 
 
 def match_sources(

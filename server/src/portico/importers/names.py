@@ -24,7 +24,7 @@ ART_WORDS = frozenset({"art", "gallery", "studio"})
 GENERIC_WORDS = ART_WORDS | {
     *("centre", "collection", "community", "district", "exhibition", "experience", "heritage"),
     *("historic", "historical", "history", "house", "local", "museum", "room", "society"),
-    *("town", "trust", "village", "visitor"),
+    *("town", "trust", "village", "visitor", "workshop"),
 }
 MIN_FUZZY_WORD_LENGTH = 5
 MIN_LONG_NAME_WORD_COUNT = 3
@@ -32,7 +32,7 @@ STEM_LENGTH = 6
 MIN_WORD_SIMILARITY = 0.85
 NAME_SEPARATOR_PATTERN = re.compile(r" [-–] |[/:;(),]")
 CLOSED_NAME_PATTERN = re.compile(
-    r"^(site of|proposed) |[(\[-] ?(now |permanently )?(closed|disused|former)\b", re.I
+    r"^(former|proposed|site of) |[(\[-] ?(now |permanently )?(closed|disused|former)\b", re.I
 )
 
 
