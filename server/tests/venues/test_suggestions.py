@@ -39,6 +39,10 @@ def suggest_names(client, text):
         ("britsh musuem", "British Museum"),
         ("british g", "British Golf Museum"),
         ("golf museum york", "British Golf Museum"),
+        ("golf museum in York, UK", "British Golf Museum"),
+        ("kel gallery", "Kelvingrove Art Gallery & Museum"),
+        ("bgm", "British Golf Museum"),
+        ("KAGM York", "Kelvingrove Art Gallery & Museum"),
     ],
 )
 def test_suggestions_list_the_venue_first(client, text, expected):
@@ -54,6 +58,18 @@ def test_major_museum_precedes_an_equal_match(client):
 @pytest.mark.parametrize("text", ["", "%", "_", "'", "&", "🏰", "zzzzz museum"])
 def test_text_without_a_name_suggests_nothing(client, text):
     assert suggest_names(client, text) == []
+
+
+@pytest.mark.usefixtures("directory")
+def test_minor_venue_is_not_suggested_by_its_initials(client):
+    assert suggest_names(client, "ecm") == []
+
+
+def test_word_of_the_address_selects_a_namesake(client, session):
+    create_venue(session, "The Tank Museum", address="Camp Road, Bovington")
+    create_venue(session, "Norfolk Tank Museum")
+
+    assert suggest_names(client, "tank museum bovington") == ["The Tank Museum"]
 
 
 def test_hidden_venue_is_not_suggested(client, session):

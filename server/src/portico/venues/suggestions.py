@@ -3,6 +3,7 @@
 The statements are built once, because building one takes longer than executing it.
 """
 
+from collections.abc import Iterator
 from datetime import date
 from difflib import get_close_matches
 from functools import cache, lru_cache
@@ -34,8 +35,10 @@ MAX_SUGGESTION_COUNT = 10
 MAX_WORD_COUNT = 12
 MIN_DISTINCTIVE_LENGTH = 4
 # People add, omit and misspell these words, and most names hold one.
-GENERIC_WORDS = ("and", "centre", "gallery", "museum", "of", "the")
+GENERIC_WORDS = ("and", "centre", "gallery", "in", "museum", "of", "the", "uk")
 GENERIC_WORD_SIMILARITY = 0.82
+MIN_GENERIC_PREFIX_LENGTH = 3
+INITIALISM_LENGTHS = (3, 4)
 ABBREVIATIONS = {"v and a": "victoria and albert museum"}
 
 SEARCH_NAME = col(Venue.search_name)
@@ -46,8 +49,10 @@ TIE_BREAKERS = (func.length(SEARCH_NAME), SEARCH_NAME, col(Venue.id))
 
 
 def is_generic_word(word: str) -> bool:
-    if len(word) <= MIN_DISTINCTIVE_LENGTH:
+    if len(word) < MIN_GENERIC_PREFIX_LENGTH:
         return word in GENERIC_WORDS
+    if len(word) <= MIN_DISTINCTIVE_LENGTH:
+        return any(generic_word.startswith(word) for generic_word in GENERIC_WORDS)
     return bool(get_close_matches(word, GENERIC_WORDS, cutoff=GENERIC_WORD_SIMILARITY))
 
 
@@ -61,10 +66,23 @@ def has_word_prefix(prefix: ColumnElement[str]) -> ColumnElement[bool]:
     return SEARCH_NAME.startswith(prefix) | SEARCH_NAME.contains(" " + prefix)
 
 
+def has_name_or_address_prefix(prefix: ColumnElement[str]) -> ColumnElement[bool]:
+    address = " " + col(Venue.address) + " " + Venue.town
+    return has_word_prefix(prefix) | address.icontains(" " + prefix)
+
+
+def list_prefix_parameters(prefix_count: int) -> list[ColumnElement[str]]:
+    return [bindparam(f"prefix_{index}", type_=Text) for index in range(prefix_count)]
+
+
+def bind_prefixes(prefixes: list[str]) -> dict[str, str]:
+    return {f"prefix_{index}": prefix for index, prefix in enumerate(prefixes)}
+
+
 @cache
 def select_prefix_matches(prefix_count: int) -> SelectOfScalar[UUID]:
     text, full_name = bindparam("text", type_=Text), bindparam("full_name", type_=Text)
-    prefixes = [bindparam(f"prefix_{index}", type_=Text) for index in range(prefix_count)]
+    prefixes = list_prefix_parameters(prefix_count)
     is_full_name = SEARCH_NAME.in_([full_name, "the " + full_name])
     # Some of the words may name the town: "railway museum york".
     has_every_prefix = and_(
@@ -78,6 +96,24 @@ def select_prefix_matches(prefix_count: int) -> SelectOfScalar[UUID]:
         (SEARCH_NAME.startswith(text) | SEARCH_NAME.startswith("the " + text)).desc(),
         *TIE_BREAKERS,
     )
+
+
+@cache
+def select_initialism_matches(prefix_count: int) -> SelectOfScalar[UUID]:
+    """Only a major museum is known by its initials."""
+    return VISIBLE_VENUE_IDS.where(
+        Venue.prominence > 0,
+        SEARCH_NAME.regexp_match(bindparam("initials_pattern", type_=Text)),
+        *map(has_name_or_address_prefix, list_prefix_parameters(prefix_count)),
+    ).order_by(col(Venue.prominence).desc(), *TIE_BREAKERS)
+
+
+@cache
+def select_address_matches(prefix_count: int) -> SelectOfScalar[UUID]:
+    prefixes = list_prefix_parameters(prefix_count)
+    return VISIBLE_VENUE_IDS.where(
+        or_(*map(has_word_prefix, prefixes)), *map(has_name_or_address_prefix, prefixes)
+    ).order_by(col(Venue.prominence).desc(), *TIE_BREAKERS)
 
 
 @cache
@@ -104,20 +140,36 @@ def select_summary_list(media: MediaStore, start_date: date) -> Select[bytes]:
     return select(func.json_build_object("items", items))
 
 
-def find_venue_ids(session: Session, text: str) -> list[UUID]:
-    """Return the venues whose words start with those of `text` or, failing that, resemble them."""
+def build_initials_pattern(initialism: str) -> str:
+    """Return a regular expression that, for "nms", matches "national museum of scotland"."""
+    return "^(the )?" + r"\w* (and |of |the )*".join(initialism)
+
+
+def generate_searches(text: str) -> Iterator[tuple[SelectOfScalar[UUID], dict[str, str]]]:
+    """Yield a statement and its parameters for each reading of `text`, the strictest first."""
     words = list_distinctive_words(text)
     prefixes = words or [text]
-    parameters = {
-        "text": text,
-        "full_name": ABBREVIATIONS.get(text.removesuffix(" museum"), text),
-        "distinctive_text": " ".join(words),
-        **{f"prefix_{index}": prefix for index, prefix in enumerate(prefixes)},
-    }
-    venue_ids = list(session.exec(select_prefix_matches(len(prefixes)), params=parameters))
-    if venue_ids or not words:
-        return venue_ids
-    return list(session.exec(select_similar_names(), params=parameters))
+    full_name = ABBREVIATIONS.get(text.removesuffix(" museum"), text)
+    name_parameters = {"text": text, "full_name": full_name, **bind_prefixes(prefixes)}
+    yield select_prefix_matches(len(prefixes)), name_parameters
+
+    first_word, _, _ = text.partition(" ")
+    if len(first_word) in INITIALISM_LENGTHS:
+        other_words = [word for word in words if word != first_word]
+        pattern = {"initials_pattern": build_initials_pattern(first_word)}
+        yield select_initialism_matches(len(other_words)), pattern | bind_prefixes(other_words)
+    address_words = words or text.split()
+    if len(address_words) > 1:
+        yield select_address_matches(len(address_words)), bind_prefixes(address_words)
+    if words:
+        yield select_similar_names(), {"text": text, "distinctive_text": " ".join(words)}
+
+
+def find_venue_ids(session: Session, text: str) -> list[UUID]:
+    for statement, parameters in generate_searches(text):
+        if venue_ids := list(session.connection().scalars(statement, parameters)):
+            return venue_ids
+    return []
 
 
 def suggest_venues_as_json(session: Session, media: MediaStore, search_text: str) -> bytes:
