@@ -88,3 +88,12 @@ def test_next_import_adds_landmark(run_import, import_landmark, client):
     import_landmark("Keel Square", "S.SQR")
 
     assert search_labels(client, "Keel") == ["Keel Square"]
+
+
+def test_inhabited_island_precedes_a_longer_name(run_import, dataset_directory, client):
+    island = format_geoname(100, "Isle of Foss", "P.PPLL")
+    write_places(dataset_directory, island, format_geoname(101, "Fossgate", "P.PPL"))
+
+    run_import()
+
+    assert search_labels(client, "Foss") == ["Isle of Foss", "Fossgate"]

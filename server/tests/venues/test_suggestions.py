@@ -41,6 +41,7 @@ def suggest_names(client, text):
         ("golf museum york", "British Golf Museum"),
         ("golf museum in York, UK", "British Golf Museum"),
         ("kel gallery", "Kelvingrove Art Gallery & Museum"),
+        ("B.G.M.", "British Golf Museum"),
         ("bgm", "British Golf Museum"),
         ("KAGM York", "Kelvingrove Art Gallery & Museum"),
     ],

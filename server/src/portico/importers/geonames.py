@@ -36,6 +36,7 @@ def build_place_record(geoname: GeoName, county: str | None) -> PlaceRecord:
         lat=geoname.lat,
         lng=geoname.lng,
         is_settlement=geoname.feature_code not in NON_SETTLEMENT_FEATURE_CODES,
+        short_names=[geoname.name.lower().removeprefix("isle of ")],
     )
 
 

@@ -18,7 +18,7 @@ from portico.places.storage import PlaceRecord
 STATION_CODES = ("MTRO", "RSTN")
 AIRPORT_CODE = "AIRP"
 REGION_CODES = ("AREA", "HLLS", "MTS", "PEN", "RGN", "UPLD", "ZN")
-OPEN_SPACE_CODES = ("BCH", "CAPE", "PRK", "SQR", "ST")
+OPEN_SPACE_CODES = ("BCH", "CAPE", "FRST", "PRK", "SQR", "ST")
 ATTRACTION_CODES = ("AMUS", "OBPT", "PAL", "ZOO")
 HISTORIC_SITE_CODES = ("ANS", "CH", "CSTL", "EST", "FT", "HSTS", "MNMT", "MSTY", "RUIN", "WALLA")
 STRUCTURE_CODES = ("ADMF", "BDG", "BLDG", "GDN", "LIBR", "MALL", "MKT", "OPRA", "THTR", "TOWR")
@@ -30,8 +30,8 @@ MIN_ALTERNATE_NAME_COUNTS = {
     **dict.fromkeys((*HISTORIC_SITE_CODES, *STRUCTURE_CODES), 3),
     **dict.fromkeys(("ISL", "ISLS", "LK", "MT", "STDM", "UNIV"), 5),
 }
-# GeoNames also files tram stops as stations, and air bases as airports.
-REQUIRED_NAME_WORDS = {"MTRO": "Station", AIRPORT_CODE: "Airport"}
+# GeoNames also files tram stops as stations, air bases as airports, and woods as forests.
+REQUIRED_NAME_WORDS = {"MTRO": "Station", AIRPORT_CODE: "Airport", "FRST": "Forest"}
 EXCLUDED_NAME_PATTERN = re.compile(r"\b(disused|historical|hotel|inn)\b", re.I)
 ADDRESS_PATTERN = re.compile(r", \D.*")
 MIN_CITY_POPULATION = 100_000
@@ -53,7 +53,7 @@ def is_landmark(geoname: GeoName) -> bool:
 
 
 def list_short_names(name: str, city_names: set[str]) -> list[str]:
-    """Return "skye" for "Isle of Skye", and "heathrow airport" for "London Heathrow Airport"."""
+    """Return "skye" for "Island of Skye", and "heathrow" for "London Heathrow Airport"."""
     search_name = normalize_place_name(name)
     short_names = [remove_optional_words(search_name), *name.split(" - ")]
     first_word, _, other_words = search_name.partition(" ")

@@ -3,6 +3,7 @@
 The statements are built once, because building one takes longer than executing it.
 """
 
+import re
 from collections.abc import Iterator
 from datetime import date
 from difflib import get_close_matches
@@ -39,12 +40,15 @@ GENERIC_WORDS = ("and", "centre", "gallery", "in", "museum", "of", "the", "uk")
 GENERIC_WORD_SIMILARITY = 0.82
 MIN_GENERIC_PREFIX_LENGTH = 3
 INITIALISM_LENGTHS = (3, 4)
+# The periods inside "H.M.S."
+INITIAL_PERIOD_PATTERN = re.compile(r"(?<=\b\w)\.(?=\w\b)")
 ABBREVIATIONS = {"v and a": "victoria and albert museum"}
 
 SEARCH_NAME = col(Venue.search_name)
 VISIBLE_VENUE_IDS = (
     select(Venue.id).where(Venue.status == Visibility.ACTIVE).limit(MAX_SUGGESTION_COUNT)
 )
+TEXT_SIMILARITY = func.similarity(bindparam("text", type_=Text), SEARCH_NAME)
 TIE_BREAKERS = (func.length(SEARCH_NAME), SEARCH_NAME, col(Venue.id))
 
 
@@ -105,7 +109,7 @@ def select_initialism_matches(prefix_count: int) -> SelectOfScalar[UUID]:
         Venue.prominence > 0,
         SEARCH_NAME.regexp_match(bindparam("initials_pattern", type_=Text)),
         *map(has_name_or_address_prefix, list_prefix_parameters(prefix_count)),
-    ).order_by(col(Venue.prominence).desc(), *TIE_BREAKERS)
+    ).order_by(col(Venue.prominence).desc(), TEXT_SIMILARITY.desc(), *TIE_BREAKERS)
 
 
 @cache
@@ -122,7 +126,7 @@ def select_similar_names() -> SelectOfScalar[UUID]:
     return VISIBLE_VENUE_IDS.where(SEARCH_NAME.bool_op("%>")(distinctive_text)).order_by(
         func.word_similarity(distinctive_text, SEARCH_NAME).desc(),
         col(Venue.prominence).desc(),
-        func.similarity(bindparam("text", type_=Text), SEARCH_NAME).desc(),
+        TEXT_SIMILARITY.desc(),
         *TIE_BREAKERS,
     )
 
@@ -156,8 +160,8 @@ def generate_searches(text: str) -> Iterator[tuple[SelectOfScalar[UUID], dict[st
     first_word, _, _ = text.partition(" ")
     if len(first_word) in INITIALISM_LENGTHS:
         other_words = [word for word in words if word != first_word]
-        pattern = {"initials_pattern": build_initials_pattern(first_word)}
-        yield select_initialism_matches(len(other_words)), pattern | bind_prefixes(other_words)
+        parameters = {"text": text, "initials_pattern": build_initials_pattern(first_word)}
+        yield select_initialism_matches(len(other_words)), parameters | bind_prefixes(other_words)
     address_words = words or text.split()
     if len(address_words) > 1:
         yield select_address_matches(len(address_words)), bind_prefixes(address_words)
@@ -174,7 +178,8 @@ def find_venue_ids(session: Session, text: str) -> list[UUID]:
 
 def suggest_venues_as_json(session: Session, media: MediaStore, search_text: str) -> bytes:
     """Return a serialized `VenueSummaryList`."""
-    words = normalize_search_text(search_text.strip("& ")).removeprefix("the ").split()
+    text = normalize_search_text(INITIAL_PERIOD_PATTERN.sub("", search_text.strip("& ")))
+    words = text.removeprefix("the ").split()
     venue_ids = find_venue_ids(session, " ".join(words[:MAX_WORD_COUNT])) if words else []
     statement = select_summary_list(media, get_uk_today())
     return session.connection().execute(statement, {"venue_ids": venue_ids}).scalar_one()
