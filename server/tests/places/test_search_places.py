@@ -133,3 +133,7 @@ def test_text_without_a_name_matches_nothing(client, text):
 
 def test_nul_byte_is_rejected(client):
     assert client.get("/places", params={"q": "York\x00"}).status_code == 422
+
+
+def test_foreign_city_before_a_uk_name_does_not_select_its_namesake(client):
+    assert search_labels(client, "Dublin Haxby") == []

@@ -45,6 +45,17 @@ def search_name(session: Session, text: str) -> tuple[str, list[PlaceResponse]]:
     return short_name if items else text, items
 
 
+def search_first_of_two_names(
+    session: Session, readings: list[tuple[str, str]]
+) -> list[PlaceResponse]:
+    """Return Leeds for "leeds west yorkshire", of which both parts are names in the gazetteer."""
+    for name, region in readings:
+        items = search_by_full_name(session, name)
+        if items and search_by_full_name(session, region) and not is_foreign_name(session, name):
+            return items
+    return []
+
+
 def search_qualified_name(session: Session, search_text: str, text: str) -> PlaceSearchResponse:
     """Read `text`, with which no name starts, as a name and a region, or as a typing error."""
     readings = split_name_and_region(search_text, text)
@@ -57,10 +68,7 @@ def search_qualified_name(session: Session, search_text: str, text: str) -> Plac
     if "," in search_text and readings:
         name, _ = readings[0]
         return PlaceSearchResponse(items=search_places(session, name).items, outside_uk=False)
-    items = search_misspelt_names(session, text)
-    for name, region in readings:
-        if not items and search_by_full_name(session, region):
-            items = search_by_full_name(session, name)
+    items = search_misspelt_names(session, text) or search_first_of_two_names(session, readings)
     return PlaceSearchResponse(items=items, outside_uk=False)
 
 
