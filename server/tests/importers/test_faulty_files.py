@@ -17,6 +17,8 @@ FILE_NAMES = [
     "codepo_gb.zip",
     "ni_postcodes.csv",
     "mapping_museums.csv",
+    "osm_venues.json",
+    "wikidata_museums.csv",
 ]
 FAULTS = {
     "missing": lambda path: path.unlink(),

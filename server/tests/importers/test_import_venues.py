@@ -51,15 +51,20 @@ def test_missing_town_comes_from_the_gazetteer(run_import, dataset_directory, se
     assert fetch_venue(session).town == "York"
 
 
-def test_second_import_changes_nothing(run_import, session, clock):
+def test_second_import_changes_no_venue(run_import, session, clock):
     run_import()
     expected = fetch_venue(session).model_dump()
     clock.shift(timedelta(days=1))
 
-    summary = " ".join(run_import().stdout.split())
+    run_import()
 
     assert fetch_venue(session).model_dump() == expected
-    assert "Postcodes 0 0 2 0" in summary
+
+
+def test_second_import_counts_postcodes_as_unchanged(run_import):
+    run_import()
+
+    assert "Postcodes 0 0 2 0" in " ".join(run_import().stdout.split())
 
 
 def test_import_updates_only_unedited_fields(run_import, dataset_directory, session):

@@ -31,9 +31,6 @@ MIN_LONG_NAME_WORD_COUNT = 3
 STEM_LENGTH = 6
 MIN_WORD_SIMILARITY = 0.85
 NAME_SEPARATOR_PATTERN = re.compile(r" [-–] |[/:;(),]")
-CLOSED_NAME_PATTERN = re.compile(
-    r"^(former|proposed|site of) |[(\[-] ?(now |permanently )?(closed|disused|former)\b", re.I
-)
 
 
 class Name(NamedTuple):

@@ -1,5 +1,6 @@
 """OpenStreetMap's museums and galleries, as Overpass `out center tags` JSON."""
 
+import re
 from functools import cached_property
 from typing import Annotated, BinaryIO
 
@@ -9,11 +10,14 @@ from portico.core.geography import Latitude, Longitude, Point
 from portico.importers.context import FormatError
 from portico.importers.csv_records import normalize_cell
 from portico.importers.models import Source, SourceKey
-from portico.importers.names import CLOSED_NAME_PATTERN, Name, parse_names
+from portico.importers.names import Name, parse_names
 
 FILE_NAME = "osm_venues.json"
 NAME_KEYS = ("name", "name:en", "name:cy", "official_name", "alt_name", "old_name")
 CLOSED_TAGS = {("disused", "yes"), ("abandoned", "yes"), ("access", "no"), ("access", "private")}
+CLOSED_NAME_PATTERN = re.compile(
+    r"^(former|proposed|site of) |[(\[-] ?(now |permanently )?(closed|disused|former)\b", re.I
+)
 
 Tags = dict[str, Annotated[str, AfterValidator(normalize_cell)]]
 
