@@ -10,6 +10,7 @@ import {ServicesProvider} from './services/ServicesProvider';
 import {createAppStore} from './store/createAppStore';
 import {recoverAppStore} from './store/recoverAppStore';
 import {StoreProvider} from './store/StoreProvider';
+import {ThemeProvider} from './theme/ThemeProvider';
 
 export function App({services}: {services: Services}): ReactElement {
   const linking = useMemo(() => createLinkingOptions(services), [services]);
@@ -17,13 +18,15 @@ export function App({services}: {services: Services}): ReactElement {
     <ServicesProvider value={services}>
       <GestureHandlerRootView>
         <SafeAreaProvider>
-          <CrashBoundary crashReporter={services.crashReporter}>
-            {hasRestarted => (
-              <StoreProvider createStore={hasRestarted ? recoverAppStore : createAppStore}>
-                <RootNavigator linking={linking} />
-              </StoreProvider>
-            )}
-          </CrashBoundary>
+          <ThemeProvider>
+            <CrashBoundary crashReporter={services.crashReporter}>
+              {hasRestarted => (
+                <StoreProvider createStore={hasRestarted ? recoverAppStore : createAppStore}>
+                  <RootNavigator linking={linking} />
+                </StoreProvider>
+              )}
+            </CrashBoundary>
+          </ThemeProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>
     </ServicesProvider>

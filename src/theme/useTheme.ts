@@ -1,9 +1,11 @@
-import {type ImageStyle, type TextStyle, useColorScheme, type ViewStyle} from 'react-native';
+import {useContext} from 'react';
+import {type ImageStyle, type TextStyle, type ViewStyle} from 'react-native';
 
 import {COLORS, type Colors, type ColorScheme} from './colors';
+import {ColorSchemeContext} from './ThemeProvider';
 
 export function useTheme(): {colorScheme: ColorScheme; colors: Colors} {
-  const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const colorScheme = useContext(ColorSchemeContext);
   return {colorScheme, colors: COLORS[colorScheme]};
 }
 
