@@ -1758,6 +1758,8 @@ export type FeedbackReceipt = {
   id: string;
 };
 export type FeedbackCreate = {
+  /** Makes a retry idempotent. */
+  id?: string;
   text: string;
   contactOk?: boolean;
   /** Stored only for a signed-out sender who sets `contactOk`. */

@@ -79,11 +79,13 @@ export const accountHandlers = {
     }
     user.password = passwordUpdate.password;
   },
-  createFeedback({feedbackCreate: {text, contactOk = false, email = null}}, context) {
-    const id = generateFakeUuid();
+  createFeedback({feedbackCreate}, context) {
+    const {id = generateFakeUuid(), text, contactOk = false, email = null} = feedbackCreate;
     const userId = findUser(context)?.id ?? null;
     const createdAt = new Date().toISOString();
-    context.database.feedback.push({id, userId, text, contactOk, email, createdAt});
+    const {database} = context;
+    database.feedback = database.feedback.filter(item => item.id !== id);
+    database.feedback.push({id, userId, text, contactOk, email, createdAt});
     return {id};
   },
 } satisfies Partial<Handlers>;

@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 from sqlmodel import select
 
@@ -29,6 +31,22 @@ def test_address_is_stored_only_with_consent(client, session, contact_ok, email,
     post_feedback(client, contactOk=contact_ok, email=email)
 
     assert session.exec(select(Feedback)).one().email == expected
+
+
+def test_edited_retry_replaces_the_first_attempt(client, session):
+    feedback_id = str(uuid4())
+    post_feedback(client, id=feedback_id)
+
+    post_feedback(client, id=feedback_id, text="Very lovely")
+
+    assert session.exec(select(Feedback.text)).all() == ["Very lovely"]
+
+
+def test_id_of_another_sender_is_a_conflict(client, session, sign_in):
+    feedback_id = str(uuid4())
+    post_feedback(client, sign_in(create_user(session)), id=feedback_id)
+
+    assert post_feedback(client, id=feedback_id).status_code == 409
 
 
 def test_length_is_counted_in_code_points(client):

@@ -8,6 +8,7 @@ import {TextField} from '../../components/form/TextField';
 import {useFormSubmission} from '../../components/form/useFormSubmission';
 import {ListGroup} from '../../components/ListGroup';
 import {SwitchRow} from '../../components/SwitchRow';
+import {useClientId} from '../../features/editor/useClientId';
 import {createFeedbackSchema, MAX_FEEDBACK_LENGTH} from '../../features/feedback/feedbackSchema';
 import {selectCurrentUser} from '../../features/session/sessionSlice';
 import {useAppSelector} from '../../store/hooks';
@@ -15,6 +16,7 @@ import {useAppSelector} from '../../store/hooks';
 export function FeedbackForm({onSent}: {onSent: () => void}): ReactElement {
   const user = useAppSelector(selectCurrentUser);
   const [createFeedback] = generatedApi.useCreateFeedbackMutation();
+  const id = useClientId();
   const form = useForm({
     resolver: zodResolver(createFeedbackSchema(user !== null)),
     defaultValues: {text: '', contactOk: false, email: ''},
@@ -24,7 +26,7 @@ export function FeedbackForm({onSent}: {onSent: () => void}): ReactElement {
     name: 'contactOk',
   }).field;
   const submission = useFormSubmission(form, {
-    sendRequest: feedbackCreate => createFeedback({feedbackCreate}).unwrap(),
+    sendRequest: fields => createFeedback({feedbackCreate: {...fields, id}}).unwrap(),
     onSuccess: onSent,
   });
   return (

@@ -1,6 +1,6 @@
 from datetime import datetime
 from typing import Annotated
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import BeforeValidator, Field
 
@@ -10,6 +10,8 @@ from portico.moderation.schemas import QueueList
 
 
 class FeedbackCreate(RequestModel):
+    id: UUID = Field(default_factory=uuid4)
+    """Makes a retry idempotent."""
     text: str = Field(min_length=1, max_length=MAX_FEEDBACK_LENGTH)
     contact_ok: bool = False
     email: Annotated[EmailAddress | None, BeforeValidator(convert_blank_to_none)] = None

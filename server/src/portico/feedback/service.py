@@ -5,20 +5,28 @@ from sqlmodel.sql.expression import SelectOfScalar
 
 from portico.accounts.models import User
 from portico.core.clock import get_utc_now
-from portico.core.errors import NotFoundError
+from portico.core.database import acquire_advisory_lock
+from portico.core.errors import ConflictError, NotFoundError
 from portico.feedback.models import Feedback
 from portico.feedback.schemas import FeedbackCreate, FeedbackList, FeedbackResponse
 from portico.moderation.queues import MAX_QUEUE_ITEM_COUNT, count_rows
 
 
 def create_feedback(session: Session, *, user: User | None, request: FeedbackCreate) -> Feedback:
+    """An edited retry replaces the earlier attempt."""
+    user_id = user.id if user else None
+    acquire_advisory_lock(session, str(request.id))
+    earlier_attempt = session.get(Feedback, request.id)
+    if earlier_attempt and earlier_attempt.user_id != user_id:
+        raise ConflictError(f"id {request.id} belongs to another caller's feedback")
     feedback = Feedback(
-        user_id=user.id if user else None,
+        id=request.id,
+        user_id=user_id,
         text=request.text,
         contact_ok=request.contact_ok,
         email=request.email if request.contact_ok and user is None else None,
     )
-    session.add(feedback)
+    session.merge(feedback)
     session.commit()
     return feedback
 
