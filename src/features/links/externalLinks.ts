@@ -8,6 +8,11 @@ export function openExternalUrl(url: string): AppThunk {
   };
 }
 
+export function openPrivacyPolicy(): AppThunk {
+  return (dispatch, _getState, {httpClient}) =>
+    dispatch(openExternalUrl(httpClient.getUri({url: '/privacy'})));
+}
+
 export function openDirections({name, lat, lng}: Destination): AppThunk {
   return (dispatch, _getState, {links}) => {
     links

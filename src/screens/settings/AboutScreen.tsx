@@ -12,7 +12,7 @@ import {Screen} from '../../components/Screen';
 import {ScrollBody} from '../../components/ScrollBody';
 import {SeparatorLabel} from '../../components/SeparatorLabel';
 import {StackHeader} from '../../components/StackHeader';
-import {openExternalUrl} from '../../features/links/externalLinks';
+import {openExternalUrl, openPrivacyPolicy} from '../../features/links/externalLinks';
 import {useAppDispatch} from '../../store/hooks';
 import {SPACING} from '../../theme/tokens';
 import {DATA_CREDITS} from './dataCredits';
@@ -48,6 +48,13 @@ export function AboutScreen(): ReactElement {
               }
             />
           ))}
+          <ListRow
+            role="link"
+            icon="shield-lock-outline"
+            title="Privacy policy"
+            trailing={<Icon name="open-in-new" color="neutral" />}
+            onPress={() => dispatch(openPrivacyPolicy())}
+          />
         </ListGroup>
         <SeparatorLabel label="Data credits" />
         <ListGroup>

@@ -61,18 +61,28 @@ it('restores the notification toggle when the change fails', async () => {
   expect(screen.getByRole('switch', {name: 'Notifications'})).toBeChecked();
 });
 
-it('warns of a queued save, and then signs out offline', async () => {
-  const {api} = await launchApp({signedInAs: VISITOR_EMAIL});
-  await screen.findByText('Nearby');
-  api.setFault('unreachable');
-  await pressControl('Save Ouse River Museum');
-  await openTab('Settings');
+describe('with a queued save', () => {
+  beforeEach(async () => {
+    const {api} = await launchApp({signedInAs: VISITOR_EMAIL});
+    await screen.findByText('Nearby');
+    api.setFault('unreachable');
+    await pressControl('Save Ouse River Museum');
+    await openTab('Settings');
+  });
 
-  await pressControl('Sign out');
-  expect(screen.getByText(/^1 change to your saves/)).toBeVisible();
-  await pressControl('Sign out anyway');
+  it('warns before signing out', async () => {
+    await pressControl('Sign out');
 
-  expect(await screen.findByRole('button', {name: 'Sign in'})).toBeVisible();
+    expect(screen.getByText(/^1 change to your saves/)).toBeVisible();
+  });
+
+  it('signs out offline once confirmed', async () => {
+    await pressControl('Sign out');
+
+    await pressControl('Sign out anyway');
+
+    expect(await screen.findByRole('button', {name: 'Sign in'})).toBeVisible();
+  });
 });
 
 it('deletes the account after confirmation', async () => {
@@ -110,6 +120,28 @@ it('sends feedback signed out', async () => {
   expect(api.database.feedback.slice(-1)).toMatchObject([
     {text: 'More windmills', contactOk: false, email: null},
   ]);
+});
+
+it('stores feedback once when a lost response is retried', async () => {
+  const {api} = await enterFeedbackSignedOut();
+  api.setFault('lostResponse', 'createFeedback');
+  await pressControl('Send');
+  await screen.findByText(/^We can’t reach Portico/);
+
+  api.setFault(null, 'createFeedback');
+  await pressControl('Send');
+
+  await screen.findByText('Thank you');
+  expect(api.database.feedback.filter(({text}) => text === 'More windmills')).toHaveLength(1);
+});
+
+it('opens the privacy policy from About', async () => {
+  const {services} = await launchSettings();
+  await pressControl(/^About Portico/);
+
+  await pressControl('Privacy policy', 'link');
+
+  expect(services.links.openedUrls).toEqual(['https://portico.example/privacy']);
 });
 
 it('keeps the typed feedback when Sign in opens for a 401 and is closed', async () => {

@@ -45,6 +45,8 @@ class Settings(BaseSettings):
     smtp_password: SecretStr = SecretStr("")
     mail_from: str | None = None
     """Defaults to no-reply at the host of `public_base_url`."""
+    contact_email: str | None = None
+    """Shown in the privacy policy. Defaults to privacy at the host of `public_base_url`."""
 
     ios_app_id: str | None = None
     """The team id and the bundle id, joined by a dot."""

@@ -1,4 +1,5 @@
 from http import HTTPStatus
+from urllib.parse import urlsplit
 
 from fastapi import APIRouter
 from fastapi.responses import HTMLResponse
@@ -17,6 +18,14 @@ def get_sign_in_page(token: str = "") -> HTMLResponse:
     if not token:
         return render_page("incomplete_link.html", status=HTTPStatus.BAD_REQUEST)
     return render_page("sign_in.html", token=token, lifetime_minutes=LINK_LIFETIME_MINUTES)
+
+
+@router.get("/privacy")
+def get_privacy_page(context: AppContext) -> HTMLResponse:
+    host = urlsplit(context.settings.public_base_url).hostname
+    return render_page(
+        "privacy.html", contact_email=context.settings.contact_email or f"privacy@{host}"
+    )
 
 
 @router.get("/.well-known/apple-app-site-association")
