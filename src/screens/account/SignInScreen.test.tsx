@@ -56,11 +56,19 @@ it('abandons the save when Sign in is closed', async () => {
   expect(listServerSaves(environment)).toEqual([]);
 });
 
-it('shows a wrong password inline, and does not open Sign in again', async () => {
+it('shows a wrong password inline', async () => {
   await launchAppAtPath('sign-in', {area: null});
 
   await submitPassword(VISITOR_EMAIL, 'incorrect');
+
   expect(await screen.findByRole('alert')).toHaveTextContent(/don’t match/);
+});
+
+it('does not open Sign in again after a wrong password', async () => {
+  await launchAppAtPath('sign-in', {area: null});
+  await submitPassword(VISITOR_EMAIL, 'incorrect');
+  await screen.findByRole('alert');
+
   await pressControl('Close');
   await advanceTime(1000);
 

@@ -24,13 +24,20 @@ it('starts empty for a new user', async () => {
   expect(await screen.findByText('Save venues or areas to fill your feed.')).toBeVisible();
 });
 
-it('opens a message’s link, and marks the message read', async () => {
+it('opens a message’s link', async () => {
   const {services} = await launchActivity();
-  await screen.findByLabelText('Activity, 3 unread');
 
   await pressControl(/^Unread, From Ouse River Museum.*opens ouse-river-museum.example, 2 h ago$/);
 
   expect(services.links.openedUrls).toEqual(['https://ouse-river-museum.example/boat-hall']);
+});
+
+it('marks an opened message read', async () => {
+  await launchActivity();
+  await screen.findByLabelText('Activity, 3 unread');
+
+  await pressControl(/^Unread, From Ouse River Museum/);
+
   expect(await screen.findByLabelText('Activity, 2 unread')).toBeVisible();
 });
 

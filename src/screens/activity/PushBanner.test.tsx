@@ -25,12 +25,20 @@ async function launchWithPush(path = 'settings') {
   return environment;
 }
 
-it('opens the event, and marks its feed item read', async () => {
-  const {api} = await launchWithPush();
+it('opens the event', async () => {
+  await launchWithPush();
 
   await pressControl(BANNER_LABEL);
 
   expect(await screen.findByText(/^The warehouse opens after dark/)).toBeVisible();
+});
+
+it('marks the opened event’s feed item read', async () => {
+  const {api} = await launchWithPush();
+
+  await pressControl(BANNER_LABEL);
+  await screen.findByText(/^The warehouse opens after dark/);
+
   expect(api.database.feedItems.find(item => item.refId === eventId).read).toBe(true);
 });
 

@@ -23,27 +23,34 @@ async function submitClaim(environment) {
   return environment.api.database.claims.at(-1).id;
 }
 
-it('shows Claim pending, then the verified badge and Edit after approval', async () => {
+async function submitDecidedClaim(endpointName, arg = {}) {
   const environment = await openClaimForm();
   const claimId = await submitClaim(environment);
-  expect(screen.queryByText('Verified')).toBeNull();
-  expect(screen.queryByRole('button', {name: 'Edit'})).toBeNull();
-
-  callAsModerator(environment, 'approveClaim', {claimId});
+  callAsModerator(environment, endpointName, {claimId, ...arg});
   await triggerPageRefresh();
+}
 
-  expect(await screen.findByText('Claim approved')).toBeVisible();
-  expect(await screen.findByText('Verified')).toBeVisible();
-  expect(screen.getByRole('button', {name: 'Edit'})).toBeVisible();
+it.each(['Verified', 'Edit'])('omits "%s" while the claim is pending', async text => {
+  await submitClaim(await openClaimForm());
+
+  expect(screen.queryByText(text)).toBeNull();
 });
 
-it('shows the reason for a rejection, and prefills a new claim', async () => {
-  const environment = await openClaimForm();
-  const claimId = await submitClaim(environment);
+it.each(['Claim approved', 'Verified', 'Edit'])('shows "%s" after approval', async text => {
+  await submitDecidedClaim('approveClaim');
 
-  callAsModerator(environment, 'rejectClaim', {claimId, claimRejection: {reason: 'No reply.'}});
-  await triggerPageRefresh();
+  expect(await screen.findByText(text)).toBeVisible();
+});
+
+it('shows the reason for a rejection', async () => {
+  await submitDecidedClaim('rejectClaim', {claimRejection: {reason: 'No reply.'}});
+
   expect(await screen.findByText('No reply.')).toBeVisible();
+});
+
+it('prefills a new claim after a rejection', async () => {
+  await submitDecidedClaim('rejectClaim', {claimRejection: {reason: 'No reply.'}});
+
   await pressControl('Claim again');
 
   expect(await screen.findByLabelText('Your role at the venue')).toHaveDisplayValue('Curator');

@@ -106,11 +106,16 @@ it('says when the calendar does not open', async () => {
   expect(await screen.findByText('We couldn’t open your calendar.')).toBeVisible();
 });
 
-it('marks a cancelled event, and offers neither Book nor Add', async () => {
+it('marks a cancelled event', async () => {
   await openEvent(LANTERNS, {status: 'cancelled'});
 
   expect(screen.getByText('Cancelled')).toBeVisible();
-  expect(screen.queryByRole('button', {name: /^(Book|Add to calendar)$/})).toBeNull();
+});
+
+it.each(['Book', 'Add to calendar'])('omits %s from a cancelled event', async name => {
+  await openEvent(LANTERNS, {status: 'cancelled'});
+
+  expect(screen.queryByRole('button', {name})).toBeNull();
 });
 
 it('opens offline from its cached page', async () => {

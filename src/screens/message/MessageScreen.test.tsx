@@ -12,12 +12,14 @@ import {
 const launchMessage = (signedInAs = OWNER_EMAIL) =>
   launchAppAtPath(`v/${MUSEUM_ID}/message`, {signedInAs, arrange: followMuseum});
 
-it('states the followers, the daily limit and recent messages', async () => {
+it.each([
+  ['the followers', '1 follower'],
+  ['the daily limit', '4 of 5 daily messages left'],
+  ['recent messages', /^The boat hall reopens/],
+])('shows %s', async (_description, expectedText) => {
   await launchMessage();
 
-  expect(await screen.findByText('1 follower')).toBeVisible();
-  expect(screen.getByText('4 of 5 daily messages left')).toBeVisible();
-  expect(screen.getByText(/^The boat hall reopens/)).toBeVisible();
+  expect(await screen.findByText(expectedText)).toBeVisible();
 });
 
 it('previews the text and the link’s host', async () => {

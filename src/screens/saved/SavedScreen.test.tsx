@@ -22,15 +22,21 @@ import * as saveToggleModule from '../../features/saves/useSaveToggle';
 const launchSaved = arrange => launchAppAtPath('saved', {signedInAs: VISITOR_EMAIL, arrange});
 const addSavedHouse = environment => addServerSaves(environment, [getDemoVenueId('Aldwark House')]);
 
-it('lists a venue after a press on its heart, and removes it after another', async () => {
-  const environment = await launchApp({signedInAs: VISITOR_EMAIL});
+it('lists a venue after a press on its heart', async () => {
+  await launchApp({signedInAs: VISITOR_EMAIL});
 
   await pressControl('Save Ouse River Museum');
   await openTab('Saved');
-  expect(listVenueNames()).toEqual(['Ouse River Museum']);
-  await pressControl('Remove Ouse River Museum from Saved');
 
-  expect(await screen.findByText('No saved venues yet')).toBeVisible();
+  expect(listVenueNames()).toEqual(['Ouse River Museum']);
+});
+
+it('removes a saved venue after a press on its heart', async () => {
+  const environment = await launchSaved(addSavedHouse);
+
+  await pressControl('Remove Aldwark House from Saved');
+
+  await screen.findByText('No saved venues yet');
   expect(listServerSaves(environment)).toEqual([]);
 });
 

@@ -21,10 +21,20 @@ async function restartWithFault(fault) {
   await screen.findByText('Nearby');
 }
 
-it('draws cached results before any response, and the banner at the 10 s timeout', async () => {
+it('draws cached results before any response', async () => {
   await restartWithFault('timeout');
+
   expect(listVenueNames()).toContain('Ouse River Museum');
+});
+
+it('shows no banner while the request is pending', async () => {
+  await restartWithFault('timeout');
+
   expect(screen.queryByText(BANNER)).toBeNull();
+});
+
+it('shows the banner at the 10 s timeout', async () => {
+  await restartWithFault('timeout');
 
   await advanceTime(10_000);
 
