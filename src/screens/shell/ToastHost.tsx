@@ -7,7 +7,7 @@ import {Touchable} from '../../components/Touchable';
 import {useIsKeyboardVisible} from '../../components/useIsKeyboardVisible';
 import {dismissToast, selectToast} from '../../features/toasts/toastSlice';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {FLOATING_SHADOW, RADII, SIZES, SPACING} from '../../theme/tokens';
+import {FLOATING_SHADOW, MAX_FONT_SCALES, RADII, SIZES, SPACING} from '../../theme/tokens';
 import {useFontScale} from '../../theme/useFontScale';
 import {createThemedStyles} from '../../theme/useTheme';
 
@@ -38,7 +38,12 @@ export function ToastHost(): ReactElement | null {
   const keyboardHeight = isKeyboardVisible ? (Keyboard.metrics()?.height ?? 0) : 0;
   return (
     <View style={[styles.toast, {bottom: insets.bottom + keyboardHeight + bottomBarHeight}]}>
-      <AppText role="alert" variant="label" color="page" style={styles.message}>
+      <AppText
+        role="alert"
+        variant="label"
+        color="page"
+        maxFontSizeMultiplier={MAX_FONT_SCALES.bar}
+        style={styles.message}>
         {message}
       </AppText>
       {undoAction && (
@@ -48,7 +53,10 @@ export function ToastHost(): ReactElement | null {
             dispatch(undoAction);
           }}
           style={styles.undo}>
-          <AppText variant="label" color="inverseAccent">
+          <AppText
+            variant="label"
+            color="inverseAccent"
+            maxFontSizeMultiplier={MAX_FONT_SCALES.bar}>
             Undo
           </AppText>
         </Touchable>
@@ -68,6 +76,6 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.text,
     boxShadow: FLOATING_SHADOW,
   },
-  message: {flex: 1, padding: SPACING.lg, fontSize: 14},
+  message: {flex: 1, minWidth: 0, padding: SPACING.lg, fontSize: 14},
   undo: {alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: SPACING.lg},
 }));
