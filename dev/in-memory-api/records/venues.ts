@@ -113,7 +113,7 @@ export function listVisibleVenues(database: Database): VenueRecord[] {
 
 export function buildVenueHours({openingRules, hasImportedHours}: VenueRecord): VenueHoursResponse {
   return openingRules && hasImportedHours
-    ? {openingRules: null, importedRules: {hours: openingRules.hours}}
+    ? {openingRules: null, importedRules: openingRules}
     : {openingRules, importedRules: null};
 }
 

@@ -13,7 +13,7 @@ import {useCachedQueryState} from '../offline/useCachedQueryState';
 /** Offline, a saved event that was never opened has only its summary's fields. */
 export type EventPage = EventSummary & Partial<EventResponse>;
 
-export const eventsApi = generatedApi.enhanceEndpoints({
+const eventsApi = generatedApi.enhanceEndpoints({
   endpoints: {
     getEvent: {providesTags: ['Event']},
     listAreaEvents: {providesTags: ['Event']},
