@@ -23,8 +23,11 @@ def import_landmark(run_import, dataset_directory):
         ("Keel Square", "S.SQR", "keel sqaure", "Keel Square"),
         ("York Railway Station", "S.RSTN", "york train station", "York station"),
         ("York Quay Road", "S.RSTN", "quay road tube", "York Quay Road station"),
+        ("York Quay Road", "S.RSTN", "quay station", "York Quay Road station"),
+        ("Haxby Spa Railway Station", "S.RSTN", "haxby station", "Haxby Spa station"),
         ("York Elvington Airport", "S.AIRP", "elvington", "York Elvington Airport"),
         ("York Elvington Airport", "S.AIRP", "york airport", "York Elvington Airport"),
+        ("Fossmere", "H.LK", "Lake Fossmere", "Fossmere"),
         ("Island of Foss", "T.ISL", "Isle of Foss", "Island of Foss"),
         ("Ouse Moors National Park", "L.PRK", "the ouse moors", "Ouse Moors National Park"),
     ],
@@ -97,3 +100,9 @@ def test_inhabited_island_precedes_a_longer_name(run_import, dataset_directory, 
     run_import()
 
     assert search_labels(client, "Foss") == ["Isle of Foss", "Fossgate"]
+
+
+def test_alternate_name_finds_station(import_landmark, client):
+    import_landmark("Central Station", "S.RSTN", alternate_names="Haxby Central")
+
+    assert search_labels(client, "haxby central station") == ["Central station"]

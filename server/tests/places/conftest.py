@@ -31,6 +31,7 @@ PLACES = [
     ("Newport", [], "Essex", ENGLAND, 2_000, 51.98, 0.21),
     ("Newport Pagnell", [], "Milton Keynes", ENGLAND, 15_000, 52.09, -0.72),
     ("Dublin", [], "Suffolk", ENGLAND, 0, 52.28, 1.17),
+    ("Castle", [], "Suffolk", ENGLAND, 0, 52.2, 1.3),
     ("Perth", [], "Perth and Kinross", SCOTLAND, 47_000, 56.4, -3.43),
     ("Boston", [], "Lincolnshire", ENGLAND, 45_000, 52.98, -0.03),
     ("Glencoe", [], "Highland", SCOTLAND, 0, 56.68, -5.1),

@@ -7,8 +7,8 @@ from portico.importers import map_tags, mapping_museums
 from portico.importers.clusters import Cluster
 from portico.importers.context import DatasetError
 from portico.importers.names import Similarity, compare_names, parse_name, parse_names
-from portico.importers.spatial_grid import measure_distance_metres
 from portico.importers.venue_record import VenueRecord
+from portico.places.distance import measure_distance_metres
 from portico.places.models import Place
 from portico.places.nearest import find_settlement
 from portico.places.postcode_format import normalize_postcode

@@ -11,9 +11,9 @@ from portico.importers.mapping_museums import Museum
 from portico.importers.matching import match_sources
 from portico.importers.names import compare_names, parse_names
 from portico.importers.open_street_map import MapObject
-from portico.importers.spatial_grid import measure_distance_metres
 from portico.importers.venue_sync import synchronize_venues
 from portico.importers.wikidata import WikidataItem
+from portico.places.distance import measure_distance_metres
 
 MAX_POINT_DISAGREEMENT_METRES = 2000
 

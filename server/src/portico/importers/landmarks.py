@@ -7,7 +7,7 @@ import re
 from collections.abc import Iterable, Mapping
 
 from portico.importers.geonames_format import NATIONS, GeoName, list_alternate_names
-from portico.importers.spatial_grid import measure_distance_metres
+from portico.places.distance import measure_distance_metres
 from portico.places.name_format import (
     format_station_name,
     normalize_place_name,
@@ -60,21 +60,30 @@ def list_short_names(name: str, city_names: set[str]) -> list[str]:
     # One remaining word is generic: "Leeds station", "Edinburgh Castle".
     if first_word in city_names and " " in other_words:
         short_names += [other_words, other_words.removesuffix(" airport")]
-    if search_name.endswith(" airport"):
-        short_names.append(f"{first_word} airport")
     return short_names
+
+
+def list_truncated_names(name: str) -> list[str]:
+    """Return "bath station" for "Bath Spa station", and likewise for an airport."""
+    *words, last_word = normalize_place_name(name).split(" ")
+    if last_word not in ("airport", "station"):
+        return []
+    return [" ".join([*words[:word_count], last_word]) for word_count in range(1, len(words))]
 
 
 def build_landmark_record(
     geoname: GeoName, county: str | None, city_names: set[str]
 ) -> PlaceRecord:
     name = ADDRESS_PATTERN.sub("", geoname.name)
+    alternate_names = list_alternate_names(geoname)
     if geoname.feature_code in STATION_CODES:
-        name = format_station_name(name)
+        name, *alternate_names = map(format_station_name, [name, *alternate_names])
+    short_names = list_short_names(name, city_names)
+    truncated_names = [item for text in short_names for item in list_truncated_names(text)]
     return PlaceRecord(
         id=geoname.id,
         name=name,
-        alternate_names=list_alternate_names(geoname),
+        alternate_names=alternate_names + truncated_names,
         county=county,
         nation=NATIONS[geoname.admin1],
         population=0,
@@ -82,7 +91,7 @@ def build_landmark_record(
         lng=geoname.lng,
         is_settlement=False,
         is_landmark=True,
-        short_names=list_short_names(name, city_names),
+        short_names=short_names,
         notability=count_alternate_names(geoname),
     )
 

@@ -7,8 +7,7 @@ from itertools import product
 from typing import Generic, Protocol, TypeVar
 
 from portico.core.geography import Point
-
-METRES_PER_DEGREE = 111_195
+from portico.places.distance import METRES_PER_DEGREE, measure_distance_metres
 
 
 class Located(Protocol):
@@ -21,12 +20,6 @@ ItemT = TypeVar("ItemT", bound=Located)
 
 def is_in_uk_bounds(point: Point) -> bool:
     return 49 < point.lat < 61 and -9 < point.lng < 2
-
-
-def measure_distance_metres(first: Point, second: Point) -> float:
-    """Use an equirectangular projection, which is accurate over a few kilometres."""
-    lng_degrees = (first.lng - second.lng) * math.cos(math.radians(first.lat))
-    return math.hypot(first.lat - second.lat, lng_degrees) * METRES_PER_DEGREE
 
 
 class SpatialGrid(Generic[ItemT]):

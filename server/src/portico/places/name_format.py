@@ -8,7 +8,8 @@ STATION_SUFFIX_PATTERN = re.compile(
     r"( (dlr|metro|rail|railway|spt|station|stn|subway|train|tube|underground))+\b", re.IGNORECASE
 )
 OPTIONAL_WORDS_PATTERN = re.compile(
-    r"^((near|the|isle of|island of|county|co) )+| (island|national park|(city|town) centre)$"
+    r"^((near|the|isle of|island of|lake|mount|county|co) )+"
+    r"| (island|national park|(city|town) centre)$"
 )
 
 

@@ -31,6 +31,10 @@ class PlaceResponse(ApiModel):
     lat: float
     lng: float
 
+    @property
+    def point(self) -> Point:
+        return Point(self.lat, self.lng)
+
 
 class PlaceSearchResponse(ItemList[PlaceResponse]):
     outside_uk: bool

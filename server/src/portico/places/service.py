@@ -5,6 +5,7 @@ from sqlmodel import Session
 from portico.core.errors import NotFoundError
 from portico.core.geography import Point
 from portico.places.boundary import require_uk_point
+from portico.places.distance import measure_distance_metres
 from portico.places.foreign import is_foreign_name, is_foreign_postcode, load_country_names
 from portico.places.name_format import normalize_place_name, remove_optional_words
 from portico.places.name_search import search_by_full_name, search_by_prefix, search_misspelt_names
@@ -17,6 +18,7 @@ UK_SUFFIX_PATTERN = re.compile(r" (uk|u k|gb|united kingdom|(great )?britain)$")
 # Transliteration can lengthen text, and PostgreSQL's levenshtein refuses over 255 characters.
 MAX_NAME_LENGTH = 100
 MAX_NAME_WORD_COUNT = 4
+MAX_REGION_RADIUS_METRES = 70_000
 
 
 def split_name_and_region(search_text: str, normalized_text: str) -> list[tuple[str, str]]:
@@ -48,10 +50,15 @@ def search_name(session: Session, text: str) -> tuple[str, list[PlaceResponse]]:
 def search_first_of_two_names(
     session: Session, readings: list[tuple[str, str]]
 ) -> list[PlaceResponse]:
-    """Return Leeds for "leeds west yorkshire", of which both parts are names in the gazetteer."""
+    """Return Leeds for "leeds west yorkshire", whose parts name two places near each other."""
     for name, region in readings:
-        items = search_by_full_name(session, name)
-        if items and search_by_full_name(session, region) and not is_foreign_name(session, name):
+        regions = search_by_full_name(session, region)
+        items = [
+            item
+            for item in (search_by_full_name(session, name) if regions else [])
+            if measure_distance_metres(item.point, regions[0].point) <= MAX_REGION_RADIUS_METRES
+        ]
+        if items and not is_foreign_name(session, name):
             return items
     return []
 
