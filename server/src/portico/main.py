@@ -26,6 +26,7 @@ def get_operation_id(route: APIRoute) -> str:
 async def run_lifespan(app: FastAPI) -> AsyncIterator[dict[str, LiveHub]]:
     async with run_live_hub(app.state.context) as live_hub:
         yield {"live_hub": live_hub}
+    await app.state.context.search_pool.close_connections()
 
 
 def create_app(context: Context) -> FastAPI:

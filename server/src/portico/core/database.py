@@ -13,13 +13,14 @@ def parse_database_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-def create_database_engine(database_url: str, pool_size: int = 5, **overrides: object) -> Engine:
+def create_database_engine(database_url: str, pool_size: int = 5) -> Engine:
     return create_engine(
         parse_database_url(database_url),
         pool_size=pool_size,
         # Parameters hold coordinates, search text and addresses, which must not reach the logs.
         hide_parameters=True,
-        **{"pool_pre_ping": True, "connect_args": CONNECT_ARGUMENTS} | overrides,
+        pool_pre_ping=True,
+        connect_args=CONNECT_ARGUMENTS,
     )
 
 

@@ -1,21 +1,22 @@
-"""The connections and threads of the search routes, which only read.
+"""The connections of the search routes, which only read, and run on the event loop.
 
 Planning a search takes longer than executing it, so these connections keep one plan for each
 prepared statement. They cannot be shared with other routes: psycopg discards a connection's
 prepared statements at every rollback.
 """
 
-import asyncio
+from asyncio import Semaphore
 from collections.abc import Callable
-from concurrent.futures import ThreadPoolExecutor
 from typing import TypeVar
 
-from psycopg import RawCursor
+from psycopg import AsyncRawCursor
+from sqlalchemy import NullPool
 from sqlalchemy.exc import DBAPIError
-from sqlalchemy.orm import scoped_session, sessionmaker
+from sqlalchemy.ext.asyncio import create_async_engine
 from sqlmodel import Session
+from sqlmodel.ext.asyncio.session import AsyncSession
 
-from portico.core.database import CONNECT_ARGUMENTS, create_database_engine
+from portico.core.database import CONNECT_ARGUMENTS, parse_database_url
 
 ResultT = TypeVar("ResultT")
 
@@ -29,40 +30,46 @@ SERVER_OPTIONS = (
 )
 
 
+async def run_in_session(session: AsyncSession, search: Callable[[Session], ResultT]) -> ResultT:
+    try:
+        return await session.run_sync(lambda _: search(session.sync_session))
+    except DBAPIError:
+        await session.close()
+        raise
+
+
 class SearchPool:
     def __init__(self, database_url: str) -> None:
-        self.engine = create_database_engine(
-            database_url,
-            SEARCH_POOL_SIZE,
-            pool_pre_ping=False,
+        async_engine = create_async_engine(
+            parse_database_url(database_url),
+            # Each session keeps its connection, which saves a checkout for every search.
+            poolclass=NullPool,
+            hide_parameters=True,
             isolation_level="AUTOCOMMIT",
             # With its default placeholders, psycopg parses a long statement at every execution.
             paramstyle="numeric_dollar",
             connect_args=CONNECT_ARGUMENTS
-            | {"options": SERVER_OPTIONS, "cursor_factory": RawCursor},
+            | {"options": SERVER_OPTIONS, "cursor_factory": AsyncRawCursor},
             # A JSON result is a response body, so it stays serialized.
             json_deserializer=bytes,
         )
-        # Each thread keeps its session and connection, which saves a checkout for every search.
-        self._sessions = scoped_session(sessionmaker(self.engine, class_=Session))
-        self._executor = ThreadPoolExecutor(SEARCH_POOL_SIZE)
-
-    def _run_once(self, search: Callable[[Session], ResultT]) -> ResultT:
-        session = self._sessions()
-        try:
-            return search(session)
-        except DBAPIError:
-            self._sessions.remove()
-            raise
-
-    def _run_with_retry(self, search: Callable[[Session], ResultT]) -> ResultT:
-        # Repeating a read after a disconnect saves a ping before every search.
-        try:
-            return self._run_once(search)
-        except DBAPIError as error:
-            if not error.connection_invalidated:
-                raise
-        return self._run_once(search)
+        self.engine = async_engine.sync_engine
+        self._idle_sessions = [AsyncSession(async_engine) for _ in range(SEARCH_POOL_SIZE)]
+        self._semaphore = Semaphore(SEARCH_POOL_SIZE)
 
     async def run_search(self, search: Callable[[Session], ResultT]) -> ResultT:
-        return await asyncio.wrap_future(self._executor.submit(self._run_with_retry, search))
+        async with self._semaphore:
+            session = self._idle_sessions.pop()
+            try:
+                return await run_in_session(session, search)
+            except DBAPIError as error:
+                if not error.connection_invalidated:
+                    raise
+                # Repeating a read after a disconnect saves a ping before every search.
+                return await run_in_session(session, search)
+            finally:
+                self._idle_sessions.append(session)
+
+    async def close_connections(self) -> None:
+        for session in self._idle_sessions:
+            await session.close()

@@ -19,6 +19,14 @@ class Venue(Entity, table=True):
     __tablename__ = "venues"
     __table_args__ = (
         CheckConstraint("name <> ''", name="name_is_present"),
+        # Saves a search with these filters from reading the venues that fail them.
+        Index(
+            "ix_venues_location_filters",
+            "location",
+            "admission",
+            "step_free",
+            postgresql_using="gist",
+        ),
         Index("ix_venues_hidden", "id", postgresql_where=text("status = 'hidden'")),
         Index(
             None,
