@@ -2,10 +2,10 @@ from io import BytesIO
 
 import pytest
 
-from portico.importers.mapping_museums import read_museums
+from portico.importers.mapping_museums import Museum, format_address, read_museums
 from portico.importers.museum_subjects import classify_subject_matter
 from portico.importers.spelling import correct_name_case, parse_town
-from tests.support.datasets import format_museums
+from tests.support.datasets import build_museum, format_museums
 
 CSV_VARIANTS = {
     "byte order mark": "\ufeff" + format_museums(),
@@ -33,6 +33,7 @@ def test_spreadsheet_variant_reads_the_same(variant):
         ("Steam: The Museum Of The Mill", "Steam: The Museum of the Mill"),
         ("Mclean Fc Museum", "McLean FC Museum"),
         ("F.e. Smith Gallery", "F.E. Smith Gallery"),
+        ("Life In A Mill", "Life in a Mill"),
         ("On The Wing", "On The Wing"),
     ],
 )
@@ -66,3 +67,9 @@ def test_classify_subject_matter(subject_matter, expected):
     classification = classify_subject_matter(subject_matter)
 
     assert (classification.subject, classification.type) == expected
+
+
+def test_address_omits_a_repeated_street():
+    row = build_museum("Keel Museum", Address_line_1="Town Hall, Quay St", Address_line_2="Quay St")
+
+    assert format_address(Museum.model_validate(row)) == "Town Hall, Quay St"

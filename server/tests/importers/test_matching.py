@@ -79,6 +79,17 @@ def test_object_of_a_closed_museum_is_not_added():
     assert list_venues([closed_museum], build_element("The Keel Museum", 200)) == []
 
 
+@pytest.mark.parametrize(
+    ("year_closed", "expected"), [("2015:2015", []), ("1991:1991", [(None, ["River Story"])])]
+)
+def test_object_in_a_closed_museums_building_is_added_only_if_it_postdates_it(
+    year_closed, expected
+):
+    closed_museum = build_museum("Keel Museum", Year_closed=year_closed)
+
+    assert list_venues([closed_museum], build_element("River Story", 10)) == expected
+
+
 def test_object_whose_website_has_the_former_name_matches_the_museum():
     renamed = build_element("River Story", 600, website="https://keelboats.example")
 

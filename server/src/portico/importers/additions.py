@@ -15,6 +15,8 @@ LARGE_SITE_METRES = 900
 SAME_TOWN_METRES = 3000
 MISPLACED_METRES = 5000
 MIN_SITE_OBJECT_COUNT = 3
+# OpenStreetMap's first year. A museum that closed earlier has no stale object.
+FIRST_MAPPING_YEAR = 2004
 
 CLOSED = "closed"
 OUTSIDE_UK = "outside the UK"
@@ -55,8 +57,10 @@ def is_renamed_or_misplaced(map_object: MapObject, neighbour: Cluster, metres: f
         return not neighbour.is_closed and metres <= (
             SITE_METRES if similarity else SAME_POSTCODE_METRES
         )
-    if neighbour.is_closed:
-        return metres <= SAME_BUILDING_METRES or bool(neighbour.compare_with(map_object))
+    if neighbour.museum and neighbour.is_closed:
+        may_be_mapped = neighbour.museum.latest_closing_year >= FIRST_MAPPING_YEAR
+        is_same_building = may_be_mapped and metres <= SAME_BUILDING_METRES
+        return is_same_building or bool(neighbour.compare_with(map_object))
     return True
 
 

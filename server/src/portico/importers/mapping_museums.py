@@ -93,6 +93,10 @@ class Museum(CsvRecord):
         return self.year_closed == STILL_OPEN
 
     @property
+    def latest_closing_year(self) -> int:
+        return int(self.year_closed.split(":")[1])
+
+    @property
     def source_key(self) -> SourceKey:
         return SourceKey(Source.MAPPING_MUSEUMS, self.museum_id)
 
@@ -119,6 +123,12 @@ def compose_description(museum: Museum) -> str:
     return f"{description}."
 
 
+def format_address(museum: Museum) -> str:
+    """The second line sometimes repeats the end of the first."""
+    parts = f"{museum.address_line_1},{museum.address_line_2}".split(",")
+    return ", ".join(dict.fromkeys(filter(None, map(str.strip, parts))))
+
+
 def build_venue_record(museum: Museum, nation: Nation) -> VenueRecord:
     classification = classify_subject_matter(museum.subject_matter)
     _, town = parse_town(museum.town)
@@ -131,7 +141,7 @@ def build_venue_record(museum: Museum, nation: Nation) -> VenueRecord:
         prominence=SIZE_PROMINENCES.get(museum.size.lower(), 0),
         lat=museum.lat,
         lng=museum.lng,
-        address=", ".join(filter(None, [museum.address_line_1, museum.address_line_2])),
+        address=format_address(museum),
         town=town,
         postcode=normalize_postcode(museum.postcode) or "",
         nation=nation,

@@ -4,7 +4,7 @@ import re
 
 # The words are matched only inside a phrase, so "Steam: The Museum" keeps its article.
 CONNECTIVE_PATTERN = re.compile(
-    r"(?<=[\w')] )(and|at|by|for|in|of|on|to|upon|with)( the)?(?= )", re.I
+    r"(?<=[\w')] )(and|at|by|for|in|of|on|to|upon|with)( the| a)?(?= )", re.I
 )
 INITIALISM_PATTERN = re.compile(
     r"\b(V&a|Fc|Gc|Hms|Ii|Iii|Mcc|Ps|Raf|Rnli|Ss|Tv|Wh)\b|\b[A-Z](\.[a-z])+\."
