@@ -5,7 +5,7 @@ import pytest
 from portico.importers.mapping_museums import Museum, format_address, read_museums
 from portico.importers.museum_subjects import classify_subject_matter
 from portico.importers.spelling import correct_name_case, parse_town
-from tests.support.datasets import build_museum, format_museums
+from tests.support.datasets import MUSEUM, format_museums
 
 CSV_VARIANTS = {
     "byte order mark": "\ufeff" + format_museums(),
@@ -70,6 +70,6 @@ def test_classify_subject_matter(subject_matter, expected):
 
 
 def test_address_omits_a_repeated_street():
-    row = build_museum("Keel Museum", Address_line_1="Town Hall, Quay St", Address_line_2="Quay St")
+    row = MUSEUM | {"Address_line_1": "Town Hall, Quay St", "Address_line_2": "Quay St"}
 
     assert format_address(Museum.model_validate(row)) == "Town Hall, Quay St"
