@@ -4,6 +4,7 @@ import type {Subject, VenueType} from '../../api/generated';
 import {type ActiveArea, getRangeParameters} from '../area/areaSlice';
 import {SUBJECT_LABELS} from '../venues/labels';
 import type {RangeSearch} from '../venues/useWiderRange';
+import {trimLeadingArticle} from './searchText';
 
 /** In the order of the result groups. */
 export const VENUE_TYPES: readonly VenueType[] = ['museum', 'gallery', 'historicHouse', 'other'];
@@ -55,7 +56,7 @@ export function toggleValue<Value>(values: readonly Value[], value: Value): Valu
 export function buildAttributeSearch(area: ActiveArea, criteria: SearchCriteria): RangeSearch {
   return {
     ...getRangeParameters(area),
-    q: criteria.text.trim() || undefined,
+    q: trimLeadingArticle(criteria.text) || undefined,
     type: criteria.types.length > 0 ? criteria.types : undefined,
     subject: criteria.subjects.length > 0 ? criteria.subjects : undefined,
     freeAdmission: criteria.freeAdmission || undefined,

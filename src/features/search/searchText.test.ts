@@ -9,12 +9,19 @@ it.each([
   ['saint fagans', 'St. Fagans'],
   ['sain', 'Saint Nicholas Priory'],
   ['ty mawr', 'Tŷ Mawr'],
+  ['V&A', 'Victoria and Albert Museum'],
+  ['v & a', 'V&A Dundee'],
+  ['The british museum', 'British Museum'],
 ])('matches %j to %j', (text, name) => {
   expect(createNameMatcher(text)({name})).toBe(true);
 });
 
-it.each(['%', '.*', '🙂', 'tate britain'])('does not match %j to Tate Modern', text => {
+it.each(['%', '.*', '🙂', 'tate britain', 'ate'])('does not match %j to Tate Modern', text => {
   expect(createNameMatcher(text)({name: 'Tate Modern'})).toBe(false);
+});
+
+it('does not match initials to words that are apart', () => {
+  expect(createNameMatcher('V&A')({name: 'Village Museum and Archive'})).toBe(false);
 });
 
 it('matches a name at every keystroke of it', () => {

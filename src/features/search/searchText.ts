@@ -23,11 +23,20 @@ export function getSearchName(venue: Named): string {
   return searchName;
 }
 
-/** Returns a predicate for the names that contain `text` literally, or each of its words. */
+/** Trims `text`, and removes the "the" that people put before a name that has none. */
+export function trimLeadingArticle(text: string): string {
+  return text.trim().replace(/^the\s+/i, '');
+}
+
+/**
+ * Returns a predicate for the names in which `text`, or each of its terms, starts a word. The parts
+ * of a term start consecutive words, so that "V&A" matches "Victoria and Albert".
+ */
 export function createNameMatcher(text: string): (venue: Named) => boolean {
-  const literalText = text.trim().toLowerCase();
-  const words = normalizeSearchText(text).split(' ').filter(Boolean);
+  const literalText = trimLeadingArticle(text).toLowerCase();
+  const terms = literalText.split(/\s+/).map(normalizeSearchText).filter(Boolean);
+  const patterns = terms.map(term => new RegExp(`\\b${term.replaceAll(' ', '\\w* ')}`));
   return venue =>
-    venue.name.toLowerCase().includes(literalText) ||
-    (words.length > 0 && words.every(word => getSearchName(venue).includes(word)));
+    ` ${venue.name.toLowerCase()}`.includes(` ${literalText}`) ||
+    (patterns.length > 0 && patterns.every(pattern => pattern.test(getSearchName(venue))));
 }

@@ -2,6 +2,7 @@ import {skipToken} from '@reduxjs/toolkit/query';
 
 import type {SearchVenuesApiArg} from '../../api/generated';
 import {MAX_RADIUS_MILES} from '../area/areaSlice';
+import {createNameMatcher} from '../search/searchText';
 import {venuesApi} from './venuesApi';
 
 const FEW_RESULTS_COUNT = 5;
@@ -19,8 +20,11 @@ export function getNextRadiusMiles(radiusMiles: number): number | undefined {
 }
 
 function useMatchCount(search: RangeSearch, miles: number | undefined): number | undefined {
-  const arg = miles === undefined ? skipToken : {...search, miles, limit: 1};
-  return venuesApi.useSearchVenuesQuery(arg).currentData?.totalCount;
+  const {q} = search;
+  const arg = miles === undefined ? skipToken : {...search, miles, limit: q ? undefined : 1};
+  const response = venuesApi.useSearchVenuesQuery(arg).currentData;
+  // `totalCount` includes matches of `q` inside a word, which the results omit.
+  return q ? response?.items.filter(createNameMatcher(q)).length : response?.totalCount;
 }
 
 /** For a search with few results, finds a wider range that has more: the next step, or the widest. */

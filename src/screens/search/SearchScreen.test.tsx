@@ -53,6 +53,23 @@ describe('search field', () => {
     expect(listResultNames()).toEqual(['Leeman Yard Engine Shed']);
   });
 
+  it('omits a name that has the text only inside a word', async () => {
+    await launchSearch();
+
+    await typeSearchText('ouse');
+
+    expect(listResultNames()).toEqual(['Ouse River Museum']);
+  });
+
+  it('offers no wider range for a name that has the text only inside a word', async () => {
+    await launchSearch();
+
+    await typeSearchText('elderby');
+    await flushDebounce();
+
+    expect(screen.queryByRole('button', {name: /^Show \d+ within/})).toBeNull();
+  });
+
   it('keeps recent searches after a restart', async () => {
     const environment = await launchSearch();
     await typeSearchText('cardiff');
