@@ -46,3 +46,13 @@ export function useQueryState<Data>(result: QueryHookResult<Data>): QueryState<D
     refetch,
   };
 }
+
+/** Like `useQueryState`, but holds the previous arguments' data while the request is pending. */
+export function useTypeaheadQueryState<Data>(
+  result: QueryHookResult<Data> & {data?: Data; isFetching: boolean},
+): QueryState<Data> {
+  return useQueryState({
+    ...result,
+    currentData: result.isFetching ? result.data : result.currentData,
+  });
+}

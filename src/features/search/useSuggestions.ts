@@ -1,6 +1,8 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 
+import type {ApiError} from '../../api/apiError';
 import type {PlaceResponse, Subject, VenueSummary} from '../../api/generated';
+import {useTypeaheadQueryState} from '../offline/useQueryState';
 import {isNamedPlace} from '../places/isNamedPlace';
 import {usePlaceSearch} from '../places/usePlaceSearch';
 import {useDebouncedValue} from '../time/useDebouncedValue';
@@ -19,9 +21,11 @@ export interface Suggestions {
   venues: VenueSummary[];
   isOutsideUk: boolean;
   isPending: boolean;
+  error?: ApiError;
+  refetch: () => Promise<unknown>;
 }
 
-const NO_SUGGESTIONS: Suggestions = {
+const NO_SUGGESTIONS: Omit<Suggestions, 'refetch'> = {
   subjects: [],
   namedPlaces: [],
   otherPlaces: [],
@@ -35,8 +39,10 @@ export function useSuggestions(text: string): Suggestions {
   const q = useDebouncedValue(text.trim());
   const placeQuery = usePlaceSearch(text);
   const venueResult = venuesApi.useSuggestVenuesQuery(q === '' ? skipToken : {q});
+  const venueQuery = useTypeaheadQueryState(venueResult);
+  const refetch = (): Promise<unknown> => Promise.all([placeQuery.refetch(), venueQuery.refetch()]);
   if (text.trim() === '') {
-    return NO_SUGGESTIONS;
+    return {...NO_SUGGESTIONS, refetch};
   }
 
   const places = placeQuery.data?.items ?? [];
@@ -45,9 +51,11 @@ export function useSuggestions(text: string): Suggestions {
     subjects: suggestSubjects(text),
     namedPlaces,
     otherPlaces: namedPlaces.length > 0 ? [] : places.slice(0, MAX_OTHER_PLACE_COUNT),
-    venues: (venueResult.isFetching ? venueResult.data : venueResult.currentData)?.items ?? [],
+    venues: venueQuery.data?.items ?? [],
     isOutsideUk: placeQuery.data?.outsideUk ?? false,
     isPending:
       q !== text.trim() || venueResult.isFetching || !(placeQuery.data ?? placeQuery.error),
+    error: placeQuery.error ?? venueQuery.error,
+    refetch,
   };
 }

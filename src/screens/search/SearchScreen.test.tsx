@@ -70,6 +70,20 @@ describe('search field', () => {
     expect(screen.queryByRole('button', {name: /^Show \d+ within/})).toBeNull();
   });
 
+  it.each([
+    ['searchPlaces', 'cardiff', /^Cardiff, /],
+    ['suggestVenues', 'skelderby', /^Skelderby Hall, /],
+  ])('offers a retry when %s is unreachable', async (endpointName, text, expectedName) => {
+    const {api} = await launchSearch();
+    api.setFault('unreachable', endpointName);
+    await typeSearchText(text);
+    api.setFault(null, endpointName);
+
+    await pressControl('Try again');
+
+    expect(await screen.findByRole('button', {name: expectedName})).toBeVisible();
+  });
+
   it('keeps recent searches after a restart', async () => {
     const environment = await launchSearch();
     await typeSearchText('cardiff');

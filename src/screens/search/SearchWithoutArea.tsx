@@ -2,10 +2,8 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {Button} from '../../components/Button';
-import {ErrorState} from '../../components/ErrorState';
 import {Notice} from '../../components/Notice';
 import {ScrollBody} from '../../components/ScrollBody';
-import {usePlaceSearch} from '../../features/places/usePlaceSearch';
 import {useSearchCriteria} from '../../features/search/useSearchCriteria';
 import {useSuggestions} from '../../features/search/useSuggestions';
 import {SUBJECT_LABELS} from '../../features/venues/labels';
@@ -21,7 +19,6 @@ import {useSearchActions} from './useSearchActions';
 export function SearchWithoutArea(): ReactElement {
   const {text, subjects} = useSearchCriteria();
   const suggestions = useSuggestions(text);
-  const {error, refetch} = usePlaceSearch(text);
   const {choosePlace} = useSearchActions();
   const {isLocating, locateDevice} = useLocateAction();
 
@@ -54,11 +51,7 @@ export function SearchWithoutArea(): ReactElement {
           <ScrollBody>
             <BestSuggestions suggestions={suggestions} />
             <OtherSuggestions suggestions={suggestions} listedVenues={[]} />
-            {error ? (
-              <ErrorState error={error} onRetry={refetch} />
-            ) : (
-              <NoMatches area={null} suggestions={suggestions} />
-            )}
+            <NoMatches area={null} suggestions={suggestions} />
           </ScrollBody>
         )
       }

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 
+import {ErrorState} from '../../../components/ErrorState';
 import type {ActiveArea} from '../../../features/area/areaSlice';
 import type {Suggestions} from '../../../features/search/useSuggestions';
 import {PopularCities} from '../../area/PopularCities';
@@ -20,6 +21,9 @@ export function NoMatches({area, suggestions}: NoMatchesProps): ReactElement | n
   }
   if (suggestions.namedPlaces.length > 0 || suggestions.subjects.length > 0) {
     return null;
+  }
+  if (suggestions.error) {
+    return <ErrorState error={suggestions.error} onRetry={suggestions.refetch} />;
   }
   return suggestions.isPending ? (
     <ResultSkeleton rowCount={2} />
