@@ -1,9 +1,7 @@
 import type {PlaceResponse, VenueSummary} from '../../api/generated';
-import {getDistanceMiles} from '../area/distance';
 import {isNamedPlace} from '../places/isNamedPlace';
+import {isSameSite} from '../places/landmarks';
 import {createNameMatcher} from './searchText';
-
-const SAME_SITE_MILES = 1;
 
 interface Submission {
   text: string;
@@ -25,7 +23,7 @@ export function resolveSubmission({text, hasResults, places, venues}: Submission
   // A landmark can be a venue, as Edinburgh Castle is. A venue elsewhere only shares its name.
   const namedVenues = venues
     .filter(createNameMatcher(text))
-    .filter(venue => !namedPlace || getDistanceMiles(namedPlace, venue) <= SAME_SITE_MILES);
+    .filter(venue => !namedPlace || isSameSite(namedPlace, venue));
   if (hasResults || namedVenues.length > 1) {
     return {};
   }

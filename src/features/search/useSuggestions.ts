@@ -4,6 +4,7 @@ import type {ApiError} from '../../api/apiError';
 import type {PlaceResponse, Subject, VenueSummary} from '../../api/generated';
 import {useTypeaheadQueryState} from '../offline/useQueryState';
 import {isNamedPlace} from '../places/isNamedPlace';
+import {isVenueLandmark} from '../places/landmarks';
 import {usePlaceSearch} from '../places/usePlaceSearch';
 import {useDebouncedValue} from '../time/useDebouncedValue';
 import {venuesApi} from '../venues/venuesApi';
@@ -13,9 +14,11 @@ const MAX_OTHER_PLACE_COUNT = 4;
 
 export interface Suggestions {
   subjects: Subject[];
-  /** The places that the text names in full. */
+  /** The places that the text names in full, except `venueLandmarks`. */
   namedPlaces: PlaceResponse[];
-  /** Partial matches, offered only when `namedPlaces` is empty. */
+  /** The landmarks that the text names in full and that are also in `venues`. */
+  venueLandmarks: PlaceResponse[];
+  /** Partial matches, offered only when the text names no place in full. */
   otherPlaces: PlaceResponse[];
   /** From the whole UK. */
   venues: VenueSummary[];
@@ -28,6 +31,7 @@ export interface Suggestions {
 const NO_SUGGESTIONS: Omit<Suggestions, 'refetch'> = {
   subjects: [],
   namedPlaces: [],
+  venueLandmarks: [],
   otherPlaces: [],
   venues: [],
   isOutsideUk: false,
@@ -46,12 +50,14 @@ export function useSuggestions(text: string): Suggestions {
   }
 
   const places = placeQuery.data?.items ?? [];
+  const venues = venueQuery.data?.items ?? [];
   const namedPlaces = places.filter(place => isNamedPlace(place, text));
   return {
     subjects: suggestSubjects(text),
-    namedPlaces,
+    namedPlaces: namedPlaces.filter(place => !isVenueLandmark(place, venues)),
+    venueLandmarks: namedPlaces.filter(place => isVenueLandmark(place, venues)),
     otherPlaces: namedPlaces.length > 0 ? [] : places.slice(0, MAX_OTHER_PLACE_COUNT),
-    venues: venueQuery.data?.items ?? [],
+    venues,
     isOutsideUk: placeQuery.data?.outsideUk ?? false,
     isPending:
       q !== text.trim() || venueResult.isFetching || !(placeQuery.data ?? placeQuery.error),

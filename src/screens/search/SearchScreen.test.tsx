@@ -84,6 +84,26 @@ describe('search field', () => {
     expect(await screen.findByRole('button', {name: expectedName})).toBeVisible();
   });
 
+  it('lists a venue above the landmark of the same name', async () => {
+    const {services} = await launchSearch();
+    const landmark = {
+      kind: 'landmark',
+      label: 'Skelderby Hall',
+      region: 'England',
+      lat: 54.052,
+      lng: -0.961,
+    };
+    services.httpClient.interceptors.response.use(response =>
+      response.config.url === '/places' ? {...response, data: {items: [landmark]}} : response,
+    );
+
+    await typeSearchText('skelderby hall');
+
+    const [firstRow, secondRow] = screen.getAllByRole('button', {name: /^Skelderby Hall, /});
+    expect(firstRow).toHaveAccessibleName('Skelderby Hall, Historic house · York');
+    expect(secondRow).toHaveAccessibleName('Skelderby Hall, England');
+  });
+
   it('keeps recent searches after a restart', async () => {
     const environment = await launchSearch();
     await typeSearchText('cardiff');

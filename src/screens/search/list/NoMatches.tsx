@@ -19,7 +19,8 @@ export function NoMatches({area, suggestions}: NoMatchesProps): ReactElement | n
   if (suggestions.isOutsideUk) {
     return <PopularCities onSelect={choosePlace} />;
   }
-  if (suggestions.namedPlaces.length > 0 || suggestions.subjects.length > 0) {
+  const {namedPlaces, venueLandmarks, subjects} = suggestions;
+  if (namedPlaces.length + venueLandmarks.length + subjects.length > 0) {
     return null;
   }
   if (suggestions.error) {

@@ -54,7 +54,7 @@ interface OtherSuggestionsProps {
   listedVenues: readonly VenueSummary[];
 }
 
-/** Partial place matches, and the venues that the results lack. They go below the results. */
+/** The less probable places, and the venues that the results lack. They go below the results. */
 export function OtherSuggestions({suggestions, listedVenues}: OtherSuggestionsProps): ReactElement {
   const {choosePlace, openVenue} = useSearchActions();
   const venues = suggestions.venues.filter(({id}) => !listedVenues.some(venue => venue.id === id));
@@ -77,6 +77,7 @@ export function OtherSuggestions({suggestions, listedVenues}: OtherSuggestionsPr
           </ListGroup>
         </>
       )}
+      <PlaceList title="Search around" places={suggestions.venueLandmarks} onSelect={choosePlace} />
     </>
   );
 }
