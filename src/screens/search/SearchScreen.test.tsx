@@ -104,6 +104,16 @@ describe('search field', () => {
     expect(secondRow).toHaveAccessibleName('Skelderby Hall, England');
   });
 
+  it('opens a suggested venue after the connection drops', async () => {
+    const {api} = await launchSearch();
+    await typeSearchText('skelderby');
+    api.setFault('unreachable');
+
+    await pressControl(/^Skelderby Hall, /);
+
+    expect(await screen.findByRole('button', {name: 'Directions'})).toBeVisible();
+  });
+
   it('keeps recent searches after a restart', async () => {
     const environment = await launchSearch();
     await typeSearchText('cardiff');

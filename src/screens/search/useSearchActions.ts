@@ -10,13 +10,14 @@ import {
   submitSearchText,
 } from '../../features/search/searchActions';
 import {finishTyping} from '../../features/search/searchViewSlice';
+import {setOpenedVenue} from '../../features/venues/openedVenueSlice';
 import {useAppNavigation} from '../../navigation/routes';
 import {useAppDispatch} from '../../store/hooks';
 
 interface SearchActions {
   choosePlace: (place: AreaSelection) => void;
   chooseSubject: (subject: Subject) => void;
-  openVenue: (venue: Pick<VenueSummary, 'id' | 'name'>) => void;
+  openVenue: (venue: VenueSummary) => void;
   repeatSearch: (search: RecentSearch) => void;
   submitText: (hasResults: boolean) => Promise<void>;
 }
@@ -35,17 +36,22 @@ export function useSearchActions(): SearchActions {
     dispatch(filterBySubject(subject));
   }
 
-  function openVenue({id, name}: Pick<VenueSummary, 'id' | 'name'>): void {
+  function openVenueById(venueId: string, label: string): void {
     Keyboard.dismiss();
-    dispatch(addRecentSearch({kind: 'venue', label: name, venueId: id}));
-    navigation.navigate('Venue', {venueId: id});
+    dispatch(addRecentSearch({kind: 'venue', label, venueId}));
+    navigation.navigate('Venue', {venueId});
+  }
+
+  function openVenue(venue: VenueSummary): void {
+    dispatch(setOpenedVenue(venue));
+    openVenueById(venue.id, venue.name);
   }
 
   function repeatSearch(search: RecentSearch): void {
     if (search.kind === 'place') {
       choosePlace(search);
     } else if (search.kind === 'venue') {
-      openVenue({id: search.venueId, name: search.label});
+      openVenueById(search.venueId, search.label);
     } else {
       dispatch(updateCriteria({text: search.label}));
       dispatch(finishTyping());
