@@ -6,7 +6,7 @@ import {selectCriteria, updateCriteria} from './criteriaSlice';
 import {addRecentSearch} from './recentSearchesSlice';
 import {resolveSubmission} from './resolveSubmission';
 import {finishTyping, setViewMode} from './searchViewSlice';
-import {findNamedSubject} from './subjects';
+import {findNamedSubjects} from './subjects';
 
 export function searchAroundPlace({label, lat, lng}: AreaSelection): AppThunk {
   return dispatch => {
@@ -16,9 +16,9 @@ export function searchAroundPlace({label, lat, lng}: AreaSelection): AppThunk {
   };
 }
 
-export function filterBySubject(subject: Subject): AppThunk {
+export function filterBySubjects(subjects: Subject[]): AppThunk {
   return dispatch => {
-    dispatch(updateCriteria({text: '', subjects: [subject]}));
+    dispatch(updateCriteria({text: '', subjects}));
   };
 }
 
@@ -38,9 +38,9 @@ export function submitSearchText(hasResults: boolean): AppThunk<Promise<VenueSum
     if (q === '') {
       return;
     }
-    const subject = findNamedSubject(q);
-    if (subject !== undefined) {
-      dispatch(filterBySubject(subject));
+    const subjects = findNamedSubjects(q);
+    if (subjects.length > 0) {
+      dispatch(filterBySubjects(subjects));
       return;
     }
 

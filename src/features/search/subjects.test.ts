@@ -1,4 +1,4 @@
-import {findNamedSubject, suggestSubjects} from './subjects';
+import {findNamedSubjects, suggestSubjects} from './subjects';
 
 it.each([
   ['railway', ['railways']],
@@ -11,9 +11,9 @@ it.each([
 });
 
 it.each([
-  ['train', 'railways'],
-  ['bus', 'transport'],
-  ['tra', undefined],
-])('resolves %j to the subject %j', (text, expected) => {
-  expect(findNamedSubject(text)).toBe(expected);
+  ['train', ['railways']],
+  ['bus', ['transport']],
+  ['tra', []],
+])('resolves %j to the subjects %j', (text, expected) => {
+  expect(findNamedSubjects(text)).toEqual(expected);
 });

@@ -10,7 +10,7 @@ const KEYWORDS: Record<Subject, string[]> = {
   archaeology: ['romans', 'vikings', 'ancient', 'ruins'],
   art: ['arts', 'paintings', 'sculptures', 'photography', 'design', 'crafts', 'ceramics'],
   belief: ['religion', 'churches', 'cathedrals'],
-  buildings: ['architecture', 'buildings'],
+  buildings: ['architecture', 'buildings', 'castles', 'forts'],
   general: [],
   houses: ['stately homes', 'castles', 'palaces', 'manors'],
   industry: ['industrial', 'mills', 'mines', 'mining', 'factory', 'factories'],
@@ -38,11 +38,11 @@ export function suggestSubjects(text: string): Subject[] {
     : SUBJECTS.filter(subject => listKeywords(subject).some(word => word.startsWith(prefix)));
 }
 
-/** The subject with a keyword that equals `text` or its plural. */
-export function findNamedSubject(text: string): Subject | undefined {
+/** The subjects with a keyword that equals `text` or its plural. */
+export function findNamedSubjects(text: string): Subject[] {
   const name = normalizeSearchText(text);
   const forms = [name, `${name}s`, `${name}es`];
-  return SUBJECTS.find(subject => listKeywords(subject).some(word => forms.includes(word)));
+  return SUBJECTS.filter(subject => listKeywords(subject).some(word => forms.includes(word)));
 }
 
 interface SubjectCount {

@@ -13,6 +13,11 @@ import {
   typeSearchText,
 } from '../../../dev/testing/searchScreen';
 
+async function submitSearchText(text) {
+  await fireEvent.changeText(screen.getByLabelText(SEARCH_FIELD), text);
+  await fireEvent(screen.getByLabelText(SEARCH_FIELD), 'submitEditing');
+}
+
 describe('search field', () => {
   it('offers a venue beyond the range as a suggestion, not as a result', async () => {
     await launchSearch();
@@ -28,8 +33,7 @@ describe('search field', () => {
   it('sets the first area from a submitted town', async () => {
     await launchSearch({area: null});
 
-    await fireEvent.changeText(screen.getByLabelText(SEARCH_FIELD), 'cardiff');
-    await fireEvent(screen.getByLabelText(SEARCH_FIELD), 'submitEditing');
+    await submitSearchText('cardiff');
 
     expect(await screen.findByRole('button', {name: 'Area: Cardiff, 5 miles'})).toBeVisible();
     expect(screen.getByLabelText(SEARCH_FIELD)).toHaveDisplayValue('');
@@ -112,6 +116,14 @@ describe('search field', () => {
     await pressControl(/^Skelderby Hall, /);
 
     expect(await screen.findByRole('button', {name: 'Directions'})).toBeVisible();
+  });
+
+  it('lists a castle that is a historic building for "castles"', async () => {
+    await launchSearch({area: {label: 'Edinburgh', lat: 55.952, lng: -3.196, radiusMiles: 5}});
+
+    await submitSearchText('castles');
+
+    expect(listResultNames()).toEqual(['Craigmorrow Castle']);
   });
 
   it('keeps recent searches after a restart', async () => {

@@ -5,7 +5,7 @@ import type {AreaSelection} from '../../features/area/areaSlice';
 import {updateCriteria} from '../../features/search/criteriaSlice';
 import {addRecentSearch, type RecentSearch} from '../../features/search/recentSearchesSlice';
 import {
-  filterBySubject,
+  filterBySubjects,
   searchAroundPlace,
   submitSearchText,
 } from '../../features/search/searchActions';
@@ -33,7 +33,7 @@ export function useSearchActions(): SearchActions {
 
   function chooseSubject(subject: Subject): void {
     Keyboard.dismiss();
-    dispatch(filterBySubject(subject));
+    dispatch(filterBySubjects([subject]));
   }
 
   function openVenueById(venueId: string, label: string): void {
