@@ -84,3 +84,8 @@ export function matchVenues(
 export function countMatches({venues, unconfirmedVenues}: VenueMatches): number {
   return venues.length + unconfirmedVenues.length;
 }
+
+/** The confirmed matches or, when there is none, the unconfirmed ones. */
+export function listBestMatches({venues, unconfirmedVenues}: VenueMatches): VenueSummary[] {
+  return venues.length > 0 ? venues : unconfirmedVenues;
+}

@@ -24,7 +24,7 @@ function buildGroupRows(type: VenueType, venues: VenueSummary[]): ResultRow[] {
   return rows.length === 0 ? [] : [{kind: 'heading', key: type, label}, ...rows];
 }
 
-function describeUnconfirmed(
+export function describeUnconfirmed(
   {venues, unconfirmedVenues}: VenueMatches,
   criteria: SearchCriteria,
 ): {label: string; detail?: string} {

@@ -126,6 +126,15 @@ describe('search field', () => {
     expect(listResultNames()).toEqual(['Craigmorrow Castle']);
   });
 
+  it('does not suggest a venue that is listed with unknown hours', async () => {
+    await launchSearch();
+    await chooseWhen('Open now');
+
+    await typeSearchText('observatory');
+
+    expect(screen.getAllByRole('button', {name: /^The Old Observatory, /})).toHaveLength(1);
+  });
+
   it('keeps recent searches after a restart', async () => {
     const environment = await launchSearch();
     await typeSearchText('cardiff');

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {KeyboardAvoidingScreen} from '../../components/KeyboardAvoidingScreen';
 import {Screen} from '../../components/Screen';
 import {type ActiveArea, selectActiveArea} from '../../features/area/areaSlice';
+import {countMatches} from '../../features/search/matchVenues';
 import {selectViewMode} from '../../features/search/searchViewSlice';
 import {useSearchCriteria} from '../../features/search/useSearchCriteria';
 import {useSearchResults} from '../../features/search/useSearchResults';
@@ -16,7 +17,7 @@ function AreaSearch({area}: {area: ActiveArea}): ReactElement {
   const viewMode = useAppSelector(selectViewMode);
   const query = useSearchResults(area, useSearchCriteria());
   return (
-    <SearchLayout hasResults={Boolean(query.data?.venues.length)}>
+    <SearchLayout hasResults={query.data !== undefined && countMatches(query.data) > 0}>
       {focusField =>
         viewMode === 'map' ? (
           <ResultMap area={area} query={query} />

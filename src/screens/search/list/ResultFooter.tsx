@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import type {QueryState} from '../../../api/queryState';
 import {ErrorState} from '../../../components/ErrorState';
 import type {ActiveArea} from '../../../features/area/areaSlice';
-import {countMatches} from '../../../features/search/matchVenues';
+import {countMatches, listBestMatches} from '../../../features/search/matchVenues';
 import type {SearchResults} from '../../../features/search/useSearchResults';
 import type {Suggestions} from '../../../features/search/useSuggestions';
 import {SPACING} from '../../../theme/tokens';
@@ -25,12 +25,12 @@ interface ResultFooterProps {
 /** Also holds the loading, error and empty states: `QueryView` would unmount the slider mid-drag. */
 export function ResultFooter({area, query, suggestions}: ResultFooterProps): ReactElement {
   const {data, error, refetch} = query;
-  const venues = data?.venues ?? [];
+  const venues = data ? listBestMatches(data) : [];
   return (
     <>
       {data && countMatches(data) > 0 && !suggestions.isPending && (
         <View style={styles.widerRange}>
-          <WiderSearchButton area={area} resultCount={venues.length} />
+          <WiderSearchButton area={area} resultCount={data.venues.length} />
         </View>
       )}
       {venues.length <= MAX_RESULT_COUNT_WITH_SUGGESTIONS && (

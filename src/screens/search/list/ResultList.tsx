@@ -9,6 +9,7 @@ import {ListRow} from '../../../components/ListRow';
 import {OfflineBanner} from '../../../components/OfflineBanner';
 import {SeparatorLabel} from '../../../components/SeparatorLabel';
 import {useRefreshControl} from '../../../components/useRefreshControl';
+import {countMatches} from '../../../features/search/matchVenues';
 import {buildResultRows, type ResultRow} from '../../../features/search/resultRows';
 import {setViewMode} from '../../../features/search/searchViewSlice';
 import {useSearchCriteria} from '../../../features/search/useSearchCriteria';
@@ -88,7 +89,7 @@ export function ResultList({area, query, onFocusField}: ResultHeaderProps): Reac
         contentContainerStyle={styles.content}
         refreshControl={refreshControl}
       />
-      {Boolean(query.data?.venues.length) && (
+      {query.data && countMatches(query.data) > 0 && (
         <View style={styles.mapButton}>
           <FloatingButton
             label="Map"

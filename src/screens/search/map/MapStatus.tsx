@@ -8,8 +8,11 @@ import type {ActiveArea} from '../../../features/area/areaSlice';
 import {DEFAULT_FILTERS, hasFilters} from '../../../features/search/criteria';
 import {updateCriteria} from '../../../features/search/criteriaSlice';
 import {describeEmptySearch} from '../../../features/search/describeEmptySearch';
+import {countMatches} from '../../../features/search/matchVenues';
+import {describeUnconfirmed} from '../../../features/search/resultRows';
 import {useSearchCriteria} from '../../../features/search/useSearchCriteria';
 import type {SearchResults} from '../../../features/search/useSearchResults';
+import {joinDetails} from '../../../features/venues/labels';
 import {useAppDispatch} from '../../../store/hooks';
 import {TruncationNotice} from '../TruncationNotice';
 import {WiderSearchButton} from '../WiderSearchButton';
@@ -42,6 +45,7 @@ export function MapStatus({area, query}: MapStatusProps): ReactElement {
     );
   }
 
+  const unconfirmed = describeUnconfirmed(data, criteria);
   const clearAction = {
     label: 'Clear filters',
     onPress: () => dispatch(updateCriteria(DEFAULT_FILTERS)),
@@ -58,7 +62,16 @@ export function MapStatus({area, query}: MapStatusProps): ReactElement {
           <TruncationNotice {...data.truncation} />
         </MapPanel>
       )}
-      {data.venues.length === 0 && (
+      {data.venues.length === 0 && data.unconfirmedVenues.length > 0 && (
+        <MapPanel>
+          <Notice
+            tone="neutral"
+            icon="help-circle-outline"
+            message={joinDetails(unconfirmed.label, unconfirmed.detail)}
+          />
+        </MapPanel>
+      )}
+      {countMatches(data) === 0 && (
         <>
           <MapPanel>
             <Notice

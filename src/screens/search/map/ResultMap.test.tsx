@@ -3,7 +3,12 @@ import {DeviceEventEmitter, Platform} from 'react-native';
 
 import {FakeMapView} from '../../../../dev/fakes/map/FakeMapView';
 import {advanceTime, listVenueNames, pressControl} from '../../../../dev/testing/launchApp';
-import {launchSearch, replicateFirstVenue} from '../../../../dev/testing/searchScreen';
+import {
+  chooseWhen,
+  launchSearch,
+  replicateFirstVenue,
+  typeSearchText,
+} from '../../../../dev/testing/searchScreen';
 
 async function launchMap(arrange) {
   await launchSearch({arrange});
@@ -30,6 +35,17 @@ it('opens the Venue page from the preview card of a pin', async () => {
   await pressControl(/^Naburn Palm House, /);
 
   expect(await screen.findByRole('heading', {name: 'Naburn Palm House'})).toBeVisible();
+});
+
+it('shows the venues with unknown hours when none is known to be open', async () => {
+  await launchSearch();
+  await chooseWhen('Open now');
+  await typeSearchText('observatory');
+
+  await pressControl('Map');
+
+  expect(screen.getByRole('button', {name: 'The Old Observatory'})).toBeVisible();
+  expect(screen.getByText('1 with hours not known')).toBeVisible();
 });
 
 it('lists both venues of a cluster at one point', async () => {

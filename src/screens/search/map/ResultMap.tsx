@@ -9,6 +9,7 @@ import type {ActiveArea} from '../../../features/area/areaSlice';
 import {getCircleOf, getRegionAround, isSameCircle} from '../../../features/map/regions';
 import {searchRegion} from '../../../features/map/searchRegion';
 import {useTileTimeout} from '../../../features/map/useTileTimeout';
+import {listBestMatches} from '../../../features/search/matchVenues';
 import {setViewMode} from '../../../features/search/searchViewSlice';
 import {useAndroidBack} from '../../../navigation/useAndroidBack';
 import type {MapHandle, MapRegion} from '../../../services/map';
@@ -36,7 +37,7 @@ export function ResultMap({area, query}: MapStatusProps): ReactElement {
   const [areaAtLastGesture, setAreaAtLastGesture] = useState<ActiveArea | null>(null);
   const [isSearching, setIsSearching] = useState(false);
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
-  const venues = query.data?.venues;
+  const venues = query.data && listBestMatches(query.data);
   const markers = useVenueMarkers({
     venues,
     region,
