@@ -27,7 +27,12 @@ export function listPresetDates(today: string): {label: string; date: string}[] 
   const presets = weekend.some(({date}) => date === tomorrow.date)
     ? weekend
     : [tomorrow, ...weekend];
-  return presets.sort((first, second) => first.date.localeCompare(second.date));
+  const nextWeekend = weekend
+    .filter(({date}) => date === today)
+    .map(({label}) => ({label: `Next ${label}`, date: addDaysToDate(today, 7)}));
+  return [...presets, ...nextWeekend].sort((first, second) =>
+    first.date.localeCompare(second.date),
+  );
 }
 
 /** "Open now", "Tomorrow", "Sat 16 Jan" */

@@ -113,6 +113,15 @@ describe('hours', () => {
     ).toBeVisible();
   });
 
+  it('offers next Saturday on a Saturday', async () => {
+    jest.setSystemTime(new Date('2027-01-16T18:00:00Z'));
+    await launchSearch();
+
+    await chooseWhen(/^Next Saturday/);
+
+    expect(await screen.findByRole('button', {name: 'When: Sat 23 Jan'})).toBeVisible();
+  });
+
   it('returns to Any time when the chosen date has passed', async () => {
     await launchSearch();
     await chooseWhen(/^Tomorrow/);
