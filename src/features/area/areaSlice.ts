@@ -18,6 +18,8 @@ const stateSchema = z.object({
   activeArea: areaSchema.nullable(),
   /** The area came from the device's location, and moves with it. */
   followsDevice: z.boolean(),
+  /** The last area with another label. Its results are probably still in the cache. */
+  previousArea: areaSchema.nullish(),
 });
 
 export type ActiveArea = z.infer<typeof areaSchema>;
@@ -26,15 +28,18 @@ type AreaState = z.infer<typeof stateSchema>;
 /** Without `radiusMiles`, the current radius stays. */
 export type AreaSelection = Omit<ActiveArea, 'radiusMiles'> & {radiusMiles?: number};
 
-function buildArea(
-  {activeArea}: AreaState,
+function replaceArea(
+  {activeArea, previousArea}: AreaState,
   {label, lat, lng, radiusMiles}: AreaSelection,
-): ActiveArea {
+): Omit<AreaState, 'followsDevice'> {
   return {
-    label,
-    lat,
-    lng,
-    radiusMiles: radiusMiles ?? activeArea?.radiusMiles ?? DEFAULT_RADIUS_MILES,
+    activeArea: {
+      label,
+      lat,
+      lng,
+      radiusMiles: radiusMiles ?? activeArea?.radiusMiles ?? DEFAULT_RADIUS_MILES,
+    },
+    previousArea: activeArea?.label === label ? previousArea : activeArea,
   };
 }
 
@@ -45,11 +50,11 @@ export const areaSlice = createSlice({
   initialState,
   reducers: {
     setActiveArea: (state, {payload}: PayloadAction<AreaSelection>) => ({
-      activeArea: buildArea(state, payload),
+      ...replaceArea(state, payload),
       followsDevice: false,
     }),
     setDeviceArea: (state, {payload}: PayloadAction<AreaSelection>) => ({
-      activeArea: buildArea(state, payload),
+      ...replaceArea(state, payload),
       followsDevice: true,
     }),
     setRadiusMiles(state, {payload: radiusMiles}: PayloadAction<number>) {
@@ -58,11 +63,14 @@ export const areaSlice = createSlice({
       }
     },
   },
-  selectors: {selectActiveArea: state => state.activeArea},
+  selectors: {
+    selectActiveArea: state => state.activeArea,
+    selectPreviousArea: state => state.previousArea,
+  },
 });
 
 export const {setActiveArea, setDeviceArea, setRadiusMiles} = areaSlice.actions;
-export const {selectActiveArea} = areaSlice.selectors;
+export const {selectActiveArea, selectPreviousArea} = areaSlice.selectors;
 
 export const persistedArea: PersistedSlice<AreaState> = {
   name: areaSlice.name,

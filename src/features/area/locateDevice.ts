@@ -2,6 +2,7 @@ import {isApiError} from '../../api/apiError';
 import {generatedApi} from '../../api/generated';
 import type {Coordinates} from '../../services/location';
 import type {AppThunk} from '../../store/types';
+import {showToast} from '../toasts/toastSlice';
 import {type AreaSelection, setDeviceArea} from './areaSlice';
 import {getDistanceMiles} from './distance';
 import {roundCoordinates} from './roundCoordinates';
@@ -25,6 +26,19 @@ function fetchAreaAt(
   };
 }
 
+/** Keeps an area that contains `point`, because the cache holds results only for its centre. */
+function setDeviceAreaOffline(point: Coordinates): AppThunk {
+  return (dispatch, getState) => {
+    const {activeArea} = getState().area;
+    if (activeArea !== null && getDistanceMiles(activeArea, point) <= activeArea.radiusMiles) {
+      dispatch(setDeviceArea(activeArea));
+      dispatch(showToast({message: 'No connection, so we’ve kept your last area.'}));
+    } else {
+      dispatch(setDeviceArea({...point, label: FALLBACK_LABEL}));
+    }
+  };
+}
+
 /** Moves the active area to the device, prompting if necessary. Resolves to null on success. */
 export function locateDevice(): AppThunk<Promise<LocationProblem | null>> {
   return async (dispatch, getState, {location}) => {
@@ -43,7 +57,7 @@ export function locateDevice(): AppThunk<Promise<LocationProblem | null>> {
     const isSamePoint =
       activeArea?.lat === previousArea?.lat && activeArea?.lng === previousArea?.lng;
     if (followsDevice || isSamePoint) {
-      dispatch(setDeviceArea(area === 'failed' ? {...point, label: FALLBACK_LABEL} : area));
+      dispatch(area === 'failed' ? setDeviceAreaOffline(point) : setDeviceArea(area));
     }
     return null;
   };

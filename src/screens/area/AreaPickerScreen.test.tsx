@@ -141,3 +141,43 @@ it('keeps a town that is chosen before the position arrives', async () => {
 
   expect(screen.getByText('Cardiff · 5 miles')).toBeVisible();
 });
+
+describe('without a connection', () => {
+  async function openPickerOffline() {
+    const environment = await launchApp();
+    await screen.findByText('Nearby');
+    environment.api.setFault('unreachable');
+    await pressControl(/^Change area/);
+    return environment;
+  }
+
+  it('keeps the results of an area that contains the device', async () => {
+    const {services} = await openPickerOffline();
+    services.location.setResult({status: 'located', coordinates: {lat: 53.965, lng: -1.09}});
+
+    await pressControl('Use my location');
+
+    await screen.findByText('No connection, so we’ve kept your last area.');
+    expect(listVenueNames()).toContain('Ouse River Museum');
+  });
+
+  it('leaves an area that does not contain the device', async () => {
+    const {services} = await openPickerOffline();
+    services.location.setResult({status: 'located', coordinates: {lat: 60.155, lng: -1.145}});
+
+    await pressControl('Use my location');
+
+    expect(await screen.findByText('Near you · 5 miles')).toBeVisible();
+  });
+
+  it('returns to the results of the previous area', async () => {
+    await openPickerOffline();
+    await pressControl(/^Cardiff/);
+    await pressControl(/^Change area/);
+
+    await pressControl(/^York, Within/);
+
+    await screen.findByText('Nearby');
+    expect(listVenueNames()).toContain('Ouse River Museum');
+  });
+});

@@ -19,6 +19,7 @@ import {CurrentAreaSection} from './CurrentAreaSection';
 import {LocationProblemNotice} from './LocationProblemNotice';
 import {PlaceResults} from './PlaceResults';
 import {PopularCities} from './PopularCities';
+import {PreviousAreaSection} from './PreviousAreaSection';
 import {SavedAreasSection} from './SavedAreasSection';
 
 export function AreaPickerScreen({navigation, route}: ScreenProps<'AreaPicker'>): ReactElement {
@@ -78,6 +79,7 @@ export function AreaPickerScreen({navigation, route}: ScreenProps<'AreaPicker'>)
       {text.trim() === '' ? (
         <ScrollBody>
           {currentAreaSection}
+          <PreviousAreaSection onSelect={selectArea} />
           <SavedAreasSection onSelect={selectArea} />
           <PopularCities onSelect={selectArea} />
         </ScrollBody>
