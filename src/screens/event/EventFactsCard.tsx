@@ -8,8 +8,9 @@ import {Touchable} from '../../components/Touchable';
 import {useDistanceLabel} from '../../features/area/useDistanceLabel';
 import {addEventToCalendar} from '../../features/events/calendarEntry';
 import type {EventPage} from '../../features/events/eventsApi';
-import {findNextOccurrence} from '../../features/events/schedule';
+import {findNextOccurrence, isScheduledOn} from '../../features/events/schedule';
 import {formatDailySchedule, formatDateRange} from '../../features/events/scheduleLabels';
+import {useSearchCriteria} from '../../features/search/useSearchCriteria';
 import {useUkNow} from '../../features/time/useUkNow';
 import {useAppNavigation} from '../../navigation/routes';
 import {useAppDispatch} from '../../store/hooks';
@@ -20,9 +21,17 @@ export function EventFactsCard({event}: {event: EventPage}): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const now = useUkNow();
+  const {visitDate} = useSearchCriteria();
   const distanceLabel = useDistanceLabel(event);
   const nextDate = event.status === 'cancelled' ? null : findNextOccurrence(event, now);
   const isAtVenue = event.venueId !== null;
+
+  /** Prefers the day that the user is planning in Search. */
+  function addToCalendar(firstDate: string): void {
+    const runsOnVisitDate =
+      visitDate !== null && visitDate > firstDate && isScheduledOn(event, visitDate);
+    dispatch(addEventToCalendar(event, runsOnVisitDate ? visitDate : firstDate));
+  }
 
   function openVenue(): void {
     const venueId = event.postedByVenueId;
@@ -45,7 +54,7 @@ export function EventFactsCard({event}: {event: EventPage}): ReactElement {
           nextDate !== null && (
             <Touchable
               aria-label="Add to calendar"
-              onPress={() => dispatch(addEventToCalendar(event, nextDate))}
+              onPress={() => addToCalendar(nextDate)}
               style={styles.addButton}>
               <AppText variant="label" color="accent">
                 Add

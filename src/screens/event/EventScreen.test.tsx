@@ -1,8 +1,9 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
 import {getDemoEventId} from '../../../dev/testing/demoEventIds';
 import {UNKNOWN_ID} from '../../../dev/testing/demoIds';
 import {launchApp, launchAppAtPath, pressControl, restartApp} from '../../../dev/testing/launchApp';
+import {chooseWhen, launchSearch} from '../../../dev/testing/searchScreen';
 
 const LANTERNS = 'Lanterns on the Quay';
 const LANTERNS_URL = `https://portico.example/e/${getDemoEventId(LANTERNS)}`;
@@ -95,6 +96,19 @@ it('adds the next day of a weekend run to the calendar', async () => {
       endsAt: new Date('2027-01-16T16:00Z'),
     },
   ]);
+});
+
+it.each([
+  [/^Sunday/, '2027-01-17T10:30Z'],
+  [/^Tomorrow/, '2027-01-16T10:30Z'],
+])('adds a weekend run to the calendar, after a search for %s, at %s', async (day, expected) => {
+  const {services} = await launchSearch();
+  await chooseWhen(day);
+  await act(() => services.links.emitUrl(`portico://e/${getDemoEventId('Steam Weekends')}`));
+
+  await pressControl('Add to calendar');
+
+  expect(services.calendar.presentedEntries).toMatchObject([{startsAt: new Date(expected)}]);
 });
 
 it('says when the calendar does not open', async () => {
