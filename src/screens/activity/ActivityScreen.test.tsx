@@ -4,6 +4,7 @@ import {dumpStorage, setAirplaneMode, VISITOR_EMAIL} from '../../../dev/testing/
 import {followMuseum, postMuseumMessage} from '../../../dev/testing/feed';
 import {
   advanceTime,
+  launchApp,
   launchAppAtPath,
   openTab,
   pressControl,
@@ -22,6 +23,15 @@ it('starts empty for a new user', async () => {
   await launchAppAtPath('activity', {signedInAs: 'new@example.com'});
 
   expect(await screen.findByText('Save venues or areas to fill your feed.')).toBeVisible();
+});
+
+it('stops asking for a save once a venue is saved', async () => {
+  await launchApp({signedInAs: 'new@example.com'});
+  await pressControl('Save Ouse River Museum');
+
+  await openTab('Activity');
+
+  expect(await screen.findByText(/^New events and messages from your saved/)).toBeVisible();
 });
 
 it('opens a message’s link', async () => {

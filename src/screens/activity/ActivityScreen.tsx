@@ -9,6 +9,7 @@ import {ScrollBody} from '../../components/ScrollBody';
 import {TabHeader} from '../../components/TabHeader';
 import {markAllItemsRead} from '../../features/feed/readActions';
 import {useFeed} from '../../features/feed/useFeed';
+import {selectSavedItems} from '../../features/saves/selectors';
 import {selectCurrentUserId} from '../../features/session/sessionSlice';
 import {useAppNavigation} from '../../navigation/routes';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
@@ -19,6 +20,7 @@ export function ActivityScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const isSignedIn = useAppSelector(selectCurrentUserId) !== null;
+  const isFollowing = useAppSelector(selectSavedItems).some(item => item.kind !== 'event');
   const feed = useFeed();
 
   const markAllButton = feed.unreadCount > 0 && (
@@ -33,7 +35,11 @@ export function ActivityScreen(): ReactElement {
     <EmptyState
       icon="bell-outline"
       title="Nothing here yet"
-      message="Save venues or areas to fill your feed.">
+      message={
+        isFollowing
+          ? 'New events and messages from your saved venues and areas will appear here.'
+          : 'Save venues or areas to fill your feed.'
+      }>
       <Button
         label="Find venues nearby"
         onPress={() => navigation.navigate('Tabs', {screen: 'Discover'})}
