@@ -1,6 +1,12 @@
 import {act, screen} from '@testing-library/react-native';
 
-import {advanceTime, launchApp, pressControl, restartApp} from '../../../dev/testing/launchApp';
+import {
+  advanceTime,
+  launchApp,
+  launchAppAtPath,
+  pressControl,
+  restartApp,
+} from '../../../dev/testing/launchApp';
 
 const SEE_ALL = 'See all: Latest events here';
 
@@ -107,4 +113,17 @@ it('opens a saved event offline from its summary', async () => {
 
   expect(await screen.findByText('13 – 26 January')).toBeVisible();
   expect(screen.getByRole('button', {name: 'Saved'})).toBeVisible();
+});
+
+it('widens a range that has no events', async () => {
+  await launchAppAtPath('saved', {
+    signedInAs: 'new@example.com',
+    area: {label: 'Selby', lat: 53.784, lng: -1.067, radiusMiles: 5},
+  });
+  await pressControl('Events', 'tab');
+  await pressControl('See what’s on');
+
+  await pressControl(/^Search within 20/);
+
+  expect(await screen.findByRole('heading', {name: 'Today'})).toBeVisible();
 });
