@@ -6,26 +6,33 @@ import {KeyboardAvoidingScreen} from '../../components/KeyboardAvoidingScreen';
 import {ScrollBody} from '../../components/ScrollBody';
 import {SearchField} from '../../components/SearchField';
 import {StackHeader} from '../../components/StackHeader';
-import {type AreaSelection, selectActiveArea, setActiveArea} from '../../features/area/areaSlice';
+import {
+  type AreaSelection,
+  selectActiveArea,
+  selectPreviousArea,
+  setActiveArea,
+} from '../../features/area/areaSlice';
 import {findBestPlace} from '../../features/area/findBestPlace';
 import {useDeviceLocator} from '../../features/area/useDeviceLocator';
 import {usePlaceSearch} from '../../features/places/usePlaceSearch';
+import {selectSavedAreas} from '../../features/saves/selectors';
 import {DEFAULT_FILTERS} from '../../features/search/criteria';
 import {updateCriteria} from '../../features/search/criteriaSlice';
 import type {ScreenProps} from '../../navigation/routes';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {SPACING} from '../../theme/tokens';
+import {AreaList} from './AreaList';
 import {CurrentAreaSection} from './CurrentAreaSection';
 import {LocationProblemNotice} from './LocationProblemNotice';
 import {PlaceResults} from './PlaceResults';
 import {PopularCities} from './PopularCities';
-import {PreviousAreaSection} from './PreviousAreaSection';
-import {SavedAreasSection} from './SavedAreasSection';
 
 export function AreaPickerScreen({navigation, route}: ScreenProps<'AreaPicker'>): ReactElement {
   const dispatch = useAppDispatch();
   const {isLocating, moveAreaToDevice} = useDeviceLocator();
   const activeArea = useAppSelector(selectActiveArea);
+  const previousArea = useAppSelector(selectPreviousArea);
+  const savedAreas = useAppSelector(selectSavedAreas);
   const [text, setText] = useState('');
   const placeQuery = usePlaceSearch(text);
   const [locationProblem, setLocationProblem] = useState(route.params?.locationProblem ?? null);
@@ -79,8 +86,12 @@ export function AreaPickerScreen({navigation, route}: ScreenProps<'AreaPicker'>)
       {text.trim() === '' ? (
         <ScrollBody>
           {currentAreaSection}
-          <PreviousAreaSection onSelect={selectArea} />
-          <SavedAreasSection onSelect={selectArea} />
+          <AreaList
+            title="Previous area"
+            areas={previousArea ? [previousArea] : []}
+            onSelect={selectArea}
+          />
+          <AreaList title="Saved areas" areas={savedAreas} onSelect={selectArea} />
           <PopularCities onSelect={selectArea} />
         </ScrollBody>
       ) : (

@@ -7,7 +7,7 @@ export const PRIVACY_NOTES = [
   {
     icon: 'cellphone',
     title: 'On this phone',
-    text: 'Your area, your recent searches and the pages you’ve viewed, so that Portico works with no signal.',
+    text: 'Your last two areas, your recent searches and the pages you’ve viewed, so that Portico works with no signal.',
   },
   {
     icon: 'account-outline',

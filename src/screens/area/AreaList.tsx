@@ -5,25 +5,24 @@ import {ListRow} from '../../components/ListRow';
 import {SeparatorLabel} from '../../components/SeparatorLabel';
 import type {ActiveArea} from '../../features/area/areaSlice';
 import {formatRadiusMiles} from '../../features/area/distance';
-import {selectSavedAreas} from '../../features/saves/selectors';
-import {useAppSelector} from '../../store/hooks';
 
-export function SavedAreasSection({
-  onSelect,
-}: {
+interface AreaListProps {
+  title: string;
+  areas: readonly ActiveArea[];
   onSelect: (area: ActiveArea) => void;
-}): ReactElement | null {
-  const areas = useAppSelector(selectSavedAreas);
+}
+
+export function AreaList({title, areas, onSelect}: AreaListProps): ReactElement | null {
   if (areas.length === 0) {
     return null;
   }
   return (
     <>
-      <SeparatorLabel label="Saved areas" />
+      <SeparatorLabel label={title} />
       <ListGroup>
         {areas.map(area => (
           <ListRow
-            key={area.id}
+            key={`${area.label},${area.lat},${area.lng}`}
             icon="heart-outline"
             title={area.label}
             subtitle={`Within ${formatRadiusMiles(area.radiusMiles)}`}
