@@ -55,7 +55,10 @@ test('a venue’s exhibitions, tours and events', async ({app}) => {
 });
 
 test('event while loading, failing and with a long title', async ({app, page}) => {
-  await app.launchInYork();
+  await app.openPath();
+  // The page would otherwise fall back to its summary in this response.
+  await app.setFault('unreachable', 'listAreaEvents');
+  await app.pressControl('Use my location');
   await app.setFault('pending', 'getEvent');
   await app.pressControl(/^Linocut for Beginners/);
   await app.captureScreen('event-loading', app.getControl('Loading', 'progressbar'));

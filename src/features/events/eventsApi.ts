@@ -1,3 +1,5 @@
+import type {SkipToken} from '@reduxjs/toolkit/query';
+
 import {
   type AreaEventList,
   type EventResponse,
@@ -10,7 +12,7 @@ import {
 import type {QueryState} from '../../api/queryState';
 import {useCachedQueryState} from '../offline/useCachedQueryState';
 
-/** Offline, a saved event that was never opened has only its summary's fields. */
+/** Offline, an event that was never opened has only its summary's fields. */
 export type EventPage = EventSummary & Partial<EventResponse>;
 
 const eventsApi = generatedApi.enhanceEndpoints({
@@ -27,7 +29,7 @@ export function useEvent(eventId: string): QueryState<EventResponse> {
   return useCachedQueryState(eventsApi.useGetEventQuery(arg), {endpointName: 'getEvent', arg});
 }
 
-export function useAreaEvents(arg: ListAreaEventsApiArg): QueryState<AreaEventList> {
+export function useAreaEvents(arg: ListAreaEventsApiArg | SkipToken): QueryState<AreaEventList> {
   const result = eventsApi.useListAreaEventsQuery(arg);
   return useCachedQueryState(result, {endpointName: 'listAreaEvents', arg});
 }

@@ -141,6 +141,17 @@ it('opens offline from its cached page', async () => {
   expect(await screen.findByText(/^The warehouse opens after dark/)).toBeVisible();
 });
 
+it('opens offline from its summary in the area’s cached events', async () => {
+  const environment = await launchApp();
+  await screen.findByText(LANTERNS);
+  environment.api.setFault('unreachable');
+  await restartApp(environment);
+
+  await pressControl(/^Lanterns on the Quay/);
+
+  expect(await screen.findByText('Saturday 16 January')).toBeVisible();
+});
+
 it('returns to Discover from an event that does not exist', async () => {
   await launchAppAtPath(`e/${UNKNOWN_ID}`);
   await screen.findByText('No longer listed');
