@@ -34,10 +34,17 @@ export function WiderRangeButton({
   if (miles === undefined) {
     return null;
   }
-  const countText = range && (hasResults ? `${range.extraCount} more` : `Show ${range.extraCount}`);
+
+  function formatCount(count: number): string {
+    if (hasResults) {
+      return `${count} more`;
+    }
+    return includesUnconfirmed ? `${count} confirmed` : `Show ${count}`;
+  }
+
   return (
     <Button
-      label={`${countText ?? 'Search'} within ${formatRadiusMiles(miles)}`}
+      label={`${range ? formatCount(range.extraCount) : 'Search'} within ${formatRadiusMiles(miles)}`}
       icon="arrow-expand"
       variant={hasResults ? 'secondary' : 'primary'}
       onPress={() => dispatch(setRadiusMiles(miles))}

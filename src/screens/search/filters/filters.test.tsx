@@ -113,6 +113,14 @@ describe('hours', () => {
     ).toBeVisible();
   });
 
+  it('counts a wider range’s venues as confirmed below those with unknown hours', async () => {
+    await launchSearch({area: {label: 'Haxby', lat: 54.013, lng: -1.075, radiusMiles: 1}});
+
+    await chooseWhen('Open now');
+
+    expect(await screen.findByRole('button', {name: '3 confirmed within 5 miles'})).toBeVisible();
+  });
+
   it('offers next Saturday on a Saturday', async () => {
     jest.setSystemTime(new Date('2027-01-16T18:00:00Z'));
     await launchSearch();
