@@ -1,8 +1,9 @@
 import {generatedApi, type Subject, type VenueSummary} from '../../api/generated';
 import type {AppThunk} from '../../store/types';
 import {type AreaSelection, setActiveArea} from '../area/areaSlice';
-import {DEFAULT_FILTERS} from './criteria';
+import {DEFAULT_FILTERS, type SearchCriteria} from './criteria';
 import {selectCriteria, updateCriteria} from './criteriaSlice';
+import {findNamedFilter} from './namedFilters';
 import {addRecentSearch} from './recentSearchesSlice';
 import {resolveSubmission} from './resolveSubmission';
 import {finishTyping, setViewMode} from './searchViewSlice';
@@ -16,9 +17,9 @@ export function searchAroundPlace({label, lat, lng}: AreaSelection): AppThunk {
   };
 }
 
-export function filterBySubjects(subjects: Subject[]): AppThunk {
+export function replaceTextWithFilters(filters: Partial<SearchCriteria>): AppThunk {
   return dispatch => {
-    dispatch(updateCriteria({text: '', subjects}));
+    dispatch(updateCriteria({...filters, text: ''}));
   };
 }
 
@@ -39,8 +40,9 @@ export function submitSearchText(hasResults: boolean): AppThunk<Promise<VenueSum
       return;
     }
     const subjects = findNamedSubjects(q);
-    if (subjects.length > 0) {
-      dispatch(filterBySubjects(subjects));
+    const filters = subjects.length > 0 ? {subjects} : findNamedFilter(q)?.criteria;
+    if (filters !== undefined) {
+      dispatch(replaceTextWithFilters(filters));
       return;
     }
 

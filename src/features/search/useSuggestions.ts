@@ -8,11 +8,13 @@ import {isVenueLandmark} from '../places/landmarks';
 import {usePlaceSearch} from '../places/usePlaceSearch';
 import {useDebouncedValue} from '../time/useDebouncedValue';
 import {venuesApi} from '../venues/venuesApi';
+import {findNamedFilter, type NamedFilter} from './namedFilters';
 import {suggestSubjects} from './subjects';
 
 const MAX_OTHER_PLACE_COUNT = 4;
 
 export interface Suggestions {
+  filter?: NamedFilter;
   subjects: Subject[];
   /** The places that the text names in full, except `venueLandmarks`. */
   namedPlaces: PlaceResponse[];
@@ -53,6 +55,7 @@ export function useSuggestions(text: string): Suggestions {
   const venues = venueQuery.data?.items ?? [];
   const namedPlaces = places.filter(place => isNamedPlace(place, text));
   return {
+    filter: findNamedFilter(text),
     subjects: suggestSubjects(text),
     namedPlaces: namedPlaces.filter(place => !isVenueLandmark(place, venues)),
     venueLandmarks: namedPlaces.filter(place => isVenueLandmark(place, venues)),

@@ -135,6 +135,39 @@ describe('search field', () => {
     expect(screen.getAllByRole('button', {name: /^The Old Observatory, /})).toHaveLength(1);
   });
 
+  it.each([
+    ['Free museums near me', 'Free admission'],
+    ['galleries open now', 'Open now'],
+    ['step-free', 'Step-free access'],
+  ])('offers for %j the filter %j', async (text, label) => {
+    await launchSearch();
+
+    await typeSearchText(text);
+
+    expect(screen.getByRole('button', {name: `${label}, Apply this filter`})).toBeVisible();
+  });
+
+  it('applies a submitted filter', async () => {
+    await launchSearch();
+
+    await submitSearchText('free museums');
+
+    expect(listResultNames()).toEqual([
+      'Holgate Carriage Works',
+      'The Lamplight Rooms',
+      'Foss Bank Gallery',
+    ]);
+  });
+
+  it('asks for an area after a filter is chosen without one', async () => {
+    await launchSearch({area: null});
+    await typeSearchText('free');
+
+    await pressControl('Free admission, Apply this filter');
+
+    expect(screen.getByText('Filter set: now choose where to look.')).toBeVisible();
+  });
+
   it('keeps recent searches after a restart', async () => {
     const environment = await launchSearch();
     await typeSearchText('cardiff');

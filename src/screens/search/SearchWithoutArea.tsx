@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {Notice} from '../../components/Notice';
 import {ScrollBody} from '../../components/ScrollBody';
+import {hasFilters} from '../../features/search/criteria';
 import {useSearchCriteria} from '../../features/search/useSearchCriteria';
 import {useSuggestions} from '../../features/search/useSuggestions';
 import {SUBJECT_LABELS} from '../../features/venues/labels';
@@ -17,7 +18,9 @@ import {SearchLayout} from './SearchLayout';
 import {useSearchActions} from './useSearchActions';
 
 export function SearchWithoutArea(): ReactElement {
-  const {text, subjects} = useSearchCriteria();
+  const criteria = useSearchCriteria();
+  const {text, subjects} = criteria;
+  const filterLabel = subjects.map(subject => SUBJECT_LABELS[subject]).join(', ') || 'Filter set';
   const suggestions = useSuggestions(text);
   const {choosePlace} = useSearchActions();
   const {isLocating, locateDevice} = useLocateAction();
@@ -28,14 +31,13 @@ export function SearchWithoutArea(): ReactElement {
         text.trim() === '' ? (
           <ScrollBody>
             <View style={styles.introduction}>
-              {subjects.map(subject => (
+              {hasFilters(criteria) && (
                 <Notice
-                  key={subject}
                   tone="accent"
                   icon="map-marker-outline"
-                  message={`${SUBJECT_LABELS[subject]}: now choose where to look.`}
+                  message={`${filterLabel}: now choose where to look.`}
                 />
-              ))}
+              )}
               <Button
                 label="Search near me"
                 icon="crosshairs-gps"

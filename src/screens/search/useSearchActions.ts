@@ -1,11 +1,12 @@
 import {Keyboard} from 'react-native';
 
-import type {Subject, VenueSummary} from '../../api/generated';
+import type {VenueSummary} from '../../api/generated';
 import type {AreaSelection} from '../../features/area/areaSlice';
+import type {SearchCriteria} from '../../features/search/criteria';
 import {updateCriteria} from '../../features/search/criteriaSlice';
 import {addRecentSearch, type RecentSearch} from '../../features/search/recentSearchesSlice';
 import {
-  filterBySubjects,
+  replaceTextWithFilters,
   searchAroundPlace,
   submitSearchText,
 } from '../../features/search/searchActions';
@@ -16,7 +17,7 @@ import {useAppDispatch} from '../../store/hooks';
 
 interface SearchActions {
   choosePlace: (place: AreaSelection) => void;
-  chooseSubject: (subject: Subject) => void;
+  chooseFilters: (filters: Partial<SearchCriteria>) => void;
   openVenue: (venue: VenueSummary) => void;
   repeatSearch: (search: RecentSearch) => void;
   submitText: (hasResults: boolean) => Promise<void>;
@@ -31,9 +32,9 @@ export function useSearchActions(): SearchActions {
     dispatch(searchAroundPlace(place));
   }
 
-  function chooseSubject(subject: Subject): void {
+  function chooseFilters(filters: Partial<SearchCriteria>): void {
     Keyboard.dismiss();
-    dispatch(filterBySubjects([subject]));
+    dispatch(replaceTextWithFilters(filters));
   }
 
   function openVenueById(venueId: string, label: string): void {
@@ -65,5 +66,5 @@ export function useSearchActions(): SearchActions {
     }
   }
 
-  return {choosePlace, chooseSubject, openVenue, repeatSearch, submitText};
+  return {choosePlace, chooseFilters, openVenue, repeatSearch, submitText};
 }

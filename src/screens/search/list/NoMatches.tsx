@@ -13,14 +13,14 @@ interface NoMatchesProps {
   suggestions: Suggestions;
 }
 
-/** The empty state, once the text is known not to name a place or a subject. */
+/** The empty state, once the text is known not to name a place, a subject or a filter. */
 export function NoMatches({area, suggestions}: NoMatchesProps): ReactElement | null {
   const {choosePlace} = useSearchActions();
   if (suggestions.isOutsideUk) {
     return <PopularCities onSelect={choosePlace} />;
   }
-  const {namedPlaces, venueLandmarks, subjects} = suggestions;
-  if (namedPlaces.length + venueLandmarks.length + subjects.length > 0) {
+  const {filter, namedPlaces, venueLandmarks, subjects} = suggestions;
+  if (filter || namedPlaces.length + venueLandmarks.length + subjects.length > 0) {
     return null;
   }
   if (suggestions.error) {

@@ -24,10 +24,24 @@ function SmallCover({subject, id}: {subject: Subject; id: string}): ReactElement
 
 /** What the text most probably stands for. It goes above the results. */
 export function BestSuggestions({suggestions}: {suggestions: Suggestions}): ReactElement {
-  const {choosePlace, chooseSubject} = useSearchActions();
+  const {choosePlace, chooseFilters} = useSearchActions();
+  const {filter} = suggestions;
   return (
     <>
       {suggestions.isOutsideUk && <OutsideUkNotice />}
+      {filter && (
+        <>
+          <SeparatorLabel label="Filters" />
+          <ListGroup>
+            <ListRow
+              icon="tune-variant"
+              title={filter.label}
+              subtitle="Apply this filter"
+              onPress={() => chooseFilters(filter.criteria)}
+            />
+          </ListGroup>
+        </>
+      )}
       <PlaceList title="Places" places={suggestions.namedPlaces} onSelect={choosePlace} />
       {suggestions.subjects.length > 0 && (
         <>
@@ -39,7 +53,7 @@ export function BestSuggestions({suggestions}: {suggestions: Suggestions}): Reac
                 leading={<SmallCover subject={subject} id={subject} />}
                 title={SUBJECT_LABELS[subject]}
                 subtitle="Browse this subject"
-                onPress={() => chooseSubject(subject)}
+                onPress={() => chooseFilters({subjects: [subject]})}
               />
             ))}
           </ListGroup>
