@@ -23,7 +23,7 @@ const test = baseTest.extend({
     await app.completeSignIn(followerEmail);
     await registration;
     await app.openTab('Activity');
-    await expect(app.getText('Save venues or areas to fill your feed.')).toBeVisible();
+    await expect(app.getText('Nothing here yet')).toBeVisible();
     await provide({owner, venueId});
   },
 });
