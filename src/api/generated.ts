@@ -1019,7 +1019,7 @@ export type HoursException = {
 export type OpeningRules = {
   hours: OpeningHours[];
   seasons?: Season[];
-  /** Null keeps the usual hours on bank holidays. */
+  /** Null keeps the usual hours. Ignored while a venue with seasons has no open weekday. */
   bankHolidays?: DayHours | null;
   /** Where several cover a date, the shortest applies. */
   exceptions?: HoursException[];
@@ -1606,7 +1606,7 @@ export type VenueHoursUpdate = {
   expectedVersion?: number | null;
   hours: OpeningHours[];
   seasons?: Season[];
-  /** Null keeps the usual hours on bank holidays. */
+  /** Null keeps the usual hours. Ignored while a venue with seasons has no open weekday. */
   bankHolidays?: DayHours | null;
   /** Where several cover a date, the shortest applies. */
   exceptions?: HoursException[];

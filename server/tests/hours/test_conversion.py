@@ -46,6 +46,20 @@ def test_holiday_rule_becomes_the_bank_holiday_hours():
     assert rules.bank_holidays == DayHours(closed=False, open="11:00", close="15:00")
 
 
+@pytest.mark.parametrize(
+    "expression",
+    ["Apr-Oct Su,PH 11:00-15:00", "Tu-Su 10:00-17:00; PH 11:00-15:00; Dec 23-Jan 01 off"],
+)
+def test_holiday_rule_with_a_yearly_closure_needs_no_exceptions(expression):
+    rules = convert_expression(expression)
+
+    assert (rules.bank_holidays.open, rules.exceptions) == ("11:00", [])
+
+
+def test_season_without_a_bank_holiday_gives_no_bank_holiday_hours():
+    assert convert_expression("Jun-Jul Su,PH 11:00-15:00").bank_holidays is None
+
+
 def test_split_day_that_needs_an_exception_gives_no_rules():
     assert convert_expression("Sa[1] 10:00-12:00,14:00-16:00") is None
 

@@ -11,6 +11,8 @@ from portico.hours.seasons import do_seasons_overlap, is_date_in_season
 from tests.support.factories import build_daily_hours
 
 DAILY_HOURS = build_daily_hours("10:00-17:00")
+BANK_HOLIDAY_HOURS = {"closed": False, "open": "12:00", "close": "14:00"}
+CHRISTMAS_CLOSURE = {"start": "12-24", "end": "12-26", "hours": []}
 
 
 def build_season(start, end, time_range="11:00-15:00"):
@@ -85,10 +87,25 @@ def test_bank_holiday_takes_precedence_over_season():
     ranges = list_ranges(
         "2027-05-03",
         seasons=[build_season("04-01", "09-30")],
-        bankHolidays={"closed": False, "open": "12:00", "close": "14:00"},
+        bankHolidays=BANK_HOLIDAY_HOURS,
     )
 
     assert ranges == ["12:00-14:00"]
+
+
+@pytest.mark.parametrize(
+    "rules",
+    [
+        pytest.param({"hours": [], "seasons": [build_season("easter", "10-31")]}, id="open season"),
+        pytest.param({"seasons": [CHRISTMAS_CLOSURE]}, id="closed season"),
+    ],
+)
+def test_bank_holiday_hours_do_not_apply_out_of_season(rules):
+    assert list_ranges("2027-12-25", bankHolidays=BANK_HOLIDAY_HOURS, **rules) == []
+
+
+def test_venue_can_open_on_bank_holidays_only():
+    assert list_ranges("2027-05-03", hours=[], bankHolidays=BANK_HOLIDAY_HOURS) == ["12:00-14:00"]
 
 
 def test_exception_takes_precedence_over_bank_holiday():
@@ -115,6 +132,15 @@ def test_seasonal_venue_is_closed_for_the_season_outside_it(day, expected):
     resolved = resolve_day(day, hours=[], seasons=[build_season("easter", "10-31")])
 
     assert resolved.is_closed_for_season is expected
+
+
+@pytest.mark.parametrize("day", ["2027-11-01", "2028-03-31"])
+def test_seasonal_closure_includes_its_first_and_last_day(day):
+    assert resolve_day(day, hours=[], seasons=[build_season("04-01", "10-31")]).is_closed_for_season
+
+
+def test_christmas_closure_is_not_a_seasonal_closure():
+    assert not resolve_day("2027-12-25", seasons=[CHRISTMAS_CLOSURE]).is_closed_for_season
 
 
 dates = st.dates(date(2027, 1, 1), date(2060, 12, 31))

@@ -8,10 +8,9 @@ from statistics import mode
 from pydantic import ValidationError
 
 from portico.core.geography import Nation
-from portico.hours.bank_holidays import get_bank_holidays
 from portico.hours.expression_seasons import build_seasonal_rules
 from portico.hours.expressions import UnknownHoursError, resolve_opening_expression
-from portico.hours.resolution import ResolvedHours, resolve_opening_rules
+from portico.hours.resolution import ResolvedHours, is_bank_holiday_in_season, resolve_opening_rules
 from portico.hours.rules import DayHours, HoursException, OpeningRules
 
 TimeRanges = tuple[tuple[str, str], ...]
@@ -57,8 +56,8 @@ def convert_expression_to_rules(
     expected = build_calendar(resolved, dates)
     try:
         rules = build_seasonal_rules(expression)
-        if "PH" in expression:
-            holidays = [day for day in dates if day in get_bank_holidays(nation, day.year)]
+        holidays = [day for day in dates if is_bank_holiday_in_season(rules, nation, day)]
+        if "PH" in expression and holidays:
             rules.bank_holidays = build_day_hours(mode(expected[day] for day in holidays))
         exceptions = build_exceptions(expected, find_differing_dates(rules, nation, expected))
         rules = OpeningRules.model_validate(dict(rules) | {"exceptions": list(exceptions)})

@@ -8,11 +8,14 @@ from opening_hours import OpeningHours, State, validate
 
 from portico.core.geography import Nation
 from portico.hours.bank_holidays import get_bank_holidays
-from portico.hours.resolution import DatedInterval, ResolvedHours, merge_adjacent_intervals
+from portico.hours.resolution import (
+    MIN_SEASONAL_CLOSURE,
+    DatedInterval,
+    ResolvedHours,
+    merge_adjacent_intervals,
+)
 
 MAX_EXPRESSION_LENGTH = 255
-# Longer than the gap between two monthly openings.
-MIN_SEASONAL_CLOSURE = timedelta(days=42)
 # A longer overnight interval, such as 10:00-05:00, was written with a 12-hour clock.
 MAX_OVERNIGHT_DURATION = timedelta(hours=17)
 ONE_DAY = timedelta(days=1)

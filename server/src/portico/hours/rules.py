@@ -115,7 +115,7 @@ class OpeningRules(RequestModel):
     hours: Week
     seasons: list[Season] = Field(default=[], max_length=MAX_SEASON_COUNT)
     bank_holidays: DayHours | None = None
-    """Null keeps the usual hours on bank holidays."""
+    """Null keeps the usual hours. Ignored while a venue with seasons has no open weekday."""
     exceptions: list[HoursException] = Field(default=[], max_length=100)
     """Where several cover a date, the shortest applies."""
     last_entry_minutes: int | None = Field(default=None, ge=5, le=240)
