@@ -55,6 +55,13 @@ def test_only_changed_fields_are_marked_edited(owner_client, session, venue, ven
     assert venue.edited_fields == ["step_free"]
 
 
+@pytest.mark.parametrize("field_name", ["name", "address", "town"])
+def test_pasted_whitespace_is_collapsed(owner_client, venue_path, field_name):
+    response = owner_client.patch(venue_path, json={field_name: " Old  Corn\tMill\r\n\u00a0Yard"})
+
+    assert response.json()[field_name] == "Old Corn Mill Yard"
+
+
 def test_postcode_is_normalized(owner_client, venue_path):
     assert (
         owner_client.patch(venue_path, json={"postcode": " le52el"}).json()["postcode"] == "LE5 2EL"

@@ -3,15 +3,21 @@
 from datetime import date
 from typing import Annotated, Any
 
-from pydantic import Field
+from pydantic import BeforeValidator, Field
 from pydantic.alias_generators import to_camel
 
 from portico.core.errors import InvalidRequestError
 from portico.core.field_errors import MESSAGE_TEMPLATES
 from portico.core.schemas import RequestModel
 
-Title = Annotated[str, Field(min_length=3, max_length=120)]
-Name = Annotated[str, Field(min_length=1, max_length=200)]
+
+def collapse_whitespace(value: object) -> object:
+    """Text pasted into a single-line field can contain tabs, line breaks and repeated spaces."""
+    return " ".join(value.split()) if isinstance(value, str) else value
+
+
+Title = Annotated[str, Field(min_length=3, max_length=120), BeforeValidator(collapse_whitespace)]
+Name = Annotated[str, Field(min_length=1, max_length=200), BeforeValidator(collapse_whitespace)]
 Description = Annotated[str, Field(max_length=4000)]
 
 

@@ -13,7 +13,13 @@ from portico.core.schemas import (
     convert_blank_to_none,
 )
 from portico.core.tables import Visibility
-from portico.editor.fields import Description, Name, PatchRequest, VersionedRequest
+from portico.editor.fields import (
+    Description,
+    Name,
+    PatchRequest,
+    VersionedRequest,
+    collapse_whitespace,
+)
 from portico.events.schemas import EditorEvent
 from portico.features.schemas import EditorFeature
 from portico.hours.rules import OpeningRules
@@ -31,7 +37,7 @@ def validate_postcode(text: str) -> str:
     return postcode
 
 
-Address = Annotated[str, Field(max_length=300)]
+Address = Annotated[str, Field(max_length=300), BeforeValidator(collapse_whitespace)]
 PostcodeText = Annotated[str, Field(max_length=20), AfterValidator(validate_postcode)]
 PriceNote = Annotated[
     Annotated[str, Field(max_length=200)] | None, BeforeValidator(convert_blank_to_none)
