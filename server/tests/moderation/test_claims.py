@@ -5,8 +5,8 @@ import pytest
 
 from portico.live.channels import Channel, get_channel_name
 from tests.support.clients import get_error, send_concurrently
-from tests.support.factories import create_owner, create_user
-from tests.support.moderation import create_claim, list_items
+from tests.support.factories import create_owner, create_user, create_venue
+from tests.support.moderation import create_claim, list_items, merge_venues
 
 
 @pytest.fixture
@@ -142,6 +142,14 @@ def test_owner_removal_publishes_a_live_update(moderator_client, session, venue,
     owner = create_owner(session, venue)
 
     moderator_client.delete(f"/moderation/venues/{venue.id}/owners/{owner.id}")
+
+    assert receive_update() == {"userIds": [str(owner.id)], "topics": ["claim"]}
+
+
+def test_merge_publishes_a_live_update(moderator_client, session, venue, receive_update):
+    owner = create_owner(session, venue)
+
+    merge_venues(moderator_client, venue, create_venue(session, "Surviving Museum"))
 
     assert receive_update() == {"userIds": [str(owner.id)], "topics": ["claim"]}
 

@@ -45,8 +45,8 @@ export function CorrectionDetails({
     case 'duplicate':
       return (
         <AppText variant="secondary" color="neutral">
-          The remaining page keeps its name, pin and details, and takes any that it lacks. Hours
-          that someone entered replace imported ones.
+          The remaining page keeps its name, type, town and pin, and takes any details that it
+          lacks. Other details and hours that someone entered replace imported ones.
         </AppText>
       );
     case 'missingVenue': {

@@ -10,6 +10,9 @@ from portico.core.rate_limits import RateLimit
 from portico.corrections import queue, review, service
 from portico.corrections.queue_schemas import AppliedCorrection, PendingCorrectionList
 from portico.corrections.schemas import CorrectionCreate, CorrectionReceipt
+from portico.live.publisher import publish_update
+from portico.live.schemas import LiveTopic
+from portico.moderation.owners import get_owners
 
 USER_RATE_LIMIT = RateLimit("corrections_per_user", "30/hour")
 CLIENT_RATE_LIMIT = RateLimit("corrections_per_client", "60/hour")
@@ -44,13 +47,16 @@ def list_pending_corrections(
 
 @router.post("/moderation/corrections/{correction_id}/apply")
 def apply_correction(
-    session: DatabaseSession, moderator: Moderator, correction_id: UUID
+    session: DatabaseSession, context: AppContext, moderator: Moderator, correction_id: UUID
 ) -> AppliedCorrection:
     """`closed` and `report` hide their target, and `other` is only marked as done.
 
     A correction that is not pending: 409, code `already_decided`.
     """
     venue = review.apply_correction(session, correction_id=correction_id, moderator=moderator)
+    # A merge changes `ownedVenueIds` of the duplicate's owners.
+    owner_ids = [owner.user_id for owner in get_owners(session, [venue.id])[venue.id]]
+    publish_update(context, user_ids=owner_ids, topics=[LiveTopic.CLAIM])
     return AppliedCorrection(venue_id=venue.id)
 
 
