@@ -44,6 +44,12 @@ it.each([
   expect(listIssuePaths(rules)).toEqual([expectedPath]);
 });
 
+it('accepts a venue that opens on bank holidays only', () => {
+  const bankHolidays = {closed: false, open: '11:00', close: '16:00'};
+
+  expect(listIssuePaths({hours: [], bankHolidays})).toEqual([]);
+});
+
 it('drops a past exception', () => {
   const exceptions = [{closed: true, date: '2027-01-01'}];
 

@@ -110,10 +110,14 @@ export const hoursSchema = z
       ),
   })
   // An untouched empty form would turn "Hours not known" into "Closed".
-  .refine(({hours, seasons, exceptions}) => hours.length + seasons.length + exceptions.length > 0, {
-    path: ['hours'],
-    error: 'Switch on at least one day, or add a season or a special date.',
-  })
+  .refine(
+    ({hours, seasons, exceptions, bankHolidays}) =>
+      hours.length + seasons.length + exceptions.length > 0 || bankHolidays?.closed === false,
+    {
+      path: ['hours'],
+      error: 'Switch on at least one day, or add a season or a special date.',
+    },
+  )
   .transform(({bankHolidays, exceptions, ...rules}): OpeningRules => ({
     ...rules,
     bankHolidays: bankHolidays && convertToDayHours(bankHolidays),

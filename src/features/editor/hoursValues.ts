@@ -6,6 +6,7 @@ import {
   getLastDate,
   type HoursValues,
   type SeasonValues,
+  type TimeRange,
   type WeekdayInterval,
 } from './hoursSchema';
 import {DEFAULT_TIME_RANGE, sortByWeekday} from './weekEdits';
@@ -23,8 +24,16 @@ function buildWeekValues(hours: readonly OpeningHours[]): WeekdayInterval[] {
   );
 }
 
-export function buildDayValues({closed, open, close}: DayHours): DayValues {
-  return {closed, open: open ?? DEFAULT_TIME_RANGE.open, close: close ?? DEFAULT_TIME_RANGE.close};
+/** The times that a bank holiday or an exception starts from: the venue's first interval. */
+export function getUsualTimeRange({
+  hours,
+  seasons,
+}: Pick<HoursValues, 'hours' | 'seasons'>): TimeRange {
+  return hours[0] ?? seasons.flatMap(season => season.hours)[0] ?? DEFAULT_TIME_RANGE;
+}
+
+export function buildDayValues({closed, open, close}: DayHours, usualRange: TimeRange): DayValues {
+  return {closed, open: open ?? usualRange.open, close: close ?? usualRange.close};
 }
 
 /** Omits the exceptions that ended before `today`. */
@@ -36,15 +45,23 @@ export function buildHoursValues(rules: OpeningRules | null, today: string): Hou
     seasons = [],
     exceptions = [],
   } = rules ?? {};
-  return {
+  const weeks = {
     hours: buildWeekValues(hours),
-    bankHolidays: bankHolidays && buildDayValues(bankHolidays),
-    lastEntryMinutes,
     seasons: seasons.map(season => ({name: '', ...season, hours: buildWeekValues(season.hours)})),
+  };
+  const usualRange = getUsualTimeRange(weeks);
+  return {
+    ...weeks,
+    bankHolidays: bankHolidays && buildDayValues(bankHolidays, usualRange),
+    lastEntryMinutes,
     exceptions: exceptions
       .filter(exception => getLastDate(exception) >= today)
       .sort((first, second) => first.date.localeCompare(second.date))
-      .map(({date, endDate = null, ...day}) => ({...buildDayValues(day), date, endDate})),
+      .map(({date, endDate = null, ...day}) => ({
+        ...buildDayValues(day, usualRange),
+        date,
+        endDate,
+      })),
   };
 }
 
@@ -73,10 +90,7 @@ export function createSeason({hours, seasons}: HoursValues, today: string): Seas
 }
 
 /** A new exception closes the day after the last exception, or else tomorrow. */
-export function createException(
-  exceptions: readonly ExceptionValues[],
-  today: string,
-): ExceptionValues {
-  const date = addDaysToDate(exceptions.map(getLastDate).at(-1) ?? today, 1);
-  return {...buildDayValues({closed: true}), date, endDate: null};
+export function createException(values: HoursValues, today: string): ExceptionValues {
+  const date = addDaysToDate(values.exceptions.map(getLastDate).at(-1) ?? today, 1);
+  return {...buildDayValues({closed: true}, getUsualTimeRange(values)), date, endDate: null};
 }

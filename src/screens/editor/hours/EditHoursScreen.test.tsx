@@ -4,9 +4,16 @@ import {launchEditor, pickDateTime} from '../../../../dev/testing/editor';
 import {pressControl} from '../../../../dev/testing/launchApp';
 
 const TIME_ORDER_MESSAGE = 'Closing time must be after opening time.';
+const SUMMER_RULES = {
+  hours: [],
+  bankHolidays: null,
+  seasons: [{start: 'easter', end: '10-31', hours: [{weekday: 5, open: '11:00', close: '16:00'}]}],
+};
 
-async function openHours() {
-  const environment = await launchEditor();
+async function openHours(rules = {}) {
+  const environment = await launchEditor('Ouse River Museum', record => {
+    Object.assign(record.openingRules, rules);
+  });
   await pressControl(/^Opening hours/);
   return environment;
 }
@@ -84,10 +91,7 @@ it('does not conflict with the user’s own save while the refetch is pending', 
 
 it('moves the weekly hours into a season when the venue closes for the rest of the year', async () => {
   const hours = [{weekday: 5, open: '11:00', close: '16:00'}];
-  const {venue} = await launchEditor('Ouse River Museum', record => {
-    record.openingRules.hours = hours;
-  });
-  await pressControl(/^Opening hours/);
+  const {venue} = await openHours({hours});
 
   await pressControl('Seasons', 'tab');
   await pressControl('Add a season');
@@ -96,4 +100,39 @@ it('moves the weekly hours into a season when the venue closes for the rest of t
 
   await screen.findByText('1 season');
   expect(venue.openingRules).toMatchObject({hours: [], seasons: [{hours}]});
+});
+
+it('does not offer to close for the rest of the year when every season is closed', async () => {
+  await openHours({seasons: [{start: '12-24', end: '12-26', hours: []}]});
+
+  await pressControl('Seasons', 'tab');
+
+  await screen.findByText('Season 1');
+  expect(screen.queryByText('Closed for the rest of the year')).toBeNull();
+});
+
+it('opens on Seasons for a venue that has no weekly hours', async () => {
+  await openHours(SUMMER_RULES);
+
+  expect(await screen.findByRole('tab', {name: 'Seasons'})).toBeSelected();
+});
+
+it('starts bank holidays from the venue’s own times', async () => {
+  await openHours(SUMMER_RULES);
+
+  await pressControl('Weekly', 'tab');
+  await pressControl(/^Bank holidays/);
+  await pressControl('Open, with their own hours', 'radio');
+
+  expect(await screen.findByLabelText('Bank holidays, 11am – 4pm')).toBeOnTheScreen();
+});
+
+it('starts a special date from the venue’s own times', async () => {
+  await openHours(SUMMER_RULES);
+
+  await pressControl('Special dates', 'tab');
+  await pressControl('Add a special date');
+  await pressControl('Closed all day', 'switch');
+
+  expect(screen.getByLabelText('Special opening time: 11:00')).toBeOnTheScreen();
 });

@@ -5,6 +5,7 @@ import type {OpeningRules} from '../../../api/generated';
 import {FormScreen} from '../../../components/form/FormScreen';
 import {useFormSubmission} from '../../../components/form/useFormSubmission';
 import {Segments} from '../../../components/Segments';
+import type {HoursValues} from '../../../features/editor/hoursSchema';
 import type {HoursFormState} from '../../../features/editor/useHoursForm';
 import type {Conflict} from '../../../features/editor/useVersionedUpdate';
 import {ConflictSheet} from '../common/ConflictSheet';
@@ -35,6 +36,11 @@ function listSegmentsOf(fieldNames: string[]): typeof SEGMENTS {
   return SEGMENTS.filter(segment => segment.fieldNames.some(name => fieldNames.includes(name)));
 }
 
+/** A seasonal venue's empty week would look as if its hours were missing. */
+function getInitialSegment({hours, seasons}: HoursValues): string {
+  return hours.length === 0 && seasons.length > 0 ? 'seasons' : 'weekly';
+}
+
 /** The whole screen of the opening hours form, for owners and for suggested corrections. */
 export function HoursForm({
   form,
@@ -44,7 +50,7 @@ export function HoursForm({
   children,
   ...screenProps
 }: HoursFormProps): ReactElement {
-  const [segment, setSegment] = useState('weekly');
+  const [segment, setSegment] = useState(getInitialSegment(form.getValues()));
   const submission = useFormSubmission(form, {
     sendRequest: sendRules,
     onSuccess,

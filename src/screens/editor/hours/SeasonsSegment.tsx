@@ -132,7 +132,7 @@ export function SeasonsSegment(): ReactElement {
       <AppText variant="secondary" color="neutral">
         A season repeats every year, in place of the weekly hours.
       </AppText>
-      <OffSeasonSwitch />
+      {seasons.some(({hours}) => hours.length > 0) && <OffSeasonSwitch />}
       {seasons.map((season, index) => (
         <RemovableSection
           key={index}

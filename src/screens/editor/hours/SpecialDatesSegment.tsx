@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {useController, useFormState} from 'react-hook-form';
+import {useController, useFormContext, useFormState} from 'react-hook-form';
 
 import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
@@ -63,7 +63,9 @@ function SpecialDateFields({exception, index, onChange}: SpecialDateFieldsProps)
 
 export function SpecialDatesSegment(): ReactElement {
   const today = useUkNow().date;
-  const {value: exceptions, onChange: setExceptions} = useController<HoursValues, 'exceptions'>({
+  const {control, getValues} = useFormContext<HoursValues>();
+  const {value: exceptions, onChange: setExceptions} = useController({
+    control,
     name: 'exceptions',
   }).field;
   const addButton = (
@@ -71,7 +73,7 @@ export function SpecialDatesSegment(): ReactElement {
       label="Add a special date"
       icon="plus"
       variant="secondary"
-      onPress={() => setExceptions([...exceptions, createException(exceptions, today)])}
+      onPress={() => setExceptions([...exceptions, createException(getValues(), today)])}
     />
   );
 

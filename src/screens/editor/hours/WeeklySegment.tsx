@@ -1,6 +1,7 @@
 import {type ReactElement, useState} from 'react';
-import {useController, useFormState} from 'react-hook-form';
+import {useController, useFormContext, useFormState} from 'react-hook-form';
 
+import {AppText} from '../../../components/AppText';
 import {FieldError} from '../../../components/form/FieldFrame';
 import type {IconName} from '../../../components/Icon';
 import {ListGroup} from '../../../components/ListGroup';
@@ -8,14 +9,14 @@ import {ListRow} from '../../../components/ListRow';
 import {type Option, OptionSheet} from '../../../components/OptionSheet';
 import {formatDayValues, formatLastEntryMinutes} from '../../../features/editor/hoursLabels';
 import type {HoursValues} from '../../../features/editor/hoursSchema';
-import {buildDayValues} from '../../../features/editor/hoursValues';
+import {buildDayValues, getUsualTimeRange} from '../../../features/editor/hoursValues';
 import {DayTimesRow} from './DayTimesRow';
 import {WeekEditor} from './WeekEditor';
 
 const BANK_HOLIDAY_OPTIONS = [
   {value: 'usual', label: 'Usual hours'},
   {value: 'closed', label: 'Closed'},
-  {value: 'open', label: 'Different hours'},
+  {value: 'open', label: 'Open, with their own hours'},
 ];
 const LAST_ENTRY_OPTIONS = [0, 15, 30, 45, 60, 90, 120].map(value => ({
   value,
@@ -51,6 +52,7 @@ function OptionRow<Value extends string | number>({
 }
 
 export function WeeklySegment(): ReactElement {
+  const {getValues} = useFormContext<HoursValues>();
   const {errors} = useFormState<HoursValues>();
   const {value: week, onChange: setWeek} = useController<HoursValues, 'hours'>({
     name: 'hours',
@@ -66,6 +68,11 @@ export function WeeklySegment(): ReactElement {
   const bankHolidayOption = bankHolidays && (bankHolidays.closed ? 'closed' : 'open');
   return (
     <>
+      {getValues('seasons').length > 0 && (
+        <AppText variant="secondary" color="neutral">
+          These days and times apply outside the dates in Seasons.
+        </AppText>
+      )}
       {errors.hours?.message !== undefined && <FieldError message={errors.hours.message} />}
       <WeekEditor week={week} errors={errors.hours} onChange={setWeek} />
       <ListGroup>
@@ -79,7 +86,10 @@ export function WeeklySegment(): ReactElement {
             setBankHolidays(
               option === 'usual'
                 ? null
-                : buildDayValues({...bankHolidays, closed: option === 'closed'}),
+                : buildDayValues(
+                    {...bankHolidays, closed: option === 'closed'},
+                    getUsualTimeRange(getValues()),
+                  ),
             )
           }
         />
@@ -100,6 +110,12 @@ export function WeeklySegment(): ReactElement {
           onSelect={minutes => setLastEntryMinutes(minutes || null)}
         />
       </ListGroup>
+      {bankHolidays?.closed === false && (
+        <AppText variant="secondary" color="neutral">
+          Bank holidays include Christmas and New Year, except in a closed season or on a special
+          date.
+        </AppText>
+      )}
     </>
   );
 }
