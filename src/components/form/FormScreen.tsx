@@ -15,6 +15,7 @@ interface FormScreenProps {
   title: string;
   submitLabel: string;
   submission: FormSubmission;
+  isSubmitDisabled?: boolean;
   /** Stays in view below the header, such as segments or a step indicator. */
   subheader?: ReactNode;
   /** Identifies the segment or step in view. A change scrolls back to the top. */
@@ -28,6 +29,7 @@ export function FormScreen({
   title,
   submitLabel,
   submission,
+  isSubmitDisabled,
   subheader,
   sectionKey,
   secondaryAction,
@@ -46,7 +48,12 @@ export function FormScreen({
       )}
       <BottomBar>
         {secondaryAction}
-        <Button label={submitLabel} isBusy={isSubmitting} onPress={submitForm} />
+        <Button
+          label={submitLabel}
+          isBusy={isSubmitting}
+          isDisabled={isSubmitDisabled}
+          onPress={submitForm}
+        />
       </BottomBar>
       <DiscardGuard hasUnsavedChanges={hasUnsavedChanges} />
     </KeyboardAvoidingScreen>

@@ -13,7 +13,7 @@ import {
   optionalUrlSchema,
   titleSchema,
 } from './fieldSchemas';
-import {MISSING_PIN_MESSAGE} from './locationSchema';
+import {appendPostcode, MISSING_PIN_MESSAGE} from './locationSchema';
 
 /** A new image, the removal of the current one, or null to keep it. */
 export type ImageChange = PickedPhoto | 'remove' | null;
@@ -37,7 +37,7 @@ const fieldsSchema = z.object({
   dailyEnd: z.string().nullable(),
   locationKind: z.enum(['venue', 'elsewhere']),
   locationText: createTextSchema(MAX_NAME_LENGTH),
-  /** Only locates the pin, and is not sent. */
+  /** Locates the pin, and is sent as the end of `locationText`. */
   postcode: z.string(),
   lat: z.number().nullable(),
   lng: z.number().nullable(),
@@ -74,6 +74,7 @@ function convertToSubmission(values: ParsedValues): EventSubmission {
     imageChange,
     fields: {
       ...fields,
+      locationText: appendPostcode(fields.locationText, postcode),
       ...(locationKind === 'venue' && {locationText: null, lat: null, lng: null}),
       endDate: fields.endDate ?? fields.startDate,
       weekdays: resolveWeekdays(values),

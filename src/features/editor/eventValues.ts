@@ -3,6 +3,7 @@ import {joinDetails} from '../venues/labels';
 import type {FieldGroup} from './conflicts';
 import type {EventValues} from './eventSchema';
 import {formatDates, formatPin, formatShortWeekdays} from './labels';
+import {appendPostcode, splitPostcode} from './locationSchema';
 
 export const EVENT_STEPS: {label: string; fieldNames: (keyof EventValues)[]}[] = [
   {label: 'Details', fieldNames: ['title', 'description', 'bookingUrl', 'imageChange']},
@@ -60,7 +61,7 @@ export function buildEventValues(event: EditorEvent, venue: EditorVenue): EventV
     dailyStart: event.dailyStart,
     dailyEnd: event.dailyEnd,
     locationKind: isElsewhere ? 'elsewhere' : 'venue',
-    locationText: isElsewhere ? event.locationText : '',
+    ...splitPostcode(isElsewhere ? event.locationText : ''),
     lat: isElsewhere ? event.lat : null,
     lng: isElsewhere ? event.lng : null,
     organiserId: event.organiserId === findDefaultOrganiser(venue)?.id ? '' : event.organiserId,
@@ -85,11 +86,11 @@ export function listEventFieldGroups(venue: EditorVenue): FieldGroup<EventValues
     },
     {
       label: 'Place',
-      fieldNames: ['locationKind', 'locationText', 'lat', 'lng'],
+      fieldNames: ['locationKind', 'locationText', 'postcode', 'lat', 'lng'],
       formatValues: values =>
         values.locationKind === 'venue'
           ? venue.name
-          : joinDetails(values.locationText, formatPin(values)),
+          : joinDetails(appendPostcode(values.locationText, values.postcode), formatPin(values)),
     },
     {
       label: 'Organiser',

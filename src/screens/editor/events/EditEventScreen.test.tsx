@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
 import {launchEditor, pickDateTime} from '../../../../dev/testing/editor';
-import {enterText, pressControl} from '../../../../dev/testing/launchApp';
+import {advanceTime, enterText, pressControl} from '../../../../dev/testing/launchApp';
 
 const DATE_ORDER_MESSAGE = 'The end date must not be before the start date.';
 const DEMO_TITLE = 'Lanterns on the Quay';
@@ -18,6 +18,11 @@ async function openDatesStep() {
   await pressControl('Next');
   await pickDateTime('Start date', '2027-08-27');
   return environment;
+}
+
+async function continueToLocationStep() {
+  await pressControl('Next');
+  await advanceTime(1000);
 }
 
 async function chooseEventAction(label) {
@@ -49,10 +54,20 @@ it('clears the end date’s error when the start date corrects it', async () => 
   expect(screen.queryByText(DATE_ORDER_MESSAGE)).toBeNull();
 });
 
+it('does not publish on a double tap of Next', async () => {
+  const {api} = await openDatesStep();
+
+  await pressControl('Next');
+  await pressControl('Publish');
+  await advanceTime(1000);
+
+  expect(listEventsTitled(api, 'Open Day')).toEqual([]);
+});
+
 it('retries a failed image without a second event', async () => {
   const {api} = await openDatesStep();
   api.setFault('unreachable', 'uploadEventImage');
-  await pressControl('Next');
+  await continueToLocationStep();
   await pressControl('Publish');
   await screen.findByText(/Your event is published, but its image isn’t/);
 
@@ -65,7 +80,7 @@ it('retries a failed image without a second event', async () => {
 
 it('publishes elsewhere, under an organiser added from the form', async () => {
   const {api} = await openDatesStep();
-  await pressControl('Next');
+  await continueToLocationStep();
 
   await pressControl('Where: Elsewhere', 'radio');
   await enterText('Name and address', 'Guildhall');
@@ -77,7 +92,11 @@ it('publishes elsewhere, under an organiser added from the form', async () => {
 
   await screen.findByText('Event published');
   expect(listEventsTitled(api, 'Open Day')).toMatchObject([
-    {venueId: null, locationText: 'Guildhall', organiserId: api.database.organisers.at(-1).id},
+    {
+      venueId: null,
+      locationText: 'Guildhall, YO1 7HH',
+      organiserId: api.database.organisers.at(-1).id,
+    },
   ]);
 });
 
@@ -87,7 +106,7 @@ it('returns to the step of a field that the server refuses', async () => {
     config.method === 'post' ? {...config, data: {...config.data, endDate: '2027-01-01'}} : config,
   );
 
-  await pressControl('Next');
+  await continueToLocationStep();
   await pressControl('Publish');
 
   expect(await screen.findByText(DATE_ORDER_MESSAGE)).toBeOnTheScreen();
@@ -111,7 +130,7 @@ it('duplicates an event with its image on a new date', async () => {
 
   await pressControl('Next');
   await pickDateTime('Start date', '2027-02-13');
-  await pressControl('Next');
+  await continueToLocationStep();
   await pressControl('Publish');
 
   await screen.findByText('Event published');

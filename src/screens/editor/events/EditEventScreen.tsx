@@ -9,6 +9,7 @@ import {useFormSubmission} from '../../../components/form/useFormSubmission';
 import {useVenueEditor} from '../../../features/editor/editorApi';
 import {EVENT_STEPS, findStepIndex} from '../../../features/editor/eventValues';
 import {type EventFormOptions, useEventForm} from '../../../features/editor/useEventForm';
+import {useDebouncedValue} from '../../../features/time/useDebouncedValue';
 import type {ScreenProps} from '../../../navigation/routes';
 import {ConflictSheet} from '../common/ConflictSheet';
 import {useCloseWithToast} from '../common/useCloseWithToast';
@@ -17,6 +18,7 @@ import {DetailsStep} from './DetailsStep';
 import {LocationStep} from './LocationStep';
 
 const STEP_LABELS = EVENT_STEPS.map(({label}) => label);
+const DOUBLE_TAP_TIMEOUT_MS = 400;
 
 function EventForm({title, ...options}: EventFormOptions & {title: string}): ReactElement {
   const {venue} = options;
@@ -25,6 +27,8 @@ function EventForm({title, ...options}: EventFormOptions & {title: string}): Rea
     useEventForm(options);
   const [stepIndex, setStepIndex] = useState(0);
   const isLastStep = stepIndex === EVENT_STEPS.length - 1;
+  // Publish replaces Next, so a double tap would otherwise skip the last step and notify followers.
+  const hasStepJustChanged = useDebouncedValue(stepIndex, DOUBLE_TAP_TIMEOUT_MS) !== stepIndex;
   const closeForm = (): void => closeWithToast(isNew ? 'Event published' : 'Event saved');
   const submission = useFormSubmission(form, {
     sendRequest: saveEvent,
@@ -71,6 +75,7 @@ function EventForm({title, ...options}: EventFormOptions & {title: string}): Rea
             : `Your event is ${isNew ? 'published' : 'saved'}, but its image isn’t. ${imageErrorMessage}`,
         hasUnsavedChanges: submission.hasUnsavedChanges && imageErrorMessage === null,
       }}
+      isSubmitDisabled={isNew && isLastStep && hasStepJustChanged}
       sectionKey={STEP_LABELS[stepIndex]}
       subheader={
         <StepIndicator labels={STEP_LABELS} currentIndex={stepIndex} onSelect={openStep} />

@@ -77,7 +77,7 @@ export function LocationStep({venue}: {venue: EditorVenue}): ReactElement {
             control={control}
             name="locationText"
             label="Name and address"
-            placeholder="Village Hall, High Street"
+            placeholder="Village Hall, High Street, Reeth"
             autoCapitalize="words"
           />
           <PinFields />
