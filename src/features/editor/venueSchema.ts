@@ -1,6 +1,6 @@
 import {z} from 'zod';
 
-import type {EditorVenue} from '../../api/generated';
+import type {EditorVenue, VenueUpdate} from '../../api/generated';
 import {SUBJECTS, VENUE_TYPES} from '../search/criteria';
 import {ACCESS_FACILITIES, ADMISSION_LABELS, AVAILABILITY_LABELS} from '../venues/access';
 import {SUBJECT_LABELS, VENUE_TYPE_LABELS} from '../venues/labels';
@@ -28,6 +28,18 @@ export const venueSchema = locationSchema.extend({
 });
 
 export type VenueValues = z.input<typeof venueSchema>;
+
+/** An imported `storedWebsite` can be http, which the server refuses, so it is omitted if unedited. */
+export function createVenueUpdateSchema(
+  storedWebsite: string | null,
+): z.ZodType<VenueUpdate, VenueValues> {
+  return venueSchema.extend({
+    website: z
+      .string()
+      .transform(text => (text === storedWebsite && text.startsWith('http:') ? undefined : text))
+      .pipe(optionalUrlSchema.optional()),
+  });
+}
 
 export const EMPTY_VENUE: VenueValues = {
   ...EMPTY_LOCATION,

@@ -35,6 +35,19 @@ it('closes only its own form when a link opens during the save', async () => {
   expect(await screen.findByText('Manage venue')).toBeOnTheScreen();
 });
 
+it('saves details beside an imported http website', async () => {
+  const {venue} = await launchEditor('Ouse River Museum', record => {
+    record.website = 'http://museum.example/';
+  });
+  await pressControl(/^Details/);
+
+  await enterText('Price note', 'Adults £7');
+  await pressControl('Save details');
+
+  await screen.findByText('Details saved');
+  expect(venue).toMatchObject({priceNote: 'Adults £7', website: 'http://museum.example/'});
+});
+
 it('moves the pin to a postcode as people type it', async () => {
   const {venue} = await openEditedDetails();
 

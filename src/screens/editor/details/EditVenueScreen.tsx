@@ -10,8 +10,8 @@ import {editorApi, useVenueEditor} from '../../../features/editor/editorApi';
 import {useVersionedUpdate} from '../../../features/editor/useVersionedUpdate';
 import {
   buildVenueValues,
+  createVenueUpdateSchema,
   VENUE_FIELD_GROUPS,
-  venueSchema,
 } from '../../../features/editor/venueSchema';
 import type {ScreenProps} from '../../../navigation/routes';
 import {ConflictSheet} from '../common/ConflictSheet';
@@ -24,7 +24,7 @@ function DetailsForm({venue}: {venue: EditorVenue}): ReactElement {
   const closeWithToast = useCloseWithToast();
   const [updateVenue] = editorApi.useUpdateVenueMutation();
   const form = useForm({
-    resolver: zodResolver(venueSchema),
+    resolver: zodResolver(createVenueUpdateSchema(venue.website)),
     defaultValues: buildVenueValues(venue),
   });
   const {sendUpdate, conflict} = useVersionedUpdate(form, {
