@@ -9,6 +9,7 @@ from portico.core.schemas import RequestModel, normalize_https_url
     ("text", "expected"),
     [
         ("https://museum.example/visit", "https://museum.example/visit"),
+        ("https://museum.example/visit\u200b", "https://museum.example/visit"),
         ("HTTPS://museum.example", "https://museum.example"),
         ("www.museum.example/visit", "https://www.museum.example/visit"),
     ],

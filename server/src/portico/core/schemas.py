@@ -60,6 +60,8 @@ class ErrorResponse(ApiModel):
 
 def normalize_https_url(text: str) -> str:
     """Accept an https URL, or a bare host as people type it ("www.example.org/visit")."""
+    # Text copied from an e-mail or a web page can hold zero-width characters.
+    text = re.sub(r"[\u200b-\u200f\u2060\ufeff]", "", text)
     has_scheme = re.match(r"[a-z][a-z0-9+-]*:", text, re.IGNORECASE) is not None
     invalid_url_error = UserInputError("Enter a web address that starts with https://")
     try:
