@@ -45,6 +45,15 @@ def test_matched_object_gives_the_museum_its_hours(import_elements, client):
     assert summary["nextOpening"] == {"date": "2027-01-14", "open": "10:00", "close": "17:00"}
 
 
+def test_conflicting_hours_of_two_objects_are_unknown(import_elements, client):
+    entrance = build_element(MUSEUM_NAME, opening_hours=HOURS)
+    building = build_element(MUSEUM_NAME, 10, opening_hours="Mo-Su 10:00-23:00") | {"id": 999}
+
+    venue = import_elements(entrance, building)[MUSEUM_NAME]
+
+    assert client.get(f"/venues/{venue.id}").json()["hasOpeningHours"] is False
+
+
 def test_wikidata_fills_a_missing_website(import_elements, dataset_directory):
     row = f"{MUSEUM_NAME},53.961,-1.081,https://keels.example,\n"
     (dataset_directory / "wikidata_museums.csv").write_bytes(WIKIDATA_HEADER + row.encode())

@@ -97,7 +97,7 @@ def build_cluster_record(session: Session, cluster: Cluster) -> VenueRecord:
     tags = cluster.tags
     record.address = record.address or map_tags.format_address(tags)
     record.postcode = record.postcode or normalize_postcode(tags.get("addr:postcode", "")) or ""
-    record.hours = map_tags.get_hours(tags)
+    record.hours = None if cluster.has_conflicting_hours else map_tags.get_hours(tags)
     record.details = map_tags.build_visitor_details(tags)
     record.details.website = cluster.website
     return record

@@ -71,6 +71,10 @@ class Cluster:
         return {key: value for item in reversed(self.objects) for key, value in item.tags.items()}
 
     @property
+    def has_conflicting_hours(self) -> bool:
+        return len({item.tags.get("opening_hours") for item in self.objects} - {None}) > 1
+
+    @property
     def website(self) -> str | None:
         item = self.wikidata_item
         return get_website(self.tags) or (normalize_website(item.website) if item else None)

@@ -57,7 +57,7 @@ def describe_conflicts(cluster: Cluster) -> Iterator[str]:
         metres = measure_distance_metres(cluster.museum.point, cluster.point)
         if metres > MAX_POINT_DISAGREEMENT_METRES:
             yield f"the sources' points are {metres / 1000:.1f} km apart: {label}"
-    if len({item.tags.get("opening_hours") for item in cluster.objects} - {None}) > 1:
+    if cluster.has_conflicting_hours:
         yield f"the OpenStreetMap objects have different hours: {label}"
 
 
