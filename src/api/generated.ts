@@ -1217,6 +1217,8 @@ export type VenueResponse = {
   hearingLoop: Availability;
   blueBadgeParking: Availability;
   hoursDetails: HoursDetails | null;
+  /** While `isClosedForSeason`, the intervals of the seven days from the next opening. */
+  reopeningIntervals?: OpeningIntervalResponse[] | null;
   /** The first 20 current and upcoming events held at the venue, by start date. */
   upcomingEvents: EventSummary[];
   /** Tours and exhibitions that have not ended. Empty unless the venue is verified. */

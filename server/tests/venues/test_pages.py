@@ -19,6 +19,24 @@ def test_page_names_the_source_of_its_hours(client, session):
     }
 
 
+def test_page_lists_the_first_week_of_the_next_season(client, session):
+    weekend = build_daily_hours("11:00-16:00")[5:]
+    season = {"start": "04-01", "end": "10-31", "hours": weekend}
+    venue = create_venue(session, rules={"hours": [], "seasons": [season]})
+    create_venue(session, rules={"hours": weekend})
+
+    assert client.get(f"/venues/{venue.id}").json()["reopeningIntervals"] == [
+        {"date": "2027-04-03", "open": "11:00", "close": "16:00"},
+        {"date": "2027-04-04", "open": "11:00", "close": "16:00"},
+    ]
+
+
+def test_page_of_a_venue_in_season_has_no_reopening(client, session):
+    venue = create_venue(session, rules={"hours": build_daily_hours("10:00-17:00")})
+
+    assert client.get(f"/venues/{venue.id}").json()["reopeningIntervals"] is None
+
+
 def test_page_reports_unknown_hours(client, session):
     venue = create_venue(session)
 

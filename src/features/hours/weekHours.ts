@@ -27,6 +27,21 @@ export function formatDayHours(venue: WeekHours, date: string): string[] {
   return lines.length > 0 ? lines : ['Closed'];
 }
 
+/**
+ * The week that a venue's page lists: that of `searchResult` if the search was for a date beyond the
+ * current week, or else the first week of the next season, or else the current one.
+ */
+export function getListedWeek(venue: VenueResponse, searchResult?: WeekHours): WeekHours {
+  const nextWeekStartDate = addDaysToDate(venue.intervalsStartDate, COVERED_DAY_COUNT);
+  if (searchResult !== undefined && searchResult.intervalsStartDate >= nextWeekStartDate) {
+    return searchResult;
+  }
+  const reopeningIntervals = venue.reopeningIntervals ?? [];
+  return venue.openingIntervals.length === 0 && reopeningIntervals[0] !== undefined
+    ? {intervalsStartDate: reopeningIntervals[0].date, openingIntervals: reopeningIntervals}
+    : venue;
+}
+
 /** "Last entry 4.30pm", for today's current or next interval. */
 export function formatLastEntry(venue: VenueResponse, now: UkDateTime): string | null {
   const interval = getIntervalsOn(venue, now.date).find(({close}) => close > now.time);

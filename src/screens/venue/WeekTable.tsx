@@ -4,10 +4,12 @@ import {StyleSheet, View} from 'react-native';
 import type {HoursDetails, HoursSource, VenueResponse} from '../../api/generated';
 import {AppText} from '../../components/AppText';
 import {ICON_TILE_SIZE} from '../../components/IconTile';
-import {formatDayHours, listCoveredDates} from '../../features/hours/weekHours';
+import {formatDayHours, getListedWeek, listCoveredDates} from '../../features/hours/weekHours';
 import {preventLineBreaks} from '../../features/text/lineBreaks';
 import {formatDate} from '../../features/time/formatters';
 import {getUkDateTime} from '../../features/time/ukTime';
+import {selectOpenedVenue} from '../../features/venues/openedVenueSlice';
+import {useAppSelector} from '../../store/hooks';
 import {SPACING} from '../../theme/tokens';
 import {useIsCompactLayout} from '../../theme/useIsCompactLayout';
 
@@ -28,16 +30,21 @@ function formatProvenance({source, updatedAt}: HoursDetails): string {
 
 export function WeekTable({venue, today}: {venue: VenueResponse; today: string}): ReactElement {
   const isIndented = !useIsCompactLayout();
-  const dates = listCoveredDates(venue).filter(date => date >= today);
+  const searchResult = useAppSelector(state => selectOpenedVenue(state, venue.id));
+  const week = getListedWeek(venue, searchResult);
+  const dates = listCoveredDates(week).filter(date => date >= today);
+  const datePattern = week.intervalsStartDate > today ? 'EEE d MMM' : 'EEEE';
   return (
     <View style={[styles.table, isIndented && styles.indent]}>
       {dates.map(date => {
         const textProps = date === today ? TODAY_TEXT : OTHER_DAY_TEXT;
         return (
           <View key={date} accessible style={styles.day}>
-            <AppText {...textProps}>{date === today ? 'Today' : formatDate(date, 'EEEE')}</AppText>
+            <AppText {...textProps}>
+              {date === today ? 'Today' : formatDate(date, datePattern)}
+            </AppText>
             <AppText {...textProps} style={styles.hours}>
-              {formatDayHours(venue, date).join('\n')}
+              {formatDayHours(week, date).join('\n')}
             </AppText>
           </View>
         );

@@ -5,6 +5,7 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, SQLColumnExpression, select
+from sqlalchemy.orm import aliased
 from sqlmodel import col, func
 
 from portico.hours.models import OpeningInterval
@@ -39,3 +40,16 @@ def build_next_opening_json(
     venue_id: SQLColumnExpression[UUID], start_date: ColumnElement[date]
 ) -> ColumnElement[Any]:
     return select_intervals_as_json(venue_id, start_date < INTERVAL_DATE).limit(1).scalar_subquery()
+
+
+def build_reopening_week_json(
+    venue_id: SQLColumnExpression[UUID], today: date
+) -> ColumnElement[Any]:
+    later = aliased(OpeningInterval)
+    reopening_date = (
+        select(func.min(later.date))
+        .where(col(later.venue_id) == venue_id, col(later.date) >= today)
+        .correlate_except(later)
+        .scalar_subquery()
+    )
+    return build_week_json(venue_id, reopening_date)

@@ -4,6 +4,7 @@ from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
+from sqlalchemy import case
 from sqlmodel import Session, col, select
 
 from portico.core.clock import get_uk_today
@@ -11,6 +12,8 @@ from portico.core.errors import NotFoundError
 from portico.core.tables import Visibility
 from portico.events.listings import get_upcoming_events
 from portico.features.service import get_current_features
+from portico.hours.interval_json import build_reopening_week_json
+from portico.hours.models import VenueHours
 from portico.hours.service import get_hours_details
 from portico.media.renditions import Rendition
 from portico.media.store import MediaStore
@@ -50,9 +53,13 @@ def list_venue_pages(
     session: Session, media: MediaStore, venue_ids: Sequence[UUID]
 ) -> list[VenueResponse]:
     """Return the pages of the visible venues among `venue_ids`, in a fixed number of queries."""
+    today = get_uk_today()
+    reopening_intervals = case(
+        (col(VenueHours.is_closed_for_season), build_reopening_week_json(col(Venue.id), today))
+    )
     statement = (
-        select_venue_summaries(media, start_date=get_uk_today())
-        .add_columns(*DETAIL_COLUMNS)
+        select_venue_summaries(media, start_date=today)
+        .add_columns(*DETAIL_COLUMNS, reopening_intervals.label("reopening_intervals"))
         .where(col(Venue.id).in_(venue_ids))
     )
     photo_urls = get_photo_urls(session, media, venue_ids)

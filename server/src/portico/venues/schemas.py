@@ -89,6 +89,8 @@ class VenueResponse(VenueSummary):
     hearing_loop: Availability
     blue_badge_parking: Availability
     hours_details: HoursDetails | None
+    reopening_intervals: list[OpeningIntervalResponse] | None = None
+    """While `isClosedForSeason`, the intervals of the seven days from the next opening."""
     upcoming_events: list[EventSummary]
     """The first 20 current and upcoming events held at the venue, by start date."""
     features: list[FeatureResponse]

@@ -113,6 +113,17 @@ describe('hours', () => {
     ).toBeVisible();
   });
 
+  it('opens a venue at the week of a date beyond the current week', async () => {
+    await launchSearch();
+    await chooseWhen('Pick a date');
+    await enterText('Date (YYYY-MM-DD)', '2027-06-05');
+    await pressControl('Done');
+
+    await pressControl(/^Ouse River Museum.*Sat 5 Jun/);
+
+    expect(await screen.findByText('Sun 6 Jun')).toBeVisible();
+  });
+
   it('counts a wider range’s venues as confirmed below those with unknown hours', async () => {
     await launchSearch({area: {label: 'Haxby', lat: 54.013, lng: -1.075, radiusMiles: 1}});
 
