@@ -5,7 +5,7 @@ export function preventLineBreaks(text: string): string {
   return text.replaceAll(' ', NO_BREAK_SPACE);
 }
 
-/** Lets a long `email` wrap before its "@" or a dot, instead of inside a word. */
-export function addEmailLineBreaks(email: string): string {
-  return email.replace(/[@.]/g, `${ZERO_WIDTH_SPACE}$&`);
+/** Lets a long `email` wrap before its "@", instead of inside a word. */
+export function addEmailLineBreak(email: string): string {
+  return email.replace('@', `${ZERO_WIDTH_SPACE}@`);
 }

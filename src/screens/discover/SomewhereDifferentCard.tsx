@@ -9,6 +9,7 @@ import {IconButton} from '../../components/IconButton';
 import {Touchable} from '../../components/Touchable';
 import {useSomewhereDifferent} from '../../features/discover/useSomewhereDifferent';
 import {formatOpenStatus, getOpenStatus} from '../../features/hours/openStatus';
+import {preventLineBreaks} from '../../features/text/lineBreaks';
 import {useUkNow} from '../../features/time/useUkNow';
 import {formatDistanceOrTown, getKindLabel, joinDetails} from '../../features/venues/labels';
 import {COLORS} from '../../theme/colors';
@@ -37,7 +38,12 @@ export const SomewhereDifferentCard = memo(function SomewhereDifferentCard({
   const details = joinDetails(
     getKindLabel(venue),
     formatDistanceOrTown(venue),
-    status !== null && status.kind !== 'unknown' && formatOpenStatus(status, ', '),
+    status !== null &&
+      status.kind !== 'unknown' &&
+      formatOpenStatus(
+        {...status, detail: status.detail && preventLineBreaks(status.detail)},
+        ', ',
+      ),
   );
   // The caption overlays a photo, but sits below cover art, whose arch it would hide.
   const hasPhoto = venue.cardImageUrl !== null;

@@ -6,7 +6,7 @@ import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Icon} from '../../components/Icon';
-import {addEmailLineBreaks} from '../../features/text/lineBreaks';
+import {addEmailLineBreak} from '../../features/text/lineBreaks';
 import {useAppNavigation} from '../../navigation/routes';
 import {RADII, SPACING} from '../../theme/tokens';
 import {createThemedStyles} from '../../theme/useTheme';
@@ -34,7 +34,7 @@ export function AccountCard({user}: {user: UserResponse | null}): ReactElement {
         </View>
         <View style={styles.text}>
           <AppText variant="rowTitle">
-            {user ? addEmailLineBreaks(user.email) : 'Make Portico yours'}
+            {user ? addEmailLineBreak(user.email) : 'Make Portico yours'}
           </AppText>
           <AppText variant="secondary" color="neutral">
             {user

@@ -11,7 +11,11 @@ export const DATA_CREDITS = [
     url: 'https://www.openstreetmap.org/copyright',
   },
   {name: 'Wikidata', credit: 'Websites, CC0', url: 'https://www.wikidata.org'},
-  {name: 'GeoNames', credit: 'Towns and villages, CC BY 4.0', url: 'https://www.geonames.org'},
+  {
+    name: 'GeoNames',
+    credit: 'Towns, villages and landmarks, CC BY 4.0',
+    url: 'https://www.geonames.org',
+  },
   {
     name: 'Ordnance Survey',
     credit:
