@@ -24,6 +24,11 @@ test('first run and Area picker', async ({app}) => {
   await app.enterText(PLACE_FIELD, 'Harrogate');
   await app.pressControl(/^Harrogate/);
   await app.captureScreen('discover-empty', app.getControl(/^Show \d+ within/));
+
+  await app.pressControl(/^Change area/);
+  await app.pressControl('Cardiff, Wales');
+  await app.pressControl(/^Change area/);
+  await app.captureScreen('area-previous', app.getControl('Previous area', 'heading'));
 });
 
 test('Discover', async ({app, page}) => {

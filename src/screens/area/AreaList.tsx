@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 
+import type {IconName} from '../../components/Icon';
 import {ListGroup} from '../../components/ListGroup';
 import {ListRow} from '../../components/ListRow';
 import {SeparatorLabel} from '../../components/SeparatorLabel';
@@ -8,11 +9,12 @@ import {formatRadiusMiles} from '../../features/area/distance';
 
 interface AreaListProps {
   title: string;
+  icon: IconName;
   areas: readonly ActiveArea[];
   onSelect: (area: ActiveArea) => void;
 }
 
-export function AreaList({title, areas, onSelect}: AreaListProps): ReactElement | null {
+export function AreaList({title, icon, areas, onSelect}: AreaListProps): ReactElement | null {
   if (areas.length === 0) {
     return null;
   }
@@ -23,7 +25,7 @@ export function AreaList({title, areas, onSelect}: AreaListProps): ReactElement 
         {areas.map(area => (
           <ListRow
             key={`${area.label},${area.lat},${area.lng}`}
-            icon="heart-outline"
+            icon={icon}
             title={area.label}
             subtitle={`Within ${formatRadiusMiles(area.radiusMiles)}`}
             onPress={() => onSelect(area)}

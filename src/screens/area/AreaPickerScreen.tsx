@@ -88,10 +88,16 @@ export function AreaPickerScreen({navigation, route}: ScreenProps<'AreaPicker'>)
           {currentAreaSection}
           <AreaList
             title="Previous area"
+            icon="history"
             areas={previousArea ? [previousArea] : []}
             onSelect={selectArea}
           />
-          <AreaList title="Saved areas" areas={savedAreas} onSelect={selectArea} />
+          <AreaList
+            title="Saved areas"
+            icon="heart-outline"
+            areas={savedAreas}
+            onSelect={selectArea}
+          />
           <PopularCities onSelect={selectArea} />
         </ScrollBody>
       ) : (
