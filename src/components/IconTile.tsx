@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 
 import type {Tone} from '../theme/colors';
 import {useIsTextLarge} from '../theme/useFontScale';
@@ -11,15 +11,16 @@ export const ICON_TILE_SIZE = 36;
 interface IconTileProps {
   icon: IconName;
   tone?: Tone;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function IconTile({icon, tone = 'accent'}: IconTileProps): ReactElement | null {
+export function IconTile({icon, tone = 'accent', style}: IconTileProps): ReactElement | null {
   const {colors} = useTheme();
   if (useIsTextLarge()) {
     return null;
   }
   return (
-    <View style={[styles.tile, {backgroundColor: colors[`${tone}Tint`]}]}>
+    <View style={[styles.tile, {backgroundColor: colors[`${tone}Tint`]}, style]}>
       <Icon name={icon} color={tone} />
     </View>
   );

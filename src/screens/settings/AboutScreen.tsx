@@ -41,11 +41,7 @@ export function AboutScreen(): ReactElement {
               key={title}
               title={title}
               subtitle={text}
-              leading={
-                <View style={styles.noteIcon}>
-                  <IconTile icon={icon} />
-                </View>
-              }
+              leading={<IconTile icon={icon} style={styles.noteIcon} />}
             />
           ))}
           <ListRow
